@@ -1,0 +1,4 @@
+export * from './api';
+export * from './billing';
+export * from './plan';
+export * from './schemas';

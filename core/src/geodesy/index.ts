@@ -1,0 +1,3 @@
+export * from './angles';
+export * from './sphere';
+export * from './types';

@@ -1,0 +1,3 @@
+export * from './tileGrid';
+export * from './tilesets';
+export * from './vectorLayers';

@@ -1,0 +1,65 @@
+/** The contents of the `topo` tileset: the contract between the tile builder and the styles. */
+
+export const ROAD_CLASSES = ['major', 'minor', 'track'] as const;
+export type RoadClass = (typeof ROAD_CLASSES)[number];
+
+export const STREAM_CLASSES = ['perennial', 'intermittent', 'ephemeral'] as const;
+export type StreamClass = (typeof STREAM_CLASSES)[number];
+
+export const LAND_CLASSES = [
+  'blm',
+  'usfs',
+  'nps',
+  'fws',
+  'otherFederal',
+  'state',
+  'local',
+  'tribal',
+  'private',
+] as const;
+export type LandClass = (typeof LAND_CLASSES)[number];
+
+export const LAND_ACCESS_LEVELS = ['open', 'restricted', 'closed'] as const;
+export type LandAccess = (typeof LAND_ACCESS_LEVELS)[number];
+
+export const PLACE_KINDS = [
+  'town',
+  'peak',
+  'pass',
+  'ridge',
+  'valley',
+  'landform',
+  'lake',
+  'stream',
+  'spring',
+  'waterfall',
+  'campsite',
+  'trailhead',
+  'gate',
+  'other',
+] as const;
+export type PlaceKind = (typeof PLACE_KINDS)[number];
+
+interface ContourProperties {
+  /** In the layer's unit. */
+  elevation: number;
+  /** True for the heavier, labelled lines. */
+  isIndex: boolean;
+}
+
+/** Feature properties by layer name. `source` is the attribution of the source file. */
+export interface VectorLayerProperties {
+  contour_ft: ContourProperties;
+  contour_m: ContourProperties;
+  /** `season` is the text of the open dates, present only on a seasonal road. */
+  road: { class: RoadClass; name?: string; season?: string };
+  trail: { name?: string };
+  stream: { class: StreamClass; name?: string };
+  water: { name?: string };
+  landcover: { class: 'forest' | 'wetland' };
+  building: Record<string, never>;
+  land: { class: LandClass; name?: string; access?: LandAccess; source: string };
+  hunting_unit: { name: string; source: string };
+  place: { kind: PlaceKind; name?: string; elevationM?: number };
+}
+export type VectorLayerName = keyof VectorLayerProperties;
