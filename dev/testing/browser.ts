@@ -1,0 +1,15 @@
+import { type Browser, chromium } from 'playwright-core';
+import { findExecutable } from './executables';
+
+/** Launches the installed Chromium headless, with software WebGL so that maps render. */
+export function launchBrowser(): Promise<Browser> {
+  const executablePath =
+    process.env.CHROMIUM_PATH || findExecutable('chromium', 'chromium-browser', 'google-chrome');
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return chromium.launch({
+    executablePath,
+    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-quic'],
+  });
+}
