@@ -1,10 +1,11 @@
-/** Great-circle calculations. Turf's sphere has the specified radius of 6,371,008.8 m. */
+/** Great-circle calculations. Turf's sphere has the radius EARTH_RADIUS_M. */
 import { bearing } from '@turf/bearing';
 import { destination } from '@turf/destination';
 import { distance } from '@turf/distance';
 import { normalizeBearingDeg, wrapLongitude } from './angles';
 import { type LonLat, type Position, toLonLat, toPosition } from './types';
 
+export const EARTH_RADIUS_M = 6_371_008.8;
 const CIRCLE_SEGMENT_COUNT = 64;
 
 /** Returns the haversine distance. */

@@ -1,0 +1,25 @@
+import type { BoundingBox, LonLat } from './types';
+
+/**
+ * Returns `path` with each longitude within 180° of the previous one, so that a path across the
+ * antimeridian is continuous on a plane.
+ */
+export function unwrapPath(path: readonly LonLat[]): LonLat[] {
+  let previousLon = path[0]?.[0] ?? 0;
+  return path.map(([lon, lat]) => {
+    previousLon = lon + 360 * Math.round((previousLon - lon) / 360);
+    return [previousLon, lat];
+  });
+}
+
+/** Returns the bounds of a non-empty `path`. They pass ±180° where it crosses the antimeridian. */
+export function calculatePathBounds(path: readonly LonLat[]): BoundingBox {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [lon, lat] of unwrapPath(path)) {
+    west = Math.min(west, lon);
+    south = Math.min(south, lat);
+    east = Math.max(east, lon);
+    north = Math.max(north, lat);
+  }
+  return [west, south, east, north];
+}

@@ -1,0 +1,4 @@
+export * from './elevationProfile';
+export * from './fixFilter';
+export * from './outline';
+export * from './statistics';
