@@ -1,0 +1,158 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { ApiClient } from '../api';
+import { syncAttachments } from './attachmentSync';
+import type { SyncContext, SyncDependencies } from './context';
+import {
+  BACKGROUND_SCHEDULE,
+  calculateRetryDelayMs,
+  CHANGE_DEBOUNCE_MS,
+  FOREGROUND_SCHEDULE,
+  MAX_ATTACHMENT_RETRY_DELAY_MS,
+} from './delays';
+import { createDownloads } from './downloads';
+import { readCheckpoint } from './pull';
+import { createSyncQueue } from './queue';
+import { enqueueUnsyncedRecords, syncRecords } from './recordSync';
+import { createSerialTask } from './serialTask';
+import { createServerClock } from './serverClock';
+import {
+  classifyFailure,
+  createSyncStatusStore,
+  type SyncFailure,
+  type SyncStatus,
+} from './status';
+import type { RecordKey } from './storage';
+
+/** Syncs one account. No method rejects: a failure appears in `status`. */
+export interface SyncClient {
+  readonly status: StoreApi<SyncStatus>;
+  /** Returns the time for `calculateUpdatedAt`: the device's, corrected to the server's. */
+  getNowMs(): number;
+  /** Queues records that were just written, and syncs shortly. Their attachments follow. */
+  enqueueRecords(keys: RecordKey[]): void;
+  /**
+   * Queues every unsynced row and syncs, then keeps polling. Call it at launch, on reconnect and
+   * after a new sign-in, since a 401 response ends the polling.
+   */
+  syncNow(): Promise<void>;
+  retryRejected(): Promise<void>;
+  /** Polls rarely in the background, and syncs at once on returning to the foreground. */
+  setForeground(isForeground: boolean): void;
+  /**
+   * Cancels all requests for good, and resolves when storage is no longer in use. Call it before
+   * `api` gets another account's token.
+   */
+  stop(): Promise<void>;
+}
+
+interface Attempts {
+  failure: SyncFailure | null;
+  failureCount: number;
+}
+
+export function createSyncClient(dependencies: SyncDependencies): SyncClient {
+  const { clock, records, state } = dependencies;
+  const abortController = new AbortController();
+  const status = createSyncStatusStore();
+  const queue = createSyncQueue(state, status.setState);
+  const serverClock = createServerClock(clock, state);
+  const api = bindAbortSignal(dependencies.api, abortController.signal);
+  const context: SyncContext = { ...dependencies, api, queue, serverClock };
+  const downloads = createDownloads(context);
+
+  // Two tasks, so that a slow photo never delays a record.
+  const recordTask = createSerialTask(clock, runRecordSync);
+  const attachmentTask = createSerialTask(clock, runAttachmentSync);
+  const recordAttempts: Attempts = { failure: null, failureCount: 0 };
+  const attachmentAttempts: Attempts = { failure: null, failureCount: 0 };
+  let schedule = FOREGROUND_SCHEDULE;
+  let isLoaded = false;
+  let shouldScanRows = true;
+  let hasNewChanges = false;
+
+  async function loadState(): Promise<void> {
+    await serverClock.loadOffset();
+    await queue.loadEntries();
+    status.setState({ lastSyncedAtMs: (await readCheckpoint(state))?.lastSyncedAtMs ?? null });
+    downloads.addKeys(await records.listReferencedAttachments());
+    isLoaded = true;
+  }
+
+  async function runAttempt(attempts: Attempts, run: () => Promise<void>): Promise<void> {
+    try {
+      await run().finally(queue.saveEntries);
+      attempts.failure = null;
+      attempts.failureCount = 0;
+    } catch (error) {
+      if (abortController.signal.aborted) return;
+      attempts.failure = classifyFailure(error);
+      attempts.failureCount += 1;
+    }
+    status.setState({ failure: recordAttempts.failure ?? attachmentAttempts.failure });
+  }
+
+  async function runRecordSync(): Promise<void> {
+    hasNewChanges = false;
+    status.setState({ isSyncing: true });
+    await runAttempt(recordAttempts, async () => {
+      if (!isLoaded) await loadState();
+      if (shouldScanRows) await enqueueUnsyncedRecords(context);
+      shouldScanRows = false;
+      await syncRecords(context, downloads);
+      status.setState({ lastSyncedAtMs: clock.getNowMs() });
+    });
+    status.setState({ isSyncing: false });
+    if (recordAttempts.failure !== 'unauthorized') recordTask.runAfter(getNextDelayMs());
+    if (status.getState().failure === null) void attachmentTask.runNow();
+  }
+
+  function getNextDelayMs(): number {
+    if (hasNewChanges) return CHANGE_DEBOUNCE_MS;
+    if (recordAttempts.failureCount === 0) return schedule.pollIntervalMs;
+    return calculateRetryDelayMs(recordAttempts.failureCount, schedule.maxRetryDelayMs);
+  }
+
+  async function runAttachmentSync(): Promise<void> {
+    await runAttempt(attachmentAttempts, () => syncAttachments(context, downloads, canTransfer));
+    const { failureCount } = attachmentAttempts;
+    if (failureCount === 0) return;
+    attachmentTask.runAfter(calculateRetryDelayMs(failureCount, MAX_ATTACHMENT_RETRY_DELAY_MS));
+  }
+
+  function canTransfer(): boolean {
+    return !hasNewChanges && recordAttempts.failure === null && !abortController.signal.aborted;
+  }
+
+  async function syncNow(): Promise<void> {
+    shouldScanRows = true;
+    await recordTask.runNow();
+    await attachmentTask.runNow();
+  }
+
+  return {
+    status,
+    syncNow,
+    getNowMs: serverClock.getNowMs,
+    enqueueRecords(keys) {
+      hasNewChanges = true;
+      queue.addEntries(keys);
+      recordTask.runAfter(CHANGE_DEBOUNCE_MS);
+    },
+    retryRejected() {
+      queue.addEntries(queue.listRejected().map(({ reason, ...entry }) => entry));
+      return syncNow();
+    },
+    setForeground(isForeground) {
+      schedule = isForeground ? FOREGROUND_SCHEDULE : BACKGROUND_SCHEDULE;
+      if (isForeground) void syncNow();
+    },
+    async stop() {
+      abortController.abort();
+      await Promise.all([recordTask.stop(), attachmentTask.stop()]);
+    },
+  };
+}
+
+function bindAbortSignal(api: ApiClient, signal: AbortSignal): ApiClient {
+  return { ...api, sendRequest: (request) => api.sendRequest({ ...request, signal }) };
+}

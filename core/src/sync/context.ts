@@ -1,0 +1,19 @@
+import type { ApiClient } from '../api';
+import type { Clock } from '../clock';
+import type { SyncQueue } from './queue';
+import type { ServerClock } from './serverClock';
+import type { AttachmentStorage, RecordStorage, SyncStateStorage } from './storage';
+
+export interface SyncDependencies {
+  api: ApiClient;
+  clock: Clock;
+  records: RecordStorage;
+  attachments: AttachmentStorage;
+  state: SyncStateStorage;
+}
+
+/** What the steps of a sync share. */
+export interface SyncContext extends SyncDependencies {
+  queue: SyncQueue;
+  serverClock: ServerClock;
+}

@@ -1,0 +1,10 @@
+export * from './api';
+export * from './client';
+export { isNewerVersion } from './conflicts';
+export type { SyncDependencies } from './context';
+export * from './keys';
+export * from './protocol';
+export type { RejectedChange } from './queue';
+export { countUnsyncedChanges, type SyncStatus } from './status';
+export * from './statusText';
+export type * from './storage';
