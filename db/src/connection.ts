@@ -1,0 +1,36 @@
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** A `Database` or one of its transactions. */
+export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+
+/**
+ * Returns a pooled database that survives a PostgreSQL restart: queries in flight reject, and the
+ * next query opens a new connection.
+ * @param onConnectionError Called when an open connection is lost.
+ */
+export function connectDatabase(
+  databaseUrl: string,
+  onConnectionError?: (error: Error) => void,
+): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An 'error' event with no listener ends the process. The pool listens only to idle clients.
+  const handleError = (error: Error): void => onConnectionError?.(error);
+  pool.on('error', handleError);
+  pool.on('acquire', (client) => client.on('error', handleError));
+  pool.on('release', (_error, client) => client.off('error', handleError));
+  return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+export function closeDatabase(database: Database): Promise<void> {
+  return database.$client.end();
+}

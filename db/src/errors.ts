@@ -1,0 +1,20 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
+/** Socket errors, and the SQLSTATE classes for lost connections, exhaustion and shutdown. */
+const UNAVAILABLE_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|57P0.)$/;
+/** The connection errors that `pg` identifies only by their message. */
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /^(connect |Connection terminated|Client has encountered a connection error|timeout exceeded)/;
+
+/** Returns the driver's error without Drizzle's wrapper, whose message lists the query's values. */
+export function unwrapQueryError(error: unknown): unknown {
+  return error instanceof DrizzleQueryError ? error.cause : error;
+}
+
+/** Returns whether a query failed because PostgreSQL was unavailable, so a retry can succeed. */
+export function isDatabaseUnavailable(error: unknown): boolean {
+  const cause = unwrapQueryError(error);
+  if (!(cause instanceof Error)) return false;
+  const code = 'code' in cause ? String(cause.code) : '';
+  return UNAVAILABLE_CODE_PATTERN.test(code) || UNAVAILABLE_MESSAGE_PATTERN.test(cause.message);
+}

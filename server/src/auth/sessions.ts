@@ -1,0 +1,59 @@
+import { randomBytes } from 'node:crypto';
+import type { Session, User } from '@sidehill/core/account';
+import type { Queryable } from '@sidehill/db/connection';
+import { sessions, type UserRow, users } from '@sidehill/db/schema/accounts';
+import { and, eq, gt, lte } from 'drizzle-orm';
+import { toUser } from '../account/users';
+import { hashSecret } from './secrets';
+
+const TOKEN_BYTE_COUNT = 32;
+const SESSION_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000;
+/** A session is extended at most this often, so that most requests write nothing. */
+const EXTENSION_INTERVAL_MS = 60 * 60 * 1000;
+
+/** Creates a session for `user` and deletes their expired ones. */
+export async function createSession(
+  database: Queryable,
+  user: UserRow,
+  nowMs: number,
+): Promise<Session> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await database
+    .delete(sessions)
+    .where(and(eq(sessions.userId, user.id), lte(sessions.expiresAt, new Date(nowMs))));
+  await database.insert(sessions).values({
+    tokenHash: hashSecret(token),
+    userId: user.id,
+    expiresAt: new Date(nowMs + SESSION_LIFETIME_MS),
+  });
+  return { token, user: toUser(user) };
+}
+
+/** Returns the user of `token` and extends the session, or null if it is unknown or expired. */
+export async function authenticateToken(
+  database: Queryable,
+  token: string,
+  nowMs: number,
+): Promise<User | null> {
+  const hasToken = eq(sessions.tokenHash, hashSecret(token));
+  const [session] = await database
+    .select({ user: users, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(hasToken, gt(sessions.expiresAt, new Date(nowMs))));
+  if (!session) return null;
+
+  const expiresAt = new Date(nowMs + SESSION_LIFETIME_MS);
+  if (expiresAt.getTime() - session.expiresAt.getTime() > EXTENSION_INTERVAL_MS) {
+    await database.update(sessions).set({ expiresAt }).where(hasToken);
+  }
+  return toUser(session.user);
+}
+
+export async function deleteSession(database: Queryable, token: string): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.tokenHash, hashSecret(token)));
+}
+
+export async function deleteUserSessions(database: Queryable, userId: string): Promise<void> {
+  await database.delete(sessions).where(eq(sessions.userId, userId));
+}

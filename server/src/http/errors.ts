@@ -1,0 +1,40 @@
+import { isDatabaseUnavailable } from '@sidehill/db/errors';
+import type { ErrorHandler } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import type { Logger } from '../logger';
+
+/** Thrown to answer with an error response. Clients show `message` to the user. */
+export class HttpError extends Error {
+  override readonly name = 'HttpError';
+  readonly status: ContentfulStatusCode;
+  readonly code: string;
+
+  constructor(status: ContentfulStatusCode, code: string, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.status = status;
+    this.code = code;
+  }
+}
+
+/** Returns the handler that turns every error into `{ error: { code, message } }`. */
+export function createErrorHandler(logger: Logger): ErrorHandler {
+  return (error, context) => {
+    const { status, code, message, cause } = toHttpError(error);
+    if (status >= 500) logger.error({ code, err: cause }, 'Request failed');
+    return context.json({ error: { code, message } }, status);
+  };
+}
+
+function toHttpError(error: Error): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error instanceof HTTPException && error.status < 500) {
+    return new HttpError(error.status, 'invalid_request', error.message);
+  }
+  if (isDatabaseUnavailable(error)) {
+    const message = 'Sidehill is temporarily unavailable. Try again in a minute.';
+    return new HttpError(503, 'database_unavailable', message, { cause: error });
+  }
+  const message = 'Something went wrong on our side. Try again.';
+  return new HttpError(500, 'internal_error', message, { cause: error });
+}

@@ -1,0 +1,32 @@
+import type { HttpBindings } from '@hono/node-server';
+import { OpenAPIHono } from '@hono/zod-openapi';
+import type { User } from '@sidehill/core/account';
+import type { ZodError } from 'zod';
+import { HttpError } from './errors';
+
+const MAX_REPORTED_ISSUE_COUNT = 3;
+
+export interface AppEnv {
+  Bindings: HttpBindings;
+  /** Set by `requireSession`. */
+  Variables: { user: User; token: string };
+}
+
+export type Router = OpenAPIHono<AppEnv>;
+
+/** Returns a router that answers 400 to a request that fails its route's schemas. */
+export function createRouter(): Router {
+  return new OpenAPIHono<AppEnv>({
+    defaultHook(result) {
+      if (!result.success) throw new HttpError(400, 'invalid_request', formatIssues(result.error));
+    },
+  });
+}
+
+/** Returns one line that names the first invalid fields and the reason for each. */
+export function formatIssues(error: ZodError): string {
+  return error.issues
+    .slice(0, MAX_REPORTED_ISSUE_COUNT)
+    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
+    .join('; ');
+}

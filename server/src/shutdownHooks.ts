@@ -1,0 +1,20 @@
+type ShutdownHook = () => void | Promise<void>;
+
+/** Releases what routes hold open, such as timers, files and LISTEN connections. */
+export interface ShutdownHooks {
+  addHook(hook: ShutdownHook): void;
+  /** Runs each hook once, in the reverse of the order in which they were added. */
+  runHooks(): Promise<void>;
+}
+
+export function createShutdownHooks(): ShutdownHooks {
+  const hooks: ShutdownHook[] = [];
+  return {
+    addHook(hook) {
+      hooks.unshift(hook);
+    },
+    async runHooks() {
+      for (const hook of hooks.splice(0)) await hook();
+    },
+  };
+}
