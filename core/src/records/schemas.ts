@@ -94,6 +94,8 @@ export const trackSchema = z.object({
   gainM: magnitudeSchema,
   lossM: magnitudeSchema,
   movingSec: magnitudeSchema,
+  /** The part of `distanceM` covered during `movingSec`. */
+  movingDistanceM: defaultToNull(magnitudeSchema),
 });
 export type Track = z.infer<typeof trackSchema>;
 
