@@ -1,0 +1,3 @@
+export * from './moon';
+export * from './shootingLight';
+export * from './sun';

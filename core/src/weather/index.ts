@@ -1,0 +1,12 @@
+export * from './api';
+export * from './format';
+export * from './grid';
+export * from './gridLayout';
+export * from './hours';
+export * from './outlook';
+export * from './report';
+export { isFresh, stampResponse } from './responseCache';
+export * from './schemas';
+export * from './storedForecast';
+export * from './values';
+export * from './weatherService';

@@ -1,0 +1,5 @@
+export * from './format';
+export * from './goodHours';
+export * from './overlayFeatures';
+export * from './overlayLayers';
+export * from './standPlans';
