@@ -1,0 +1,6 @@
+export * from './buildMapStyle';
+export * from './landInfo';
+export * from './landLegend';
+export * from './mapInfo';
+export * from './options';
+export * from './resources';

@@ -1,0 +1,63 @@
+import type { ThemeName } from '../theme';
+import { LAND_CLASSES, type LandAccess, type LandClass } from '../tiles';
+
+/** The hues of the BLM's surface management maps. Private land is grey, as no tint means no data. */
+const LAND_CLASS_STYLES: Record<LandClass, { label: string; color: string }> = {
+  blm: { label: 'Bureau of Land Management', color: '#F2C029' },
+  usfs: { label: 'US Forest Service', color: '#5BAE55' },
+  nps: { label: 'National Park Service', color: '#9673CC' },
+  fws: { label: 'US Fish and Wildlife Service', color: '#1FA896' },
+  otherFederal: { label: 'Other federal land', color: '#E878B0' },
+  state: { label: 'State land', color: '#45A9E6' },
+  local: { label: 'County or city land', color: '#5F7F9E' },
+  tribal: { label: 'Tribal land', color: '#F08A3C' },
+  private: { label: 'Private land', color: '#9A948C' },
+};
+
+export const LAND_ACCESS_LABELS: Record<LandAccess, string> = {
+  open: 'Open to the public',
+  restricted: 'Restricted access',
+  closed: 'Closed to the public',
+};
+
+export const UNKNOWN_OWNER_LABEL = 'Owner unknown';
+
+export type LimitedAccess = Exclude<LandAccess, 'open'>;
+
+/** The colour of the hatched band inside the boundary of land with limited access. */
+export const LIMITED_ACCESS_COLORS: Record<ThemeName, Record<LimitedAccess, string>> = {
+  light: { restricted: '#B86E00', closed: '#D0211C' },
+  dark: { restricted: '#F0A93B', closed: '#FF6B61' },
+  night: { restricted: '#B81400', closed: '#FF2A1A' },
+};
+
+/** One row of the legend. A swatch is `color` as a tint, as hatching, or as an empty outline. */
+export interface LandLegendEntry {
+  label: string;
+  color: string;
+  swatch: 'tint' | 'hatch' | 'empty';
+}
+
+export function getLandClassLabel(landClass: LandClass): string {
+  return LAND_CLASS_STYLES[landClass].label;
+}
+
+/** The night theme has one hue, so it only separates government land from the rest. */
+export function getLandColor(landClass: LandClass, themeName: ThemeName): string {
+  if (themeName !== 'night') return LAND_CLASS_STYLES[landClass].color;
+  return landClass === 'private' || landClass === 'tribal' ? '#4A0603' : '#E0160A';
+}
+
+export function getLandLegend(themeName: ThemeName): LandLegendEntry[] {
+  const { restricted, closed } = LIMITED_ACCESS_COLORS[themeName];
+  return [
+    ...LAND_CLASSES.map((landClass): LandLegendEntry => ({
+      label: getLandClassLabel(landClass),
+      color: getLandColor(landClass, themeName),
+      swatch: 'tint',
+    })),
+    { label: UNKNOWN_OWNER_LABEL, color: 'transparent', swatch: 'empty' },
+    { label: LAND_ACCESS_LABELS.restricted, color: restricted, swatch: 'hatch' },
+    { label: LAND_ACCESS_LABELS.closed, color: closed, swatch: 'hatch' },
+  ];
+}

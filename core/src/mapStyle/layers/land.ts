@@ -1,0 +1,103 @@
+import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { ThemeName } from '../../theme';
+import { LAND_CLASSES } from '../../tiles';
+import { getLandColor, LIMITED_ACCESS_COLORS } from '../landLegend';
+import type { StyleContext } from './context';
+import {
+  buildLineTextLayout,
+  buildLookup,
+  buildTextPaint,
+  interpolateByZoom,
+  matchProperty,
+  selectVectorLayer,
+} from './expressions';
+
+export const LAND_AREA_LAYER_ID = 'land-area';
+
+const HAS_LIMITED_ACCESS = matchProperty('access', 'restricted', 'closed');
+
+/** With the overlay off the layer is transparent, so that a tap still finds the owner. */
+export function buildLandAreaLayer({
+  palette,
+  themeName,
+  overlays,
+}: StyleContext): LayerSpecification {
+  return {
+    id: LAND_AREA_LAYER_ID,
+    type: 'fill',
+    ...selectVectorLayer('land'),
+    paint: {
+      // Closed land loses its agency's colour, since its boundary may be off the screen.
+      'fill-color': [
+        'case',
+        matchProperty('access', 'closed'),
+        LIMITED_ACCESS_COLORS[themeName].closed,
+        buildLandColor(themeName),
+      ],
+      'fill-opacity': overlays.land ? palette.landOpacity : 0,
+      'fill-antialias': false,
+    },
+  };
+}
+
+/** A positive `line-offset` moves a band inside its polygon, so each side shows its own owner. */
+export function buildLandBoundaryLayers({ themeName }: StyleContext): LayerSpecification[] {
+  const boundary = { type: 'line', ...selectVectorLayer('land'), minzoom: 9 } as const;
+  const innerBand = {
+    'line-width': interpolateByZoom([9, 1], [12, 5], [16, 10]),
+    'line-offset': interpolateByZoom([9, 0.5], [12, 2.5], [16, 5]),
+  };
+  return [
+    {
+      id: 'land-band',
+      ...boundary,
+      paint: { ...innerBand, 'line-color': buildLandColor(themeName), 'line-opacity': 0.35 },
+    },
+    {
+      id: 'land-boundary',
+      ...boundary,
+      paint: {
+        'line-color': buildLandColor(themeName),
+        'line-width': interpolateByZoom([9, 0.4], [16, 1.6]),
+        'line-offset': interpolateByZoom([9, 0.2], [16, 0.8]),
+      },
+    },
+    {
+      id: 'land-access-hatch',
+      ...boundary,
+      filter: HAS_LIMITED_ACCESS,
+      paint: {
+        ...innerBand,
+        'line-color': buildAccessColor(themeName, 'transparent'),
+        'line-dasharray': [0.25, 0.6],
+      },
+    },
+  ];
+}
+
+/** Writes the name and any access limit along the inside of the boundary. */
+export function buildLandLabelLayer({ palette, themeName }: StyleContext): LayerSpecification {
+  const text: ExpressionSpecification = [
+    'concat',
+    ['match', ['get', 'access'], 'closed', 'CLOSED  ', 'restricted', 'RESTRICTED  ', ''],
+    ['coalesce', ['get', 'name'], ''],
+  ];
+  return {
+    id: 'land-label',
+    type: 'symbol',
+    ...selectVectorLayer('land'),
+    minzoom: 13,
+    filter: ['any', ['has', 'name'], HAS_LIMITED_ACCESS],
+    layout: { ...buildLineTextLayout(text), 'symbol-spacing': 420, 'text-offset': [0, 1.5] },
+    paint: buildTextPaint(buildAccessColor(themeName, palette.landformText), palette),
+  };
+}
+
+function buildLandColor(themeName: ThemeName): ExpressionSpecification {
+  return buildLookup('class', LAND_CLASSES, (name) => getLandColor(name, themeName), 'transparent');
+}
+
+function buildAccessColor(themeName: ThemeName, fallback: string): ExpressionSpecification {
+  const { closed, restricted } = LIMITED_ACCESS_COLORS[themeName];
+  return ['match', ['get', 'access'], 'closed', closed, 'restricted', restricted, fallback];
+}

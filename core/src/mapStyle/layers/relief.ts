@@ -1,0 +1,69 @@
+import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { VectorLayerName } from '../../tiles';
+import type { UnitSystem } from '../../units';
+import type { StyleContext } from './context';
+import {
+  buildLineTextLayout,
+  buildTextPaint,
+  interpolateByZoom,
+  selectVectorLayer,
+} from './expressions';
+
+const CONTOUR_LAYER_NAMES: Record<UnitSystem, VectorLayerName> = {
+  imperial: 'contour_ft',
+  metric: 'contour_m',
+};
+
+const IS_INDEX_CONTOUR: ExpressionSpecification = ['==', ['get', 'isIndex'], true];
+
+export function buildHillshadeLayer({ palette }: StyleContext): LayerSpecification {
+  return {
+    id: 'hillshade',
+    type: 'hillshade',
+    source: 'terrain',
+    paint: {
+      'hillshade-illumination-direction': 315,
+      'hillshade-exaggeration': interpolateByZoom([9, 0.5], [13, 0.42], [16, 0.3]),
+      'hillshade-shadow-color': palette.shadow,
+      'hillshade-highlight-color': palette.highlight,
+      'hillshade-accent-color': 'rgba(0, 0, 0, 0.15)',
+    },
+  };
+}
+
+export function buildContourLayer({ palette, units }: StyleContext): LayerSpecification {
+  return {
+    id: 'contour',
+    type: 'line',
+    ...selectVectorLayer(CONTOUR_LAYER_NAMES[units]),
+    layout: { 'line-join': 'round' },
+    paint: {
+      'line-color': palette.contour,
+      'line-opacity': interpolateByZoom(
+        [10, ['case', IS_INDEX_CONTOUR, 0.4, 0.2]],
+        [14, ['case', IS_INDEX_CONTOUR, 0.72, 0.44]],
+      ),
+      'line-width': interpolateByZoom(
+        [10, ['case', IS_INDEX_CONTOUR, 0.8, 0.5]],
+        [16, ['case', IS_INDEX_CONTOUR, 1.6, 0.85]],
+      ),
+    },
+  };
+}
+
+export function buildContourLabelLayer({ palette, units }: StyleContext): LayerSpecification {
+  return {
+    id: 'contour-label',
+    type: 'symbol',
+    ...selectVectorLayer(CONTOUR_LAYER_NAMES[units]),
+    minzoom: 11,
+    filter: IS_INDEX_CONTOUR,
+    layout: {
+      ...buildLineTextLayout(['to-string', ['get', 'elevation']]),
+      'symbol-spacing': 240,
+      'text-size': interpolateByZoom([14, 11], [16, 12]),
+      'text-padding': 12,
+    },
+    paint: buildTextPaint(palette.contourText, palette),
+  };
+}

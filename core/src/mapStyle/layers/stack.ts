@@ -1,0 +1,42 @@
+import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { MapStyleName } from '../../tiles';
+import type { StyleContext } from './context';
+import { buildBackgroundLayer, buildImageryLayers, buildLandcoverLayers } from './ground';
+import {
+  buildHuntingUnitBoundaryLayers,
+  buildHuntingUnitLabelLayer,
+  HUNTING_UNIT_AREA_LAYER,
+} from './huntingUnits';
+import { buildLandAreaLayer, buildLandBoundaryLayers, buildLandLabelLayer } from './land';
+import { buildPlaceLayers } from './places';
+import { buildContourLabelLayer, buildContourLayer, buildHillshadeLayer } from './relief';
+import { buildRoadLabelLayers, buildRoadLayers, buildTrailLayers } from './roads';
+import { buildWaterLabelLayers, buildWaterLayers } from './water';
+
+/** Returns the layers of a style from bottom to top. Where labels collide, the upper one wins. */
+export function buildLayerStack(
+  styleName: MapStyleName,
+  context: StyleContext,
+): LayerSpecification[] {
+  const { land, huntingUnits, contours } = context.overlays;
+  const hasTopography = styleName !== 'satellite';
+  return [
+    buildBackgroundLayer(context),
+    styleName === 'topo' ? buildLandcoverLayers(context) : buildImageryLayers(context),
+    buildLandAreaLayer(context),
+    HUNTING_UNIT_AREA_LAYER,
+    hasTopography && buildHillshadeLayer(context),
+    hasTopography && contours && buildContourLayer(context),
+    hasTopography && buildWaterLayers(context),
+    land && buildLandBoundaryLayers(context),
+    huntingUnits && buildHuntingUnitBoundaryLayers(context),
+    hasTopography && buildTrailLayers(context),
+    hasTopography && buildRoadLayers(context),
+    hasTopography && contours && buildContourLabelLayer(context),
+    land && buildLandLabelLayer(context),
+    hasTopography && buildWaterLabelLayers(context),
+    hasTopography && buildRoadLabelLayers(context),
+    huntingUnits && buildHuntingUnitLabelLayer(context),
+    hasTopography && buildPlaceLayers(context),
+  ].flatMap((layers) => layers || []);
+}

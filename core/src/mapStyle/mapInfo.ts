@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import type { ApiClient } from '../api';
+import { TILESET_NAMES } from '../tiles';
+
+/** What only the server knows about its map data. The phone keeps a copy for use offline. */
+export const mapInfoSchema = z.object({
+  /** The extent of the map data as west, south, east, north, or null if there is none. */
+  bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]).nullable(),
+  /** The credits of each built tileset, as plain text. */
+  attributions: z.partialRecord(z.enum(TILESET_NAMES), z.string()),
+});
+export type MapInfo = z.infer<typeof mapInfoSchema>;
+
+export function fetchMapInfo(api: ApiClient): Promise<MapInfo> {
+  return api.sendRequest({ method: 'GET', path: '/map-info', responseSchema: mapInfoSchema });
+}

@@ -1,0 +1,2 @@
+export * from './mapImages';
+export * from './paths';

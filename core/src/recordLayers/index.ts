@@ -1,0 +1,5 @@
+export * from './features';
+export * from './imageIds';
+export * from './lineSources';
+export * from './markerSources';
+export type { RecordLayer, RecordSource } from './recordSource';
