@@ -1,0 +1,3 @@
+export * from './errorRegion';
+export * from './sighting';
+export * from './sightingForm';
