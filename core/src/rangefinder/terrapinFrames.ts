@@ -22,6 +22,7 @@ export function encodeCommand(code: number): Uint8Array {
 
 /** Parses the bytes between two delimiters. Returns null for a corrupt or irrelevant frame. */
 export function parseFrame(escaped: number[]): TerrapinFrame | null {
+  if (escaped.at(-1) === ESCAPE_BYTE) return null;
   const bytes = escaped.flatMap((byte, index) => {
     if (byte === ESCAPE_BYTE) return [];
     return escaped[index - 1] === ESCAPE_BYTE ? [byte ^ ESCAPE_MASK] : [byte];

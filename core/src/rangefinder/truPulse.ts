@@ -4,7 +4,7 @@ import { createReadingEvents } from './reading';
 import { calculateXorChecksum, createSentenceDecoder, parseDecimalField } from './sentences';
 import type { DecoderEvent, RangefinderDriver } from './types';
 
-const SENTENCE_PATTERN = /^\$(PLTIT,HV(?:,[^,]*){8})\*([\dA-Fa-f]{2})$/;
+const SENTENCE_PATTERN = /^\$(PLTIT,HV(?:,[^,]*){8})\*([\dA-F]{2})$/;
 const METERS_PER_UNIT = new Map([
   ['M', 1],
   ['F', METERS_PER_FOOT],

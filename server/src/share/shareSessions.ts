@@ -1,0 +1,92 @@
+import {
+  type PositionUpdate,
+  SHARE_DURATION_MS,
+  type ShareSession,
+  type ViewersUpdate,
+} from '@sidehill/core/share';
+import type { Queryable } from '@sidehill/db/connection';
+import { users } from '@sidehill/db/schema/accounts';
+import { livePositions, shareSessions } from '@sidehill/db/schema/share';
+import { and, eq, exists, gt, lt, lte, not, type SQL } from 'drizzle-orm';
+
+/** The condition that a session is under 12 hours old and that its owner has an active Pro plan. */
+export function isSessionActive(database: Queryable, nowMs: number): SQL {
+  const isActive = and(
+    eq(users.id, shareSessions.ownerId),
+    eq(users.plan, 'pro'),
+    gt(users.proExpiresAt, new Date(nowMs)),
+    gt(shareSessions.startedAt, new Date(nowMs - SHARE_DURATION_MS)),
+  );
+  return exists(database.select({ id: users.id }).from(users).where(isActive));
+}
+
+/** Replaces the owner's previous session, whose position is deleted with it. */
+export function createShareSession(
+  database: Queryable,
+  values: typeof shareSessions.$inferInsert,
+): Promise<ShareSession> {
+  return database.transaction(async (transaction) => {
+    // The lock serializes two phones that start at the same time.
+    await transaction.select().from(users).where(eq(users.id, values.ownerId)).for('no key update');
+    await transaction.delete(shareSessions).where(eq(shareSessions.ownerId, values.ownerId));
+    const [session] = await transaction.insert(shareSessions).values(values).returning();
+    const { id, ownerId, viewerIds, startedAt } = session!;
+    return { id, ownerId, viewerIds, startedAt: startedAt.toISOString() };
+  });
+}
+
+export async function saveViewers(
+  database: Queryable,
+  ownerId: string,
+  sessionId: string,
+  { viewerIds, revision }: ViewersUpdate,
+): Promise<void> {
+  await database
+    .update(shareSessions)
+    .set({ viewerIds, viewersRevision: revision })
+    .where(and(isOwnSession(ownerId, sessionId), lt(shareSessions.viewersRevision, revision)));
+}
+
+export async function deleteShareSession(
+  database: Queryable,
+  ownerId: string,
+  sessionId: string,
+): Promise<void> {
+  await database.delete(shareSessions).where(isOwnSession(ownerId, sessionId));
+}
+
+export async function deleteInactiveSessions(database: Queryable, nowMs: number): Promise<void> {
+  await database.delete(shareSessions).where(not(isSessionActive(database, nowMs)));
+}
+
+/** Stores the position unless a newer one is stored. Returns false if the session has ended. */
+export function savePosition(
+  database: Queryable,
+  ownerId: string,
+  update: PositionUpdate,
+  nowMs: number,
+): Promise<boolean> {
+  // A `t` in the future would hide every later position and never become stale.
+  const position = { ...update, t: new Date(Math.min(Date.parse(update.t), nowMs)) };
+  return database.transaction(async (transaction) => {
+    const [session] = await transaction
+      .select({ id: shareSessions.id })
+      .from(shareSessions)
+      .where(and(isOwnSession(ownerId, update.sessionId), isSessionActive(transaction, nowMs)))
+      .for('key share');
+    if (!session) return false;
+    await transaction
+      .insert(livePositions)
+      .values(position)
+      .onConflictDoUpdate({
+        target: livePositions.sessionId,
+        set: position,
+        setWhere: lte(livePositions.t, position.t),
+      });
+    return true;
+  });
+}
+
+function isOwnSession(ownerId: string, sessionId: string): SQL | undefined {
+  return and(eq(shareSessions.id, sessionId), eq(shareSessions.ownerId, ownerId));
+}
