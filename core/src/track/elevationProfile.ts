@@ -13,8 +13,17 @@ export interface ElevationSample {
 
 /** Returns at most 200 samples that include the first, last, lowest and highest altitude. */
 export function createElevationProfile(points: readonly TrackPoint[]): ElevationSample[] {
-  const samples: ElevationSample[] = [];
-  let distanceM = 0;
+  return extendElevationProfile([], 0, points);
+}
+
+/** Appends `points`, of which the first lies `startDistanceM` along the track. */
+export function extendElevationProfile(
+  profile: readonly ElevationSample[],
+  startDistanceM: number,
+  points: readonly TrackPoint[],
+): ElevationSample[] {
+  const samples = [...profile];
+  let distanceM = startDistanceM;
   points.forEach((point, index) => {
     const previous = points[index - 1];
     if (previous?.segmentIndex === point.segmentIndex) {
@@ -26,7 +35,7 @@ export function createElevationProfile(points: readonly TrackPoint[]): Elevation
 }
 
 /** Reduces more than 200 samples to about 100: the extremes of 50 equal distance intervals. */
-export function downsampleProfile(samples: ElevationSample[]): ElevationSample[] {
+function downsampleProfile(samples: ElevationSample[]): ElevationSample[] {
   if (samples.length <= MAX_SAMPLE_COUNT) return samples;
   const [first, last] = [samples[0]!, samples.at(-1)!];
   const intervalM = Math.max(1, last.distanceM / INTERVAL_COUNT);

@@ -71,6 +71,12 @@ describe('filterFix', () => {
     expect(Math.abs(measureFixes(route).distanceM - 1000)).toBeLessThan(20);
   });
 
+  it('starts a new segment after an hour without fixes', () => {
+    const laterFix = { ...fix, ...POSITION_5_KM_EAST, timeMs: fix.timeMs + 3_600_000 };
+
+    expect(filterFixes([fix, laterFix]).map(({ segmentIndex }) => segmentIndex)).toEqual([0, 1]);
+  });
+
   it('follows a bush plane', () => {
     expect(measureFixes(simulateRoute(30_000, { speedMps: 60 })).distanceM).toBeCloseTo(30_000);
   });

@@ -8,6 +8,8 @@ export const MAX_TRACK_ACCURACY_M = 30;
 const MAX_UNREPORTED_SPEED_MPS = 30;
 /** After this many consecutive outliers, the earlier position is the one that was wrong. */
 const MAX_OUTLIER_COUNT = 2;
+/** The route during a longer gap, as after a flat battery, is unknown and is not counted. */
+const MAX_FIX_GAP_MS = 10 * 60_000;
 /** A receiver at rest reports single speed spikes, so movement takes consecutive fixes. */
 const MIN_MOVING_FIX_COUNT = 3;
 const MOVING_SPACING_M = 5;
@@ -48,12 +50,18 @@ export function createFixFilter(segmentIndex = 0): FixFilter {
   return { segmentIndex, lastFix: null, lastPosition: null, movingFixCount: 0, outlierCount: 0 };
 }
 
+export function startNextSegment({ segmentIndex }: FixFilter): FixFilter {
+  return createFixFilter(segmentIndex + 1);
+}
+
 /** Fixes must arrive in time order; a repeated or older one is dropped. */
 export function filterFix(filter: FixFilter, fix: GpsFix): FixFilterResult {
-  const { lastFix, outlierCount, segmentIndex } = filter;
+  const { lastFix, outlierCount } = filter;
   if (!isUsable(fix) || (lastFix && fix.timeMs <= lastFix.timeMs)) return { filter, point: null };
-  if (!lastFix || isReachable(lastFix, fix)) return acceptFix(filter, fix);
-  if (outlierCount >= MAX_OUTLIER_COUNT) return acceptFix(createFixFilter(segmentIndex + 1), fix);
+  if (!lastFix) return acceptFix(filter, fix);
+  if (fix.timeMs - lastFix.timeMs > MAX_FIX_GAP_MS) return acceptFix(startNextSegment(filter), fix);
+  if (isReachable(lastFix, fix)) return acceptFix(filter, fix);
+  if (outlierCount >= MAX_OUTLIER_COUNT) return acceptFix(startNextSegment(filter), fix);
   return { filter: { ...filter, outlierCount: outlierCount + 1 }, point: null };
 }
 

@@ -1,4 +1,6 @@
 export * from './elevationProfile';
 export * from './fixFilter';
 export * from './outline';
+export * from './recording';
 export * from './statistics';
+export * from './summary';

@@ -27,14 +27,39 @@ export function splitSegments<Point extends OutlinePoint>(points: readonly Point
 
 /** Returns the simplified lines that draw a track. A segment of one point has no line. */
 export function createTrackOutline(points: readonly OutlinePoint[]): TrackOutline {
-  let outline = splitSegments(points)
+  return extendTrackOutline([], points);
+}
+
+/** Appends `points`. They continue the last line of `outline` if they start at its end. */
+export function extendTrackOutline(
+  outline: TrackOutline,
+  points: readonly OutlinePoint[],
+): TrackOutline {
+  const newLines = splitSegments(points)
     .filter((segment) => segment.length > 1)
     .map((segment) => unwrapPath(segment.map(roundPosition)));
+  let lines = joinLines(outline, newLines);
   for (const toleranceM of TOLERANCES_M) {
-    outline = outline.map((line) => simplifyLine(line, toleranceM));
-    if (outline.flat().length <= TARGET_VERTEX_COUNT) break;
+    lines = lines.map((line) => simplifyLine(line, toleranceM));
+    if (lines.flat().length <= TARGET_VERTEX_COUNT) break;
   }
-  return outline;
+  return lines;
+}
+
+function joinLines(earlierLines: LonLat[][], laterLines: LonLat[][]): LonLat[][] {
+  const [lastLine, nextLine] = [earlierLines.at(-1), laterLines[0]];
+  if (!lastLine || !nextLine || !areVerticesEqual(lastLine.at(-1)!, nextLine[0]!)) {
+    return [...earlierLines, ...laterLines];
+  }
+  return [
+    ...earlierLines.slice(0, -1),
+    [...lastLine, ...nextLine.slice(1)],
+    ...laterLines.slice(1),
+  ];
+}
+
+function areVerticesEqual(left: LonLat, right: LonLat): boolean {
+  return left[0] === right[0] && left[1] === right[1];
 }
 
 function roundPosition({ lon, lat }: OutlinePoint): LonLat {
