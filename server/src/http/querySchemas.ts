@@ -1,18 +1,13 @@
 /** Schemas for query parameters, which arrive as strings. */
+import { decimalTextSchema } from '@sidehill/core/decimalText';
 import { latitudeSchema, longitudeSchema } from '@sidehill/core/fields';
 import { z } from 'zod';
-
-// `z.coerce.number()` would read an empty parameter as 0.
-const decimalSchema = z
-  .string()
-  .regex(/^-?(\d+(\.\d*)?|\.\d+)([eE][+-]?\d+)?$/, 'Expected a number')
-  .transform(Number);
 
 /** Returns the schema of a parameter that holds a decimal number accepted by `schema`. */
 export function createNumberParameterSchema(
   schema: z.ZodType<number, number>,
 ): z.ZodType<number, string> {
-  return decimalSchema.pipe(schema);
+  return decimalTextSchema.pipe(schema);
 }
 
 export const latitudeParameterSchema = createNumberParameterSchema(latitudeSchema);
