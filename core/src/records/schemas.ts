@@ -53,6 +53,10 @@ export const markerSchema = z.object({
   bearingDeg: defaultToNull(bearingSchema),
   /** The game's direction of travel toward the stand, relative to true north. */
   approachBearingDeg: defaultToNull(bearingSchema),
+  /** Height above mean sea level, from an imported file. */
+  altM: defaultToNull(z.number()),
+  /** When the waypoint of an imported file was made. */
+  recordedAt: defaultToNull(timestampSchema),
 });
 export type Marker = z.infer<typeof markerSchema>;
 
