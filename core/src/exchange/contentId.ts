@@ -1,0 +1,27 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+import type { Position } from '../geodesy';
+
+/** Changing this or the fingerprint makes every earlier import look new. */
+const UUID_NAMESPACE = '6f1d0c1e-5b0a-4c57-9d0e-2a7b8f3c4e91';
+const COORDINATE_DECIMAL_COUNT = 6;
+
+/**
+ * Returns the id of an imported record, which is the same in every import and in both formats.
+ * @param occurrenceIndex Tells apart records of one file that have the same name and positions.
+ */
+export function createContentId(
+  name: string,
+  positions: readonly Position[],
+  occurrenceIndex = 0,
+): string {
+  const latSum = positions.reduce((sum, { lat }) => sum + lat, 0);
+  const lonSum = positions.reduce((sum, { lon }) => sum + lon, 0);
+  const fingerprint = JSON.stringify([
+    name,
+    positions.length,
+    latSum.toFixed(COORDINATE_DECIMAL_COUNT),
+    lonSum.toFixed(COORDINATE_DECIMAL_COUNT),
+    occurrenceIndex,
+  ]);
+  return createNameBasedUuid(fingerprint, UUID_NAMESPACE);
+}

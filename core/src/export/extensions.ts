@@ -1,0 +1,64 @@
+/** The `sidehill:record` elements, which other apps ignore and which make a re-import exact. */
+import { createContentId, type EmbeddedRecord } from '../exchange';
+import { type Position, toPosition } from '../geodesy';
+import { createShapeOutline } from '../measure';
+import type { Favorite, Marker, RecordType, Shape } from '../records';
+import type { TrackWithPoints } from './types';
+import { formatTextElement } from './xml';
+
+export function formatMarkerExtension(marker: Marker): string {
+  const { icon, color, kind, altM, sourceLat, sourceLon, rangeM, bearingDeg, approachBearingDeg } =
+    marker;
+  const sighting = { sourceLat, sourceLon, rangeM, bearingDeg };
+  return formatExtension('marker', marker, [marker], {
+    icon,
+    color,
+    kind,
+    altM,
+    approachBearingDeg,
+    ...sighting,
+  });
+}
+
+export function formatFavoriteExtension(favorite: Favorite): string {
+  return formatExtension('favorite', favorite, [favorite], { zoom: favorite.zoom });
+}
+
+/** @param formatFields The fields that only the caller's format cannot express. */
+export function formatShapeExtension(shape: Shape, formatFields: Partial<Shape> = {}): string {
+  const { type, coords, radiusM, lengthM, areaM2, color } = shape;
+  const outline = createShapeOutline(shape);
+  const vertices = type === 'line' ? outline : outline.slice(0, -1);
+  return formatExtension('shape', shape, vertices.map(toPosition), {
+    lengthM,
+    areaM2,
+    color,
+    ...(type === 'circle' && { type, coords, radiusM }),
+    ...formatFields,
+  });
+}
+
+export function formatTrackExtension(track: TrackWithPoints): string {
+  const { color, startedAt, endedAt, distanceM, gainM, lossM, movingSec, movingDistanceM } = track;
+  const statistics = { distanceM, gainM, lossM, movingSec, movingDistanceM };
+  return formatExtension('track', track, track.points, {
+    color,
+    startedAt,
+    endedAt,
+    ...statistics,
+  });
+}
+
+function formatExtension(
+  type: RecordType,
+  { id, name }: { id: string; name: string },
+  positions: Position[],
+  fields: EmbeddedRecord['fields'],
+): string {
+  const embedded: EmbeddedRecord = {
+    type,
+    contentId: createContentId(name, positions),
+    fields: { id, ...fields },
+  };
+  return formatTextElement('sidehill:record', JSON.stringify(embedded));
+}

@@ -1,0 +1,3 @@
+export type { ExportRecords } from './types';
+export * from './gpx';
+export * from './kml';

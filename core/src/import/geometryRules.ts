@@ -1,0 +1,47 @@
+import { MAX_SHAPE_VERTEX_COUNT, MAX_TRACK_POINT_COUNT, MIN_SHAPE_VERTEX_COUNTS } from '../records';
+import type { SourceGeometry, SourcePoint } from './features';
+
+function hasValidPosition({ lat, lon }: SourcePoint): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
+function listAllPoints({ points, holes = [] }: SourceGeometry): SourcePoint[] {
+  return points.concat(holes.flat());
+}
+
+export function countInvalidPoints(geometry: SourceGeometry): number {
+  return listAllPoints(geometry).filter((point) => !hasValidPosition(point)).length;
+}
+
+/** Removes invalid positions, the vertex that closes a ring, and holes that enclose nothing. */
+export function cleanGeometry({ type, points, holes = [] }: SourceGeometry): SourceGeometry {
+  if (type !== 'polygon') return { type, points: points.filter(hasValidPosition) };
+  return {
+    type,
+    points: cleanRing(points),
+    holes: holes.map(cleanRing).filter((ring) => ring.length >= MIN_SHAPE_VERTEX_COUNTS.polygon),
+  };
+}
+
+function cleanRing(points: SourcePoint[]): SourcePoint[] {
+  const ring = points.filter(hasValidPosition);
+  const isClosed = ring[0]?.lat === ring.at(-1)?.lat && ring[0]?.lon === ring.at(-1)?.lon;
+  return isClosed ? ring.slice(0, -1) : ring;
+}
+
+/** Returns why a cleaned geometry cannot become a record, or null if it can. */
+export function findSkipReason(geometry: SourceGeometry): string | null {
+  const { type, points } = geometry;
+  if (points.length === 0) return 'It has no valid coordinates.';
+  if (type === 'point') return null;
+  if (type === 'track') {
+    return points.length > MAX_TRACK_POINT_COUNT
+      ? 'A track can have at most 500,000 points.'
+      : null;
+  }
+  if (points.length < MIN_SHAPE_VERTEX_COUNTS[type]) {
+    return `A ${type} needs at least ${MIN_SHAPE_VERTEX_COUNTS[type]} points.`;
+  }
+  const isTooLarge = listAllPoints(geometry).length > MAX_SHAPE_VERTEX_COUNT;
+  return isTooLarge ? 'A shape can have at most 100,000 points.' : null;
+}

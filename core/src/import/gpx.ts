@@ -1,0 +1,84 @@
+import type { FormatReader, SourceFeature, SourceGeometry, SourcePoint } from './features';
+import { extractOnxNotes } from './notes';
+import { parseDecimal, parseMagnitude, parseTimestamp } from './values';
+import { findChild, getChildText, getDescendantText, type XmlElement } from './xml';
+
+/** Reads GPX 1.0 and 1.1. Points are converted as they arrive, so no tree of them is built. */
+export function createGpxReader(): FormatReader {
+  const features: SourceFeature[] = [];
+  let points: SourcePoint[] = [];
+  let segmentIndex = 0;
+
+  function addFeature(element: XmlElement, type: SourceGeometry['type']): void {
+    features.push(readFeature(element, { type, points }));
+    points = [];
+    segmentIndex = 0;
+  }
+
+  return {
+    consumeElement(element) {
+      switch (element.name) {
+        case 'trkpt':
+        case 'rtept':
+          points.push(readPoint(element, segmentIndex));
+          return true;
+        case 'trkseg':
+          if (points.at(-1)?.segmentIndex === segmentIndex) segmentIndex += 1;
+          return true;
+        case 'trk':
+          addFeature(element, 'track');
+          return true;
+        case 'rte':
+          // GPX has no polygons. onX writes one as a route of this type.
+          addFeature(element, getChildText(element, 'type') === 'Area' ? 'polygon' : 'line');
+          return true;
+        case 'wpt':
+          features.push(readFeature(element, { type: 'point', points: [readPoint(element, 0)] }));
+          return true;
+        default:
+          return false;
+      }
+    },
+    finishDocument: () => ({ features, warnings: [] }),
+  };
+}
+
+function readPoint(element: XmlElement, segmentIndex: number): SourcePoint {
+  const extensions = findChild(element, 'extensions');
+  return {
+    segmentIndex,
+    t: parseTimestamp(getChildText(element, 'time')),
+    lat: parseDecimal(element.attributes.lat) ?? NaN,
+    lon: parseDecimal(element.attributes.lon) ?? NaN,
+    altM: parseDecimal(getChildText(element, 'ele')),
+    accuracyM: parseMagnitude(getChildText(extensions, 'accuracy')),
+    speedMps: parseMagnitude(
+      getChildText(element, 'speed') || getDescendantText(extensions, 'speed'),
+    ),
+  };
+}
+
+function readFeature(element: XmlElement, geometry: SourceGeometry): SourceFeature {
+  const extensions = findChild(element, 'extensions');
+  const symbol = getChildText(element, 'sym');
+  // onX, OsmAnd, Gaia GPS and Organic Maps write `color`; Garmin writes `DisplayColor`.
+  const color =
+    getDescendantText(extensions, 'color') || getDescendantText(extensions, 'DisplayColor');
+  // Garmin puts a waypoint's colour in its symbol, as in "Flag, Blue".
+  const [, symbolColor = ''] = symbol.split(', ');
+  const notes = new Set([
+    extractOnxNotes(getChildText(element, 'desc')),
+    getChildText(element, 'cmt'),
+  ]);
+  return {
+    name: getChildText(element, 'name'),
+    notes: [...notes].join('\n').trim(),
+    style: {
+      icon: getChildText(extensions, 'icon') || symbol,
+      pointColor: color || symbolColor,
+      lineColor: color,
+    },
+    geometries: [geometry],
+    embeddedRecordJson: getChildText(extensions, 'record'),
+  };
+}

@@ -1,0 +1,130 @@
+import type { FormatReader, SourceFeature } from './features';
+import { readGeometries } from './kmlGeometry';
+import { readStyleReference, resolveStyle, type StyleReference } from './kmlStyles';
+import { convertDescriptionToText, extractOnxNotes } from './notes';
+import type { ImportWarning } from './result';
+import { findChild, findDescendants, getChildText, getText, type XmlElement } from './xml';
+
+const STYLE_ELEMENT_NAMES = ['Style', 'StyleMap', 'CascadingStyle'];
+const IMAGE_TAG_PATTERN = /<img\s/i;
+
+type Placemark = Omit<SourceFeature, 'style'> & { styleReference: StyleReference };
+
+/** @param hasOtherDocuments Whether the archive holds documents that a relative link may name. */
+export function createKmlReader(hasOtherDocuments: boolean): FormatReader {
+  const placemarks: Placemark[] = [];
+  const sharedStyles = new Map<string, StyleReference>();
+  const warnings: ImportWarning[] = [];
+
+  function skipElement(element: XmlElement, defaultName: string, reason: string): void {
+    warnings.push({
+      kind: 'skipped',
+      subject: getChildText(element, 'name') || defaultName,
+      reason,
+    });
+  }
+
+  function addPlacemark(element: XmlElement): void {
+    const data = readExtendedData(element);
+    const placemark = readPlacemark(element, data);
+    placemarks.push(placemark);
+    if ([getChildText(element, 'description'), ...data.values()].some(hasImage)) {
+      const subject = placemark.name || 'Unnamed';
+      warnings.push({ kind: 'shortened', subject, reason: "Its photos aren't imported." });
+    }
+  }
+
+  return {
+    consumeElement(element) {
+      const id = element.attributes.id ?? element.attributes['kml:id'];
+      if (id !== undefined && STYLE_ELEMENT_NAMES.includes(element.name)) {
+        sharedStyles.set(id, readStyleReference(element));
+      }
+      switch (element.name) {
+        case 'Placemark':
+          addPlacemark(element);
+          return true;
+        case 'NetworkLink':
+          if (hasOtherDocuments && isRelativeLink(element)) return true;
+          skipElement(
+            element,
+            'Network link',
+            'It only links to another file. Download that file and import it.',
+          );
+          return true;
+        case 'GroundOverlay':
+        case 'PhotoOverlay':
+          skipElement(
+            element,
+            'Image overlay',
+            "It is an image overlay, which Sidehill can't show.",
+          );
+          return true;
+        default:
+          return false;
+      }
+    },
+    // A shared style may come after the placemarks that use it.
+    finishDocument: () => ({
+      features: placemarks.map(({ styleReference, ...feature }) => ({
+        ...feature,
+        style: resolveStyle(styleReference, sharedStyles),
+      })),
+      warnings,
+    }),
+  };
+}
+
+/** onX writes its `notes`, `icon` and `color` as ExtendedData, and has no styles. */
+function readPlacemark(element: XmlElement, data: Map<string, string>): Placemark {
+  const { ownStyle, sharedStyleId } = readStyleReference(element);
+  const color = data.get('color') ?? '';
+  return {
+    name: getChildText(element, 'name') || (data.get('name') ?? data.get('NAME') ?? ''),
+    notes: readNotes(element, data),
+    styleReference: {
+      ownStyle: {
+        icon: data.get('icon') ?? ownStyle.icon,
+        pointColor: ownStyle.pointColor || color,
+        lineColor: ownStyle.lineColor || color,
+      },
+      sharedStyleId,
+    },
+    geometries: readGeometries(element),
+    embeddedRecordJson: getChildText(findChild(element, 'ExtendedData'), 'record'),
+  };
+}
+
+/** Without a description, Google Earth shows the attribute table, so that becomes the notes. */
+function readNotes(placemark: XmlElement, data: Map<string, string>): string {
+  const description = getChildText(placemark, 'description');
+  if (description) return convertDescriptionToText(description);
+  const onxNotes = data.get('notes');
+  if (onxNotes !== undefined) return extractOnxNotes(onxNotes);
+  return [...data]
+    .filter(([, value]) => value !== '' && !hasImage(value))
+    .map(([key, value]) => `${key}: ${value}`)
+    .join('\n');
+}
+
+function readExtendedData(placemark: XmlElement): Map<string, string> {
+  const extendedData = findChild(placemark, 'ExtendedData');
+  const fields = [
+    ...findDescendants(extendedData, 'Data'),
+    ...findDescendants(extendedData, 'SimpleData'),
+  ];
+  return new Map(
+    fields.map((field) => [
+      field.attributes.name ?? '',
+      getText(findChild(field, 'value') ?? field),
+    ]),
+  );
+}
+
+function isRelativeLink(networkLink: XmlElement): boolean {
+  return findDescendants(networkLink, 'href').every(({ text }) => !text.includes('://'));
+}
+
+function hasImage(html: string): boolean {
+  return IMAGE_TAG_PATTERN.test(html);
+}

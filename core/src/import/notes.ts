@@ -1,0 +1,53 @@
+import { decodeHTMLStrict } from 'entities';
+import { Parser } from 'htmlparser2';
+
+const ONX_NOTES_START = /^name=.*\nnotes=/;
+const ONX_NOTES_END = '\nid=';
+const MAX_ONX_NESTING_DEPTH = 10;
+
+/** Text with other words in angle brackets, such as "<Big Eight>", is not treated as HTML. */
+const HTML_TAG_PATTERN = /<\/?(a|b|br|div|font|h\d|html|i|img|li|p|span|strong|table)[\s/>]/i;
+const LINE_BREAK_TAG_PATTERN = /^(br|div|h\d|li|p|tr)$/;
+const CELL_TAG_PATTERN = /^t[dh]$/;
+const HIDDEN_TAG_PATTERN = /^(script|style|title)$/;
+
+/**
+ * Returns the `notes` value of onX's `key=value` description, and any other text unchanged. onX
+ * nests the whole block in `notes` each time it imports its own export.
+ */
+export function extractOnxNotes(description: string): string {
+  let notes = description;
+  for (let depth = 0; depth < MAX_ONX_NESTING_DEPTH && ONX_NOTES_START.test(notes); depth++) {
+    const endIndex = notes.lastIndexOf(ONX_NOTES_END);
+    notes = (endIndex === -1 ? notes : notes.slice(0, endIndex)).replace(ONX_NOTES_START, '');
+  }
+  return notes.trim();
+}
+
+/** Returns the text that Google Earth shows for a KML description, which may be HTML. */
+export function convertDescriptionToText(description: string): string {
+  if (!HTML_TAG_PATTERN.test(description)) return decodeHTMLStrict(description);
+
+  let text = '';
+  let isHidden = false;
+  new Parser({
+    onopentagname(name) {
+      isHidden = HIDDEN_TAG_PATTERN.test(name);
+      if (LINE_BREAK_TAG_PATTERN.test(name)) text += '\n';
+    },
+    ontext(content) {
+      if (!isHidden) text += content.replaceAll('\n', ' ');
+    },
+    onclosetag(name) {
+      isHidden = false;
+      if (LINE_BREAK_TAG_PATTERN.test(name)) text += '\n';
+      if (CELL_TAG_PATTERN.test(name)) text += ' ';
+    },
+  }).end(description);
+
+  return text
+    .split('\n')
+    .map((line) => line.replace(/\s+/g, ' ').trim())
+    .filter(Boolean)
+    .join('\n');
+}

@@ -1,0 +1,67 @@
+import { createContentId } from '../exchange';
+import type { SourceDocument, SourceFeature, SourceGeometry } from './features';
+import { cleanGeometry, countInvalidPoints, findSkipReason } from './geometryRules';
+import { createRecord } from './recordFields';
+import type { ImportedRecord, ImportResult, ImportWarning } from './result';
+import { restoreSidehillFields } from './sidehillFields';
+import { fitText } from './textRules';
+
+const DEFAULT_NAMES = {
+  point: 'Imported marker',
+  line: 'Imported line',
+  polygon: 'Imported area',
+  track: 'Imported track',
+};
+const NO_GEOMETRY: SourceGeometry = { type: 'point', points: [] };
+
+/** Turns each geometry of each feature into a record or a warning. */
+export function buildImportResult(documents: SourceDocument[]): ImportResult {
+  const warnings: ImportWarning[] = documents.flatMap((document) => document.warnings);
+  const recordsById = new Map<string, ImportedRecord>();
+  const occurrenceCounts = new Map<string, number>();
+
+  function addGeometry(feature: SourceFeature, sourceGeometry: SourceGeometry): void {
+    const geometry = cleanGeometry(sourceGeometry);
+    const { name, notes, reasons } = fitText(
+      feature.name,
+      feature.notes,
+      DEFAULT_NAMES[geometry.type],
+    );
+    const skipReason = findSkipReason(geometry);
+    if (skipReason !== null) {
+      warnings.push({ kind: 'skipped', subject: name, reason: skipReason });
+      return;
+    }
+    const invalidCount = countInvalidPoints(sourceGeometry);
+    if (invalidCount > 0)
+      reasons.push(`The coordinates of ${invalidCount} of its points aren't valid.`);
+    for (const reason of reasons) warnings.push({ kind: 'shortened', subject: name, reason });
+
+    const contentId = createContentId(name, geometry.points);
+    const occurrenceIndex = occurrenceCounts.get(contentId) ?? 0;
+    occurrenceCounts.set(contentId, occurrenceIndex + 1);
+    const id =
+      occurrenceIndex === 0 ? contentId : createContentId(name, geometry.points, occurrenceIndex);
+
+    const standard = createRecord({ id, name, notes }, geometry, feature.style);
+    const restored = restoreSidehillFields(standard, contentId, feature.embeddedRecordJson);
+    // A copy made in another app carries the embedded id of its original.
+    const imported = recordsById.has(restored.record.id) ? standard : restored;
+    recordsById.set(imported.record.id, imported);
+  }
+
+  for (const feature of documents.flatMap((document) => document.features)) {
+    const geometries = feature.geometries.length > 0 ? feature.geometries : [NO_GEOMETRY];
+    for (const geometry of geometries) addGeometry(feature, geometry);
+  }
+  return { ...groupRecords([...recordsById.values()]), warnings };
+}
+
+function groupRecords(records: ImportedRecord[]): Omit<ImportResult, 'warnings'> {
+  return {
+    markers: records.flatMap(({ type, record }) => (type === 'marker' ? [record] : [])),
+    tracks: records.flatMap(({ type, record }) => (type === 'track' ? [record] : [])),
+    shapes: records.flatMap(({ type, record }) => (type === 'shape' ? [record] : [])),
+    favorites: records.flatMap(({ type, record }) => (type === 'favorite' ? [record] : [])),
+  };
+}
