@@ -28,7 +28,18 @@ export function connectDatabase(
   pool.on('error', handleError);
   pool.on('acquire', (client) => client.on('error', handleError));
   pool.on('release', (_error, client) => client.off('error', handleError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+
+  const database = drizzle({ client: pool, casing: 'snake_case' });
+  // Drizzle never releases a client whose BEGIN failed, so each restart would shrink the pool.
+  database.transaction = async (task, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: 'snake_case' }).transaction(task, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 export function closeDatabase(database: Database): Promise<void> {

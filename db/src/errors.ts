@@ -18,3 +18,12 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   const code = 'code' in cause ? String(cause.code) : '';
   return UNAVAILABLE_CODE_PATTERN.test(code) || UNAVAILABLE_MESSAGE_PATTERN.test(cause.message);
 }
+
+/** Returns the error to print in a terminal: the driver's own, or one that names DATABASE_URL. */
+export function toOperatorError(error: unknown): Error {
+  const cause = unwrapQueryError(error);
+  if (isDatabaseUnavailable(error)) {
+    return new Error(`PostgreSQL at DATABASE_URL is unavailable (${String(cause)})`, { cause });
+  }
+  return cause instanceof Error ? cause : new Error(String(cause));
+}

@@ -1,5 +1,5 @@
 import { closeDatabase, connectDatabase, type Database } from './connection';
-import { isDatabaseUnavailable, unwrapQueryError } from './errors';
+import { toOperatorError } from './errors';
 import { migrateDatabase } from './migrate';
 
 /** Runs a command-line `task` on the migrated database at DATABASE_URL, then closes it. */
@@ -13,10 +13,7 @@ export async function withDatabase<Result>(
     await migrateDatabase(database);
     return await task(database);
   } catch (error) {
-    const cause = unwrapQueryError(error);
-    throw isDatabaseUnavailable(error)
-      ? new Error(`PostgreSQL at DATABASE_URL is unavailable (${String(cause)})`, { cause })
-      : cause;
+    throw toOperatorError(error);
   } finally {
     await closeDatabase(database);
   }

@@ -52,6 +52,7 @@ export async function startServerProcess(
     revokeSessions: bindControl('revokeSessions'),
     readSignInMail: bindControl('readSignInMail'),
     shiftClock: bindControl('shiftClock'),
+    importPlaces: bindControl('importPlaces'),
     restart,
     async kill() {
       child.kill('SIGKILL');

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { AccountSettings, PlanStatus, Session, User } from '@sidehill/core/account';
+import type { Place } from '@sidehill/core/search';
 import { users } from '@sidehill/db/schema/accounts';
+import { importPlaces } from '@sidehill/ingest/places/importPlaces';
 import { setPlan } from '@sidehill/server/account/users';
 import { hashPassword } from '@sidehill/server/auth/passwords';
 import { createSession, deleteUserSessions } from '@sidehill/server/auth/sessions';
@@ -30,6 +32,8 @@ export interface TestControls {
   readSignInMail(email: string): Promise<Mail & { link: string; code: string }>;
   /** Adds `durationMs` to the server's time, without firing timers. */
   shiftClock(durationMs: number): Promise<void>;
+  /** Adds `places` to the gazetteer and returns their count. */
+  importPlaces(places: Place[]): Promise<number>;
 }
 
 export function createTestControls(
@@ -68,6 +72,7 @@ export function createTestControls(
         ? Promise.resolve({ ...mail, link, code })
         : Promise.reject(new Error(`The inbox has no sign-in mail to ${email}`));
     },
+    importPlaces: (places) => importPlaces(database, places),
     shiftClock: (durationMs) => Promise.resolve(clock.shiftTime(durationMs)),
   };
 }

@@ -18,3 +18,8 @@ export function createShutdownHooks(): ShutdownHooks {
     },
   };
 }
+
+/** The listeners stay, because npm forwards a Ctrl-C that the process has already received. */
+export function waitForShutdownSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}

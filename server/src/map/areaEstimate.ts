@@ -1,0 +1,65 @@
+import { setImmediate } from 'node:timers/promises';
+import type { BoundingBox } from '@sidehill/core/geodesy';
+import {
+  type AreaDefinition,
+  type AreaEstimate,
+  countAreaTiles,
+  listAreaTileRanges,
+  MAX_AREA_TILE_COUNT,
+} from '@sidehill/core/offline';
+import { getTileRange, STYLE_TILESETS } from '@sidehill/core/tiles';
+import { GLYPH_BYTE_COUNT } from '../glyphs/glyphRanges';
+import { HttpError } from '../http/errors';
+import type { Tileset } from './tileset';
+import type { TilesetCatalog } from './tilesetCatalog';
+
+/** A tile at this zoom is about 7 km wide at 45° latitude. */
+const COVERAGE_ZOOM = 12;
+
+/** @throws HttpError if the area has too many tiles or no map data. */
+export async function estimateArea(
+  catalog: TilesetCatalog,
+  area: AreaDefinition,
+): Promise<AreaEstimate> {
+  const tileCount = countAreaTiles(area);
+  if (tileCount > MAX_AREA_TILE_COUNT) {
+    const message =
+      `This area has ${tileCount.toLocaleString('en-US')} tiles, and the limit is ` +
+      `${MAX_AREA_TILE_COUNT.toLocaleString('en-US')}. Choose a smaller area or less detail.`;
+    throw new HttpError(422, 'too_many_tiles', message);
+  }
+  assertCoverage(catalog, area);
+
+  let byteCount = GLYPH_BYTE_COUNT;
+  for (const { tilesetName, range } of listAreaTileRanges(area)) {
+    for (let x = range.minX; x <= range.maxX; x++) {
+      const column = { ...range, minX: x, maxX: x };
+      byteCount += catalog.findTileset(tilesetName)?.measureByteCount(column) ?? 0;
+      // SQLite reads are synchronous, so other requests run between columns.
+      await setImmediate();
+    }
+  }
+  return { byteCount, tileCount };
+}
+
+function assertCoverage(catalog: TilesetCatalog, { bbox, style }: AreaDefinition): void {
+  const coveringNames = STYLE_TILESETS[style].filter((name) => {
+    const tileset = catalog.findTileset(name);
+    return tileset && hasDataWithin(tileset, bbox);
+  });
+  if (coveringNames.length === 0) {
+    throw new HttpError(422, 'outside_coverage', "This area is outside Sidehill's map coverage.");
+  }
+  if (style === 'satellite' && !coveringNames.includes('satellite')) {
+    const message = "This area is outside Sidehill's satellite coverage. Choose Topo instead.";
+    throw new HttpError(422, 'outside_coverage', message);
+  }
+}
+
+/** The bounds alone are not enough: they also span the gap between two separate regions. */
+function hasDataWithin(tileset: Tileset, bbox: BoundingBox): boolean {
+  const [west, south, east, north] = tileset.bounds;
+  const intersectsBounds = bbox[0] < east && bbox[1] < north && bbox[2] > west && bbox[3] > south;
+  const range = getTileRange(bbox, Math.min(COVERAGE_ZOOM, tileset.maxZoom));
+  return intersectsBounds && tileset.hasTiles(range);
+}
