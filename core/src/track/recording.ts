@@ -8,9 +8,12 @@ import {
   startNextSegment,
 } from './fixFilter';
 import { accumulatePoint, EMPTY_TRACK_ACCUMULATOR, type TrackAccumulator } from './statistics';
+import { EMPTY_TRACK_SUMMARY, extendTrackSummary, type TrackSummary } from './summary';
 
 /** Allows for a phone clock that is ahead of the receiver's. */
 const CLOCK_TOLERANCE_MS = 30_000;
+/** Recent points are merged into the summary after this many. */
+const SUMMARY_INTERVAL_POINT_COUNT = 250;
 
 export interface Recording {
   trackId: string;
@@ -21,6 +24,9 @@ export interface Recording {
   pointCount: number;
   filter: FixFilter;
   accumulator: TrackAccumulator;
+  /** Covers the track up to the first of `recentPoints`, and rarely changes. */
+  summary: TrackSummary;
+  recentPoints: TrackPoint[];
 }
 
 export function createRecording(trackId: string, nowMs: number): Recording {
@@ -32,6 +38,8 @@ export function createRecording(trackId: string, nowMs: number): Recording {
     pointCount: 0,
     filter: createFixFilter(),
     accumulator: EMPTY_TRACK_ACCUMULATOR,
+    summary: EMPTY_TRACK_SUMMARY,
+    recentPoints: [],
   };
 }
 
@@ -46,22 +54,29 @@ export function changeRecordingState(
   return { ...recording, state, stateChangedAtMs: nowMs, filter };
 }
 
-/** Returns the recording after `fix`, and the point to store if the fix became one. */
-export function recordFix(
+/** Returns the recording after `fixes`, which are in time order, and the points that they added. */
+export function recordFixes(
   recording: Recording,
-  fix: GpsFix,
-): { recording: Recording; point: TrackPoint | null } {
-  // The system delivers its cached position first, which can be from before the start or a pause.
-  const isStale = fix.timeMs < recording.stateChangedAtMs - CLOCK_TOLERANCE_MS;
-  if (recording.state === 'paused' || isStale) return { recording, point: null };
+  fixes: readonly GpsFix[],
+): { recording: Recording; points: TrackPoint[] } {
+  const points: TrackPoint[] = [];
+  if (recording.state === 'paused') return { recording, points };
 
-  const { filter, point } = filterFix(recording.filter, fix);
-  if (!point) return { recording: { ...recording, filter }, point };
-  const accumulator = accumulatePoint(recording.accumulator, point);
-  return {
-    recording: { ...recording, filter, accumulator, pointCount: recording.pointCount + 1 },
-    point,
-  };
+  // The system delivers its cached position first, which can be from before the start or a pause.
+  const earliestMs = recording.stateChangedAtMs - CLOCK_TOLERANCE_MS;
+  let current = recording;
+  for (const fix of fixes.filter(({ timeMs }) => timeMs >= earliestMs)) {
+    const { filter, point } = filterFix(current.filter, fix);
+    current = { ...(point ? appendPoint(current, point) : current), filter };
+    if (point) points.push(point);
+  }
+  return { recording: current, points };
+}
+
+/** Returns the index of the first of `recentPoints` in a recording of `pointCount` points. */
+export function getFirstRecentPointIndex(pointCount: number): number {
+  const lastIndex = Math.max(0, pointCount - 1);
+  return lastIndex - (lastIndex % SUMMARY_INTERVAL_POINT_COUNT);
 }
 
 /** Returns the time at which the track ends if it is saved at `nowMs`. */
@@ -80,5 +95,22 @@ export function getTrackFields(
     state: 'saved',
     startedAt: new Date(recording.startedAtMs).toISOString(),
     endedAt: new Date(getRecordingEndMs(recording, nowMs)).toISOString(),
+  };
+}
+
+function appendPoint(recording: Recording, point: TrackPoint): Recording {
+  const accumulator = accumulatePoint(recording.accumulator, point);
+  const recentPoints = [...recording.recentPoints, point];
+  const extended = {
+    ...recording,
+    accumulator,
+    recentPoints,
+    pointCount: recording.pointCount + 1,
+  };
+  if (recentPoints.length <= SUMMARY_INTERVAL_POINT_COUNT) return extended;
+  return {
+    ...extended,
+    summary: extendTrackSummary(recording.summary, recentPoints),
+    recentPoints: [point],
   };
 }

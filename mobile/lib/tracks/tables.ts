@@ -16,8 +16,6 @@ export const recordings = sqliteTable('recordings', {
   pointCount: integer().notNull(),
   filter: text({ mode: 'json' }).$type<FixFilter>().notNull(),
   accumulator: text({ mode: 'json' }).$type<TrackAccumulator>().notNull(),
-  /** The index of the last point that the track's summary covers. */
-  recentPointIndex: integer().notNull(),
 });
 
 export const trackSummaries = sqliteTable('track_summaries', {

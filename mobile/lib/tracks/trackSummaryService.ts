@@ -1,9 +1,8 @@
 import type { TrackSummary } from '@sidehill/core/track';
-import { eq, sql } from 'drizzle-orm';
 import { createStore } from 'zustand/vanilla';
 import type { AccountDatabase } from '@/lib/database/accountDatabase';
 import type { ReadonlyStore } from '@/lib/services/store';
-import { trackSummaries } from './tables';
+import { deleteSummaryRow, readOutlineJson, readSummaryRow, writeSummaryRow } from './summaryRows';
 
 export interface TrackSummaryState {
   /** Each TrackOutline as JSON, which is how the native map takes it, so none is ever parsed. */
@@ -20,38 +19,21 @@ export interface TrackSummaryService {
 }
 
 export function createTrackSummaryService(database: AccountDatabase): TrackSummaryService {
-  const store = createStore<TrackSummaryState>(() => ({ outlineJsonByTrackId: readOutlines() }));
-
-  function readOutlines(): Map<string, string> {
-    const rows = database
-      .select({ trackId: trackSummaries.trackId, json: sql<string>`${trackSummaries.outline}` })
-      .from(trackSummaries)
-      .all();
-    return new Map(rows.map(({ trackId, json }) => [trackId, json]));
-  }
+  const store = createStore<TrackSummaryState>(() => ({
+    outlineJsonByTrackId: readOutlineJson(database),
+  }));
 
   return {
     store,
-    readSummary(trackId) {
-      const { distanceM, outline, profile } = trackSummaries;
-      return database
-        .select({ distanceM, outline, profile })
-        .from(trackSummaries)
-        .where(eq(trackSummaries.trackId, trackId))
-        .get();
-    },
+    readSummary: (trackId) => readSummaryRow(database, trackId),
     saveSummary(trackId, summary) {
-      database
-        .insert(trackSummaries)
-        .values({ trackId, ...summary })
-        .onConflictDoUpdate({ target: trackSummaries.trackId, set: summary })
-        .run();
+      writeSummaryRow(database, trackId, summary);
       const outlineJsonByTrackId = new Map(store.getState().outlineJsonByTrackId);
       outlineJsonByTrackId.set(trackId, JSON.stringify(summary.outline));
       store.setState({ outlineJsonByTrackId });
     },
     deleteSummary(trackId) {
-      database.delete(trackSummaries).where(eq(trackSummaries.trackId, trackId)).run();
+      deleteSummaryRow(database, trackId);
       const outlineJsonByTrackId = new Map(store.getState().outlineJsonByTrackId);
       outlineJsonByTrackId.delete(trackId);
       store.setState({ outlineJsonByTrackId });

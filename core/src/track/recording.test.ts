@@ -1,0 +1,43 @@
+import { simulateRoute } from '@sidehill/dev/testing/gpsSimulation';
+import { describe, expect, it } from 'vitest';
+import {
+  changeRecordingState,
+  createRecording,
+  getFirstRecentPointIndex,
+  getTrackFields,
+  recordFixes,
+} from './recording';
+
+const ROUTE = simulateRoute(6000);
+const START_MS = ROUTE[0]!.timeMs;
+const NEW_RECORDING = createRecording('track', START_MS);
+
+describe('recording', () => {
+  it('records nothing while paused', () => {
+    const paused = changeRecordingState(NEW_RECORDING, 'paused', START_MS);
+
+    expect(recordFixes(paused, ROUTE).points).toEqual([]);
+  });
+
+  it('ignores fixes from a pause that are delivered after it', () => {
+    const { recording } = recordFixes(NEW_RECORDING, ROUTE.slice(0, 81));
+    const paused = changeRecordingState(recording, 'paused', ROUTE[80]!.timeMs);
+    const resumed = changeRecordingState(paused, 'recording', ROUTE[900]!.timeMs);
+
+    expect(recordFixes(resumed, ROUTE.slice(81, 880)).points).toEqual([]);
+  });
+
+  it('ends a paused track at the pause', () => {
+    const paused = changeRecordingState(NEW_RECORDING, 'paused', START_MS + 60_000);
+
+    expect(getTrackFields(paused, START_MS + 3_600_000).endedAt).toBe('2026-10-24T13:01:00.000Z');
+  });
+
+  it.each([0, 1, 250, 251, 252, 501])('locates the recent points among %d points', (pointCount) => {
+    const fixes = simulateRoute(20_000, { speedMps: 5 }).slice(0, pointCount);
+
+    const { recording, points } = recordFixes(NEW_RECORDING, fixes);
+
+    expect(points.slice(getFirstRecentPointIndex(pointCount))).toEqual(recording.recentPoints);
+  });
+});

@@ -1,0 +1,83 @@
+import type { TrackPoint } from '@sidehill/core/records';
+import {
+  EMPTY_TRACK_SUMMARY,
+  getFirstRecentPointIndex,
+  type Recording,
+} from '@sidehill/core/track';
+import { and, eq, getTableColumns, gte } from 'drizzle-orm';
+import type { AccountDatabase } from '@/lib/database/accountDatabase';
+import { trackPoints } from '@/lib/records/tables';
+import { deleteSummaryRow, readSummaryRow, writeSummaryRow } from './summaryRows';
+import { recordings } from './tables';
+
+/** No method's cost depends on the length of the track, except that of `discardRecording`. */
+export interface RecordingStorage {
+  loadRecording(): Recording | null;
+  /**
+   * Commits `recording` and its last points, `newPoints`, together. If it throws, the points are
+   * kept in memory and written by the next call.
+   */
+  writeRecording(recording: Recording, newPoints: TrackPoint[]): void;
+  /** Removes the recording, and keeps its points for the saved track. */
+  finishRecording(trackId: string): void;
+  discardRecording(trackId: string): void;
+}
+
+export function createRecordingStorage(database: AccountDatabase): RecordingStorage {
+  let storedSummary = EMPTY_TRACK_SUMMARY;
+  let unwrittenPoints: TrackPoint[] = [];
+
+  function readPointsFrom(recordingTrackId: string, firstIndex: number): TrackPoint[] {
+    const { trackId, pointIndex, ...pointColumns } = getTableColumns(trackPoints);
+    return database
+      .select(pointColumns)
+      .from(trackPoints)
+      .where(and(eq(trackId, recordingTrackId), gte(pointIndex, firstIndex)))
+      .orderBy(pointIndex)
+      .all();
+  }
+
+  function finishRecording(trackId: string): void {
+    database.delete(recordings).where(eq(recordings.trackId, trackId)).run();
+  }
+
+  return {
+    loadRecording() {
+      const row = database.select().from(recordings).get();
+      if (!row) return null;
+      storedSummary = readSummaryRow(database, row.trackId) ?? EMPTY_TRACK_SUMMARY;
+      const recentPoints = readPointsFrom(row.trackId, getFirstRecentPointIndex(row.pointCount));
+      return { ...row, summary: storedSummary, recentPoints };
+    },
+    writeRecording({ summary, recentPoints, ...row }, newPoints) {
+      const { trackId, pointCount } = row;
+      unwrittenPoints = [...unwrittenPoints, ...newPoints];
+      database.transaction(() => {
+        unwrittenPoints.forEach((point, offset) => {
+          const pointIndex = pointCount - unwrittenPoints.length + offset;
+          database
+            .insert(trackPoints)
+            .values({ ...point, trackId, pointIndex })
+            .run();
+        });
+        database
+          .insert(recordings)
+          .values(row)
+          .onConflictDoUpdate({ target: recordings.trackId, set: row })
+          .run();
+        if (summary !== storedSummary) writeSummaryRow(database, trackId, summary);
+      });
+      storedSummary = summary;
+      unwrittenPoints = [];
+    },
+    finishRecording,
+    discardRecording(trackId) {
+      database.transaction(() => {
+        database.delete(trackPoints).where(eq(trackPoints.trackId, trackId)).run();
+        finishRecording(trackId);
+        deleteSummaryRow(database, trackId);
+      });
+      unwrittenPoints = [];
+    },
+  };
+}
