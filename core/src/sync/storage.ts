@@ -32,7 +32,7 @@ export interface RecordStorage {
   listReferencedAttachments(): Promise<AttachmentKey[]>;
 }
 
-/** Immutable JPEG photos and track points. A write is atomic, and replaces any earlier copy. */
+/** Immutable JPEG photos and track points. `hasAttachment` is false until a write is complete. */
 export interface AttachmentStorage {
   hasAttachment(key: AttachmentKey): Promise<boolean>;
   readPhoto(photoId: string): Promise<ArrayBuffer>;
