@@ -1,11 +1,11 @@
-import { calculateDistanceM } from '../geodesy';
+import { calculateDistanceM, type Position } from '../geodesy';
 import type { TrackPoint } from '../records';
 
 /** About one sample for every two points of a phone's width. */
 const MAX_SAMPLE_COUNT = 200;
 const INTERVAL_COUNT = 50;
 
-export interface ElevationSample {
+export interface ElevationSample extends Position {
   /** The distance along the track. */
   distanceM: number;
   altM: number;
@@ -16,7 +16,7 @@ export function createElevationProfile(points: readonly TrackPoint[]): Elevation
   return extendElevationProfile([], 0, points);
 }
 
-/** Appends `points`, of which the first lies `startDistanceM` along the track. */
+/** @param points starts with the last point that `profile` covers, at `startDistanceM`. */
 export function extendElevationProfile(
   profile: readonly ElevationSample[],
   startDistanceM: number,
@@ -29,7 +29,9 @@ export function extendElevationProfile(
     if (previous?.segmentIndex === point.segmentIndex) {
       distanceM += calculateDistanceM(previous, point);
     }
-    if (point.altM !== null) samples.push({ distanceM, altM: point.altM });
+    const { lat, lon, altM } = point;
+    const isNew = index > 0 || profile.length === 0;
+    if (isNew && altM !== null) samples.push({ lat, lon, distanceM, altM });
   });
   return downsampleProfile(samples);
 }
