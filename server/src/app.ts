@@ -14,7 +14,6 @@ import { createSearchRoutes } from './search/routes';
 import { createShareRoutes } from './share/routes';
 import { createSyncRoutes } from './sync/routes';
 import { createTrackPointRoutes } from './trackPoints/routes';
-import { createWeatherRoutes } from './weather/routes';
 
 export function createApp(dependencies: AppDependencies): Router {
   const app = createRouter();
@@ -34,7 +33,6 @@ export function createApp(dependencies: AppDependencies): Router {
   app.route('/', createPhotoRoutes(dependencies));
   app.route('/', createTrackPointRoutes(dependencies));
   app.route('/', createShareRoutes(dependencies));
-  app.route('/', createWeatherRoutes(dependencies));
   app.route('/', createSearchRoutes(dependencies));
   publishOpenApiDocument(app, dependencies.publicUrl);
   app.route('/', createDesktopAppRoutes(dependencies));
