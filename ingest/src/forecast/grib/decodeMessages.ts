@@ -1,0 +1,99 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import type { BoundingBox } from '@sidehill/core/geodesy';
+import type { ModelGrid } from '@sidehill/db/forecasts/modelGrid';
+import { cropGrid } from '../cropGrid';
+import { loadGdal } from './gdal';
+import type { MessageHeader } from './messageHeader';
+
+/** GDAL's value for a node that a message's bitmap leaves out. */
+const GDAL_MISSING_VALUE = 9999;
+/** Writes the bands one after another as raw 32-bit floats. */
+const RAW_OUTPUT_OPTIONS = ['-of', 'ENVI', '-co', 'INTERLEAVE=BSQ', '-ot', 'Float32'];
+
+export interface GribMessage {
+  header: MessageHeader;
+  bytes: Buffer;
+}
+
+export interface DecodedMessages {
+  grid: ModelGrid;
+  /** For each message, its values in GRIB units, row by row. NaN is a missing value. */
+  bands: Float32Array[];
+}
+
+/** Decodes `messages`, which must share a grid, within `bounds` or else entirely. */
+export async function decodeMessages(
+  messages: GribMessage[],
+  bounds?: BoundingBox,
+): Promise<DecodedMessages> {
+  if (new Set(messages.map(({ header }) => header.gridDefinition)).size !== 1) {
+    throw new Error('the messages are not on one grid');
+  }
+  // gdal3.js opens only files.
+  const directory = await mkdtemp(path.join(tmpdir(), 'sidehill-grib-'));
+  try {
+    const filePath = path.join(directory, 'messages.grib2');
+    await writeFile(
+      filePath,
+      messages.map(({ bytes }) => bytes),
+    );
+    const isProjected = messages.some(({ header }) => header.isProjected);
+    const decoded = await decodeFile(filePath, isProjected, bounds);
+    if (decoded.bands.length !== messages.length) {
+      throw new Error(`${messages.length} messages decoded to ${decoded.bands.length} fields`);
+    }
+    return decoded;
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+async function decodeFile(
+  filePath: string,
+  isProjected: boolean,
+  bounds?: BoundingBox,
+): Promise<DecodedMessages> {
+  const gdal = await loadGdal();
+  const dataset = (await gdal.open(filePath)).datasets[0]!;
+  try {
+    const info = await gdal.getInfo(dataset);
+    const { grid, firstColumn, firstRow } = cropGrid(toModelGrid(info, isProjected), bounds);
+    const window = [firstColumn, firstRow, grid.columnCount, grid.rowCount].map(String);
+    // The output is in GDAL's in-memory file system, where the next call overwrites it.
+    const output = await gdal.gdal_translate(dataset, [
+      ...RAW_OUTPUT_OPTIONS,
+      '-srcwin',
+      ...window,
+    ]);
+    const values = new Float32Array((await gdal.getFileBytes(output)).buffer);
+    return { grid, bands: splitBands(values, grid.columnCount * grid.rowCount) };
+  } finally {
+    await gdal.close(dataset);
+  }
+}
+
+function toModelGrid(info: DatasetInfo, isProjected: boolean): ModelGrid {
+  const transform = info.coordinateTransform!;
+  const spacingX = transform[1]!;
+  const spacingY = transform[5]!;
+  return {
+    projectionWkt: isProjected ? info.projectionWkt! : null,
+    // GDAL's origin is the outer corner of a pixel, and a node is the pixel's centre.
+    firstX: transform[0]! + spacingX / 2,
+    firstY: transform[3]! + spacingY / 2,
+    spacingX,
+    spacingY,
+    columnCount: info.width!,
+    rowCount: info.height!,
+  };
+}
+
+function splitBands(values: Float32Array, nodeCount: number): Float32Array[] {
+  return Array.from({ length: values.length / nodeCount }, (_, bandIndex) =>
+    values
+      .subarray(bandIndex * nodeCount, (bandIndex + 1) * nodeCount)
+      .map((value) => (value === GDAL_MISSING_VALUE ? NaN : value)),
+  );
+}
