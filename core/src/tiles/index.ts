@@ -1,3 +1,4 @@
+export * from './terrarium';
 export * from './tileGrid';
 export * from './tilesets';
 export * from './vectorLayers';

@@ -6,6 +6,9 @@ export type RoadClass = (typeof ROAD_CLASSES)[number];
 export const STREAM_CLASSES = ['perennial', 'intermittent', 'ephemeral'] as const;
 export type StreamClass = (typeof STREAM_CLASSES)[number];
 
+export const LANDCOVER_CLASSES = ['forest', 'wetland'] as const;
+export type LandcoverClass = (typeof LANDCOVER_CLASSES)[number];
+
 export const LAND_CLASSES = [
   'blm',
   'usfs',
@@ -56,7 +59,7 @@ export interface VectorLayerProperties {
   trail: { name?: string };
   stream: { class: StreamClass; name?: string };
   water: { name?: string };
-  landcover: { class: 'forest' | 'wetland' };
+  landcover: { class: LandcoverClass };
   building: Record<string, never>;
   land: { class: LandClass; name?: string; access?: LandAccess; source: string };
   hunting_unit: { name: string; source: string };

@@ -1,0 +1,83 @@
+import { METERS_PER_FOOT } from '@sidehill/core/units';
+import type { GeoTIFFImage } from 'geotiff';
+import { toProj4 } from 'geotiff-geokeys-to-proj4';
+import {
+  type Block,
+  createBlockCache,
+  intersectWindows,
+  listBlocks,
+  type PixelWindow,
+} from '../raster/blocks';
+import { getCachedGeoTiff, loadBlockByteCounts } from '../raster/geoTiff';
+import type { RasterFile } from '../raster/rasterFile';
+
+/** Lower values are nodata markers, such as -9999, that the file does not declare. */
+const MIN_ELEVATION_M = -1000;
+const MAX_ELEVATION_M = 9000;
+const FOOT_UNIT_NAME = /ft|foot|feet/i;
+
+const getCachedBlock = createBlockCache<Float32Array>();
+
+/** Returns the coefficients of `elevationM = sample * scale + offsetM`. */
+async function readSampleScale(
+  file: RasterFile,
+  image: GeoTIFFImage,
+): Promise<{ scale: number; offsetM: number }> {
+  const band = (await image.getGDALMetadata(0)) as Partial<Record<string, string>> | null;
+  const unitName = (file.type === 'elevation' && file.elevationUnit) || band?.UNITTYPE;
+  let metersPerUnit = toProj4(image.getGeoKeys() ?? {}).conversionParameters.z;
+  if (unitName) metersPerUnit = FOOT_UNIT_NAME.test(unitName) ? METERS_PER_FOOT : 1;
+  return {
+    scale: Number(band?.SCALE ?? 1) * metersPerUnit,
+    offsetM: Number(band?.OFFSET ?? 0) * metersPerUnit,
+  };
+}
+
+async function decodeBlock(
+  file: RasterFile,
+  image: GeoTIFFImage,
+  block: Block,
+): Promise<Float32Array> {
+  const { left, top, width, height } = block;
+  const elevationsM = new Float32Array(width * height).fill(NaN);
+  const isSparse = (await loadBlockByteCounts(image))[block.index] === 0;
+  if (isSparse) return elevationsM;
+
+  const window = [left, top, left + width, top + height];
+  const samples = await image.readRasters({ window, samples: [0], interleave: true });
+  const { scale, offsetM } = await readSampleScale(file, image);
+  const noData = Math.fround(image.getGDALNoData() ?? NaN);
+  for (let index = 0; index < samples.length; index++) {
+    const sample = samples[index]!;
+    const elevationM = sample * scale + offsetM;
+    if (Math.fround(sample) === noData || elevationM < MIN_ELEVATION_M) continue;
+    if (elevationM > MAX_ELEVATION_M) {
+      throw new RangeError(
+        `elevation ${Math.round(elevationM)} m is above ${MAX_ELEVATION_M} m; if the file is in feet, set "elevationUnit": "feet"`,
+      );
+    }
+    elevationsM[index] = elevationM;
+  }
+  return elevationsM;
+}
+
+/** Returns the elevations of `window` in metres, with NaN for nodata and outside the image. */
+export async function readElevationWindow(
+  file: RasterFile,
+  window: PixelWindow,
+): Promise<Float32Array> {
+  const { image } = await getCachedGeoTiff(file.path);
+  const elevationsM = new Float32Array(window.width * window.height).fill(NaN);
+  for (const block of listBlocks(image, window)) {
+    const blockElevationsM = await getCachedBlock(`${file.hash}/${block.index}`, () =>
+      decodeBlock(file, image, block),
+    );
+    const { left, top, width, height } = intersectWindows(block, window);
+    for (let row = top; row < top + height; row++) {
+      const blockIndex = (row - block.top) * block.width + left - block.left;
+      const windowIndex = (row - window.top) * window.width + left - window.left;
+      elevationsM.set(blockElevationsM.subarray(blockIndex, blockIndex + width), windowIndex);
+    }
+  }
+  return elevationsM;
+}

@@ -1,0 +1,137 @@
+import {
+  type BoundingBox,
+  calculateDistanceM,
+  calculatePathBounds,
+  type LonLat,
+  toPosition,
+} from '@sidehill/core/geodesy';
+import type { GeoTIFFImage } from 'geotiff';
+import { intersectsBounds } from '../bounds';
+import { convertGeoKeysToCrs, createProjection } from '../crs';
+import { nameFileInErrors } from '../../fileErrors';
+import type { RasterSource } from '../sources';
+import { openGeoTiff } from './geoTiff';
+import { calculateZoomForResolution, getGridBounds, padGrid, type PixelGrid } from './pixelGrid';
+
+/** A file affects the map this far beyond its edge, in its own pixels, through interpolation. */
+export const KERNEL_RADIUS_PX = 2;
+/** A file affects the map this far beyond its edge, in map pixels, through blending. */
+export const BLEND_WIDTH_PX = 16;
+
+const PIXEL_IS_POINT = 2;
+const OUTLINE_SEGMENT_COUNT = 16;
+/** Losing up to 10% of a file's resolution is better than storing four times the tiles. */
+const ZOOM_TOLERANCE = 0.15;
+
+interface Georeference {
+  crs: string;
+  /** The outer corner of the first pixel, in the units of `crs`. */
+  originX: number;
+  originY: number;
+  pixelWidth: number;
+  /** Negative when the first row is the northernmost. */
+  pixelHeight: number;
+}
+
+interface Footprint {
+  bounds: BoundingBox;
+  resolutionM: number;
+  /** The lowest zoom that shows the file's full detail. */
+  nativeZoom: number;
+}
+
+export type RasterFile = RasterSource & Georeference & Footprint;
+
+function readGeoTransform({ fileDirectory }: GeoTIFFImage): Omit<Georeference, 'crs'> | undefined {
+  const matrix = fileDirectory.getValue('ModelTransformation');
+  if (matrix) {
+    if (matrix[1] || matrix[4]) throw new Error('the image is rotated; resample it with gdalwarp');
+    return {
+      originX: matrix[3]!,
+      originY: matrix[7]!,
+      pixelWidth: matrix[0]!,
+      pixelHeight: matrix[5]!,
+    };
+  }
+  const [pixelWidth, scaleY] = fileDirectory.getValue('ModelPixelScale') ?? [];
+  const [column = 0, row = 0, , x, y] = fileDirectory.getValue('ModelTiepoint') ?? [];
+  if (!pixelWidth || !scaleY || x === undefined || y === undefined) return undefined;
+  return {
+    originX: x - column * pixelWidth,
+    originY: y + row * scaleY,
+    pixelWidth,
+    pixelHeight: -scaleY,
+  };
+}
+
+function readGeoreference(image: GeoTIFFImage): Georeference {
+  const transform = readGeoTransform(image);
+  if (!transform) throw new Error('the file is not georeferenced: it has no origin or pixel size');
+  const geoKeys = image.getGeoKeys();
+  if (!geoKeys?.ProjectedCSTypeGeoKey && !geoKeys?.GeographicTypeGeoKey) {
+    throw new Error('the file is not georeferenced: it has no coordinate system');
+  }
+  const originOffsetPx = geoKeys.GTRasterTypeGeoKey === PIXEL_IS_POINT ? 0.5 : 0;
+  return {
+    ...transform,
+    crs: convertGeoKeysToCrs(geoKeys),
+    originX: transform.originX - originOffsetPx * transform.pixelWidth,
+    originY: transform.originY - originOffsetPx * transform.pixelHeight,
+  };
+}
+
+function measureFootprint(image: GeoTIFFImage, georeference: Georeference): Footprint {
+  const { crs, originX, originY, pixelWidth, pixelHeight } = georeference;
+  const projection = createProjection(crs);
+  const locatePixel = (column: number, row: number): LonLat =>
+    projection.toLonLat(originX + column * pixelWidth, originY + row * pixelHeight);
+
+  // The edges are curves in longitude and latitude, so the corners alone would not bound them.
+  const start = -KERNEL_RADIUS_PX;
+  const right = image.getWidth() + KERNEL_RADIUS_PX;
+  const bottom = image.getHeight() + KERNEL_RADIUS_PX;
+  const outline: LonLat[] = [];
+  for (let step = 0; step <= OUTLINE_SEGMENT_COUNT; step++) {
+    const column = start + ((right - start) * step) / OUTLINE_SEGMENT_COUNT;
+    const row = start + ((bottom - start) * step) / OUTLINE_SEGMENT_COUNT;
+    outline.push(locatePixel(column, start), locatePixel(column, bottom));
+    outline.push(locatePixel(start, row), locatePixel(right, row));
+  }
+
+  const center = toPosition(locatePixel(right / 2, bottom / 2));
+  const pixelHeightM = calculateDistanceM(
+    center,
+    toPosition(locatePixel(right / 2, bottom / 2 + 1)),
+  );
+  return {
+    bounds: calculatePathBounds(outline),
+    // Rounded, so that the files of one survey are equal despite the projection's varying scale.
+    resolutionM: Number(pixelHeightM.toPrecision(2)),
+    nativeZoom: Math.ceil(calculateZoomForResolution(pixelHeightM, center.lat) - ZOOM_TOLERANCE),
+  };
+}
+
+async function inspectRasterFile(source: RasterSource): Promise<RasterFile> {
+  const { image, close } = await openGeoTiff(source.path);
+  try {
+    const georeference = readGeoreference(image);
+    return { ...source, ...georeference, ...measureFootprint(image, georeference) };
+  } finally {
+    await close();
+  }
+}
+
+/** Reads the headers. Returns the files by priority: finest first, then in manifest order. */
+export async function inspectRasterFiles(sources: RasterSource[]): Promise<RasterFile[]> {
+  const files: RasterFile[] = [];
+  for (const source of sources) {
+    files.push(await nameFileInErrors(source.path, () => inspectRasterFile(source)));
+  }
+  return files.toSorted((first, second) => first.resolutionM - second.resolutionM);
+}
+
+/** Returns those of `files` that can affect a pixel of `grid`. */
+export function selectFilesForGrid(files: RasterFile[], grid: PixelGrid): RasterFile[] {
+  const bounds = getGridBounds(padGrid(grid, BLEND_WIDTH_PX));
+  return files.filter((file) => intersectsBounds(file.bounds, bounds));
+}

@@ -1,0 +1,89 @@
+import type {
+  PlaceKind,
+  RoadClass,
+  StreamClass,
+  VectorLayerName,
+  VectorLayerProperties,
+} from '@sidehill/core/tiles';
+import type { LonLat } from '@sidehill/core/geodesy';
+import type { Geometry } from 'geojson';
+import type { LegacyFeature } from 'geojson-vt';
+
+/** A tile's side in tile coordinates: under half a metre a unit at zoom 14 in the United States. */
+export const TILE_EXTENT = 4096;
+
+type SourceLayerName = Exclude<VectorLayerName, 'contour_ft' | 'contour_m'>;
+
+/** A layer of the `topo` tileset with a feature's properties in it. */
+export type Classification = {
+  [Layer in SourceLayerName]: { layer: Layer; properties: VectorLayerProperties[Layer] };
+}[SourceLayerName];
+
+/** A whole feature in longitude and latitude. */
+export type MapFeature = Classification & { geometry: Geometry };
+
+/** The part of a feature that lies in one tile, in tile coordinates. A point keeps its `position`. */
+export type TileFeature = LegacyFeature & { layer: VectorLayerName; position?: LonLat };
+
+export const LAYER_GEOMETRY_TYPES: Record<SourceLayerName, 'Point' | 'LineString' | 'Polygon'> = {
+  road: 'LineString',
+  trail: 'LineString',
+  stream: 'LineString',
+  water: 'Polygon',
+  landcover: 'Polygon',
+  building: 'Polygon',
+  land: 'Polygon',
+  hunting_unit: 'Polygon',
+  place: 'Point',
+};
+
+const ROAD_MIN_ZOOMS: Record<RoadClass, number> = { major: 6, minor: 10, track: 11 };
+const STREAM_MIN_ZOOMS: Record<StreamClass, number> = {
+  perennial: 10,
+  intermittent: 12,
+  ephemeral: 13,
+};
+const PLACE_MIN_ZOOMS: Record<PlaceKind, number> = {
+  town: 7,
+  peak: 10,
+  pass: 11,
+  lake: 11,
+  ridge: 11,
+  valley: 12,
+  landform: 12,
+  stream: 12,
+  spring: 12,
+  waterfall: 12,
+  campsite: 11,
+  trailhead: 11,
+  gate: 13,
+  other: 13,
+};
+const LAYER_MIN_ZOOMS = {
+  hunting_unit: 5,
+  land: 6,
+  water: 6,
+  landcover: 9,
+  trail: 11,
+  building: 13,
+};
+/** A county has tens of thousands of parcels, which would make lower tiles megabytes each. */
+const PARCEL_MIN_ZOOM = 11;
+
+/** Returns the lowest zoom whose tiles hold the feature. */
+export function getMinZoom({ layer, properties }: Classification): number {
+  switch (layer) {
+    case 'road':
+      return ROAD_MIN_ZOOMS[properties.class];
+    case 'stream':
+      return STREAM_MIN_ZOOMS[properties.class];
+    case 'place':
+      return PLACE_MIN_ZOOMS[properties.kind];
+    case 'land':
+      return properties.class === 'private' && properties.name
+        ? PARCEL_MIN_ZOOM
+        : LAYER_MIN_ZOOMS.land;
+    default:
+      return LAYER_MIN_ZOOMS[layer];
+  }
+}

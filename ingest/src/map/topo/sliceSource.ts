@@ -1,0 +1,94 @@
+import type { BoundingBox, LonLat } from '@sidehill/core/geodesy';
+import { type TileCoordinates, TILESET_MAX_ZOOMS } from '@sidehill/core/tiles';
+import { bbox } from '@turf/bbox';
+import { coordAll } from '@turf/meta';
+import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
+import { mergeBounds } from '../bounds';
+import { getChildTiles } from '../raster/pixelGrid';
+import type { VectorSource } from '../sources';
+import { readMapFeatures } from '../vector/readMapFeatures';
+import { openFeatureCache, type Slice } from './featureCache';
+import { getMinZoom, type MapFeature, TILE_EXTENT, type TileFeature } from './mapFeature';
+
+/** Bounds the memory of a worker thread, whatever the size of the file. */
+const BATCH_VERTEX_COUNT = 50_000;
+/** 16 px in tile coordinates, so that a wide line does not show where a polygon was clipped. */
+const TILE_BUFFER = 128;
+
+export interface SliceTask {
+  source: VectorSource;
+  featureCachePath: string;
+  scratchDirectory: string;
+}
+
+async function* iterateBatches(features: AsyncIterable<MapFeature>): AsyncGenerator<MapFeature[]> {
+  const batch: MapFeature[] = [];
+  let vertexCount = 0;
+  for await (const feature of features) {
+    batch.push(feature);
+    vertexCount += coordAll(feature.geometry).length;
+    if (vertexCount < BATCH_VERTEX_COUNT) continue;
+    yield batch.splice(0);
+    vertexCount = 0;
+  }
+  if (batch.length > 0) yield batch;
+}
+
+/** Cuts `features` into tiles. They are simplified at every zoom except the highest. */
+function sliceFeatures(features: MapFeature[]): Slice[] {
+  const tileIndex = new GeoJSONVT(
+    {
+      type: 'FeatureCollection',
+      features: features.map(({ geometry, properties }, id) => ({
+        type: 'Feature',
+        id,
+        geometry,
+        properties,
+      })),
+    },
+    { maxZoom: TILESET_MAX_ZOOMS.topo, indexMaxZoom: 0, extent: TILE_EXTENT, buffer: TILE_BUFFER },
+  );
+  const minZooms = features.map(getMinZoom);
+  const toTileFeature = ({ id, ...clipped }: LegacyFeature): TileFeature => {
+    const { layer, geometry } = features[id as number]!;
+    const position = geometry.type === 'Point' ? (geometry.coordinates as LonLat) : undefined;
+    return { ...clipped, layer, position };
+  };
+
+  const slices: Slice[] = [];
+  const visitTile = (tile: TileCoordinates): void => {
+    const clippedFeatures = tileIndex.getTile(tile.z, tile.x, tile.y)?.features;
+    if (!clippedFeatures) return;
+    const visibleFeatures = clippedFeatures.filter(({ id }) => minZooms[id as number]! <= tile.z);
+    if (visibleFeatures.length > 0) {
+      slices.push({ tile, featuresJson: JSON.stringify(visibleFeatures.map(toTileFeature)) });
+    }
+    if (tile.z < TILESET_MAX_ZOOMS.topo) getChildTiles(tile).forEach(visitTile);
+  };
+  visitTile({ z: 0, x: 0, y: 0 });
+  return slices;
+}
+
+/** Writes the features of a source to the feature cache, and returns their bounds. */
+export async function sliceSource({
+  source,
+  featureCachePath,
+  scratchDirectory,
+}: SliceTask): Promise<BoundingBox> {
+  const cache = openFeatureCache(featureCachePath);
+  const batchBounds: BoundingBox[] = [];
+  try {
+    for await (const features of iterateBatches(readMapFeatures(source, scratchDirectory))) {
+      cache.addSlices(source, sliceFeatures(features));
+      batchBounds.push(
+        mergeBounds(
+          features.map(({ geometry }) => bbox(geometry, { recompute: true }) as BoundingBox),
+        ),
+      );
+    }
+  } finally {
+    cache.close();
+  }
+  if (batchBounds.length === 0) throw new Error('the file has no features for the map');
+  return mergeBounds(batchBounds);
+}

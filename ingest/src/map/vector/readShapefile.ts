@@ -1,0 +1,69 @@
+import { createReadStream } from 'node:fs';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import path from 'node:path';
+import type { Feature } from 'geojson';
+import StreamZip from 'node-stream-zip';
+import { open } from 'shapefile';
+import { glob } from 'tinyglobby';
+import { createProjection } from '../crs';
+import { reprojectFeature } from './reprojectFeature';
+import { findSidecarFiles } from './sidecarFiles';
+
+const DEFAULT_CODE_PAGE = '1252';
+
+/** Converts ArcGIS's names, such as "ANSI 1252" and "88591", to encoding labels. */
+function toEncodingLabel(codePage: string): string {
+  return codePage
+    .trim()
+    .replace(/^(?:ANSI )?(125\d)$/, 'windows-$1')
+    .replace(/^8859-?/, 'iso-8859-');
+}
+
+export async function* readShapefile(filePath: string): AsyncGenerator<Feature> {
+  const { dbf, prj, cpg } = findSidecarFiles(filePath);
+  if (!prj) throw new Error('the shapefile is not georeferenced: its .prj file is missing');
+  if (!dbf) throw new Error('the shapefile has no attributes: its .dbf file is missing');
+  const projection = createProjection((await readFile(prj, 'utf8')).trim());
+  const encoding = toEncodingLabel(cpg ? await readFile(cpg, 'utf8') : DEFAULT_CODE_PAGE);
+
+  const shapeStream = createReadStream(filePath);
+  const attributeStream = createReadStream(dbf);
+  try {
+    const reader = await open(shapeStream, attributeStream, { encoding });
+    for (let result = await reader.read(); !result.done; result = await reader.read()) {
+      yield reprojectFeature(result.value, projection);
+    }
+  } finally {
+    shapeStream.destroy();
+    attributeStream.destroy();
+  }
+}
+
+/** Reads the shapefile named `layer`, which may be omitted if the archive holds only one. */
+export async function* readZippedShapefile(
+  zipPath: string,
+  layer: string | undefined,
+  scratchDirectory: string,
+): AsyncGenerator<Feature> {
+  const directory = await mkdtemp(path.join(scratchDirectory, 'zip-'));
+  const archive = new StreamZip.async({ file: zipPath });
+  await archive.extract(null, directory);
+  await archive.close();
+
+  const filePaths = await glob('**/*.shp', {
+    cwd: directory,
+    absolute: true,
+    caseSensitiveMatch: false,
+  });
+  const layers = filePaths.map((filePath) => path.parse(filePath).name);
+  const [selectedPath, ...otherPaths] = filePaths.filter(
+    (_, index) => !layer || layers[index] === layer,
+  );
+  if (!selectedPath || otherPaths.length > 0) {
+    throw new Error(
+      `"layer" must name one of the archive's shapefiles: ${layers.toSorted().join(', ') || 'it has none'}`,
+    );
+  }
+  yield* readShapefile(selectedPath);
+  await rm(directory, { recursive: true });
+}
