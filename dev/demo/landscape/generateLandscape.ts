@@ -1,0 +1,49 @@
+import { routeDrainage } from './drainage';
+import type { Grid } from './grid';
+import { carveLakes, type Lake } from './lakes';
+import { divideHuntingUnits, type Holding, type HuntingUnit, surveyHoldings } from './land';
+import { buildTown, findLandmarks, findPeaks, type Town } from './places';
+import { layRoutes, type Routes } from './routes';
+import type { Site } from './sites';
+import { type StreamReach, traceStreams } from './streams';
+import { generateTerrain } from './terrain';
+import { growVegetation, type Vegetation } from './vegetation';
+
+export interface Landscape extends Vegetation, Routes {
+  terrain: Grid;
+  lakes: Lake[];
+  streams: StreamReach[];
+  peaks: Site[];
+  springs: Site[];
+  meadows: Site[];
+  ridges: Site[];
+  town: Town;
+  holdings: Holding[];
+  huntingUnits: HuntingUnit[];
+}
+
+/** Returns invented mountain country on a grid of `gridSize` cells a side, the same every time. */
+export function generateLandscape(gridSize: number): Landscape {
+  const terrain = generateTerrain(gridSize);
+  const lakes = carveLakes(terrain);
+  const drainage = routeDrainage(terrain);
+  const streams = traceStreams(terrain, drainage);
+  const { moisture, canopy } = growVegetation(terrain, drainage);
+  const peaks = findPeaks(terrain);
+  const { roads, trails } = layRoutes({ terrain, moisture, streams, lakes, peaks });
+  const highway = roads[0]!.line;
+  return {
+    terrain,
+    lakes,
+    streams,
+    moisture,
+    canopy,
+    peaks,
+    roads,
+    trails,
+    ...findLandmarks(terrain, drainage, canopy),
+    town: buildTown(highway),
+    holdings: surveyHoldings(),
+    huntingUnits: divideHuntingUnits(highway),
+  };
+}

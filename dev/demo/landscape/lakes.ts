@@ -1,0 +1,50 @@
+import { routeDrainage } from './drainage';
+import {
+  createGrid,
+  type Grid,
+  interpolate,
+  measureDistanceM,
+  sampleGrid,
+  smoothStep,
+} from './grid';
+import { LAKE_NAMES } from './names';
+import { createFractalNoise } from './noise';
+import { type Polygon, tracePolygons } from './polygons';
+import { selectSites, type Site } from './sites';
+
+const LARGEST_RADIUS_M = 330;
+/** The basin that blends a lake into the terrain, as a multiple of the lake's radius. */
+const BASIN_RADIUS_RATIO = 2.8;
+
+const sampleShoreNoise = createFractalNoise(10, 520, 3);
+
+export interface Lake extends Site {
+  polygons: Polygon[];
+}
+
+/** Levels a basin at the head of each of the highest valleys, changing `terrain` in place. */
+export function carveLakes(terrain: Grid): Lake[] {
+  const { catchmentKm2 } = routeDrainage(terrain);
+  const scores = createGrid(terrain.size, (_point, index) =>
+    catchmentKm2.values[index]! > 2.5 ? terrain.values[index]! : 0,
+  );
+  return selectSites(scores, LAKE_NAMES, 3200).map((site, rank) =>
+    carveLake(terrain, site, LARGEST_RADIUS_M * 0.85 ** rank),
+  );
+}
+
+function carveLake(terrain: Grid, site: Site, radiusM: number): Lake {
+  const levelM = sampleGrid(terrain, ...site.point);
+  // Positive in the lake and 0 at its shore. Rising ground narrows it, so it follows the valley.
+  const wetness = createGrid(terrain.size, (point, index) => {
+    const radiusRatio = measureDistanceM(point, site.point) / radiusM;
+    if (radiusRatio > 2 * BASIN_RADIUS_RATIO) return -BASIN_RADIUS_RATIO;
+    const riseM = Math.abs(terrain.values[index]! - levelM);
+    return 1 - radiusRatio * (1 + 0.3 * sampleShoreNoise(point)) - riseM / 160;
+  });
+  wetness.values.forEach((value, index) => {
+    const blend = smoothStep(0, 1 - BASIN_RADIUS_RATIO, value);
+    terrain.values[index] = interpolate(levelM, terrain.values[index]!, blend);
+  });
+  return { ...site, polygons: tracePolygons(wetness, 0) };
+}

@@ -1,0 +1,66 @@
+import { createHash } from 'node:crypto';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { BoundingBox } from '@sidehill/core/geodesy';
+import { buildDemoRegion, type DemoRegionSettings, PLACES_FILE_NAME } from './buildDemoRegion';
+import { ensureDirectory } from './directoryCache';
+import { createGeoreference } from './sources/georeference';
+
+const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+
+/** The code that determines the region's files. */
+const CODE_DIRECTORIES = ['dev/demo', 'ingest/src/map', 'core/src/tiles'];
+
+/** `full` is 16 km square. `test` has every layer in 4 km square, and builds in seconds. */
+const SETTINGS_BY_SIZE = {
+  full: { georeference: createGeoreference(1), gridSize: 768, imagerySizePx: 6144 },
+  test: { georeference: createGeoreference(0.25), gridSize: 192, imagerySizePx: 1024 },
+} satisfies Record<string, DemoRegionSettings>;
+
+export interface DemoRegion {
+  /** Holds the three tilesets, as MAP_DATA_DIR does. */
+  mapDataDirectory: string;
+  /** A GNIS file for `import-places`. */
+  placesPath: string;
+  bounds: BoundingBox;
+}
+
+/** Returns invented country around 45° N, 110° W. It is built once for each version of the code. */
+export async function prepareDemoRegion({
+  size,
+}: {
+  size: keyof typeof SETTINGS_BY_SIZE;
+}): Promise<DemoRegion> {
+  const settings = SETTINGS_BY_SIZE[size];
+  const directory = path.join(
+    REPOSITORY_DIRECTORY,
+    'dev/.cache',
+    `demo-${size}-${await hashSourceCode()}`,
+  );
+  await ensureDirectory(directory, (stagingDirectory) =>
+    buildDemoRegion(stagingDirectory, settings),
+  );
+  return {
+    mapDataDirectory: directory,
+    placesPath: path.join(directory, PLACES_FILE_NAME),
+    bounds: settings.georeference.bounds,
+  };
+}
+
+async function hashSourceCode(): Promise<string> {
+  const hash = createHash('sha256');
+  for (const relativePath of CODE_DIRECTORIES) {
+    const directory = path.join(REPOSITORY_DIRECTORY, relativePath);
+    const fileNames = await readdir(directory, { recursive: true });
+    for (const fileName of fileNames.filter(isSourceFile).sort()) {
+      hash.update(await readFile(path.join(directory, fileName)));
+    }
+  }
+  return hash.digest('hex').slice(0, 12);
+}
+
+function isSourceFile(fileName: string): boolean {
+  return (
+    fileName.endsWith('.ts') && !fileName.endsWith('.test.ts') && !fileName.includes('__tests__')
+  );
+}
