@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list';
+import { SPACING } from '@sidehill/core/theme';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+interface ListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  header?: ReactElement;
+  emptyState?: ReactElement;
+}
+
+/** A virtualized list of rows, for a Screen with `isScrollable={false}`. */
+export function List<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  emptyState,
+}: ListProps<Item>): ReactNode {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
+      ListEmptyComponent={emptyState}
+      // By default FlashList keeps the old first row in view, which hides a newly added one.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  header: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  item: { paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,19 @@
+import { SPACING } from '@sidehill/core/theme';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="label" color="secondaryText">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.sm },
+});

@@ -1,0 +1,55 @@
+import { SPACING, TOUCH_TARGETS } from '@sidehill/core/theme';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { useColors } from '@/lib/theme/useTheme';
+import { Text } from './Text';
+
+interface SwitchRowProps {
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** A labelled switch whose whole row is the touch target. */
+export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View style={styles.text}>
+        <Text variant="strong">{label}</Text>
+        {!!description && (
+          <Text variant="secondary" color="secondaryText">
+            {description}
+          </Text>
+        )}
+      </View>
+      <View aria-hidden style={styles.switch}>
+        <Switch
+          value={value}
+          thumbColor={colors.onMapControl}
+          trackColor={{ false: colors.strongBorder, true: colors.accent }}
+        />
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGETS.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  pressed: { opacity: 0.7 },
+  text: { flex: 1 },
+  switch: { pointerEvents: 'none' },
+});

@@ -1,0 +1,21 @@
+import type { ThemeColors } from '@sidehill/core/theme';
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { TEXT_STYLES, type TextVariant } from '@/lib/theme/typography';
+import { useColors } from '@/lib/theme/useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: keyof ThemeColors;
+}
+
+export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}

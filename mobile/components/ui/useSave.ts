@@ -1,0 +1,24 @@
+import { useToast } from 'react-native-toast-notifications';
+import { useServices } from '@/lib/services/hooks';
+import { getSaveFailureMessage } from '@/lib/storage/saveFailure';
+
+/**
+ * Returns a function that runs the local write `write` and tells the user the outcome. It returns
+ * false if `write` threw, so that the caller keeps the user's input on screen.
+ */
+export function useSave(): (write: () => unknown, successMessage?: string) => boolean {
+  const toast = useToast();
+  const { haptics } = useServices().adapters;
+
+  return (write, successMessage) => {
+    try {
+      write();
+    } catch (error) {
+      toast.show(getSaveFailureMessage(error), { type: 'danger' });
+      return false;
+    }
+    haptics.signalSuccess();
+    if (successMessage) toast.show(successMessage);
+    return true;
+  };
+}
