@@ -56,7 +56,7 @@ export default defineConfig(
   {
     // Expo reads dev/tsconfig.json, so the Node code in dev/ has a second project file.
     files: ['dev/**/*.ts'],
-    ignores: ['dev/mobile/**'],
+    ignores: ['dev/mobile/**', 'dev/web/**'],
     languageOptions: {
       parserOptions: { projectService: false, project: 'dev/tsconfig.node.json' },
     },

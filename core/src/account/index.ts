@@ -1,4 +1,5 @@
 export * from './api';
 export * from './billing';
 export * from './plan';
+export * from './proFeatures';
 export * from './schemas';

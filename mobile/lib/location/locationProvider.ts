@@ -1,0 +1,31 @@
+import * as Location from 'expo-location';
+import type { Unsubscribe } from '@/lib/services/store';
+
+export type LocationPermission = 'undetermined' | 'granted' | 'denied';
+
+export interface LocationProvider {
+  getPermission(): Promise<LocationPermission>;
+  /** Shows the system dialog, unless the user has refused for good. */
+  requestPermission(): Promise<LocationPermission>;
+  /** Reports raw fixes in the foreground. Rejects if location services are off. */
+  watchPosition(listener: (location: Location.LocationObject) => void): Promise<Unsubscribe>;
+}
+
+// There is no single-position method because getCurrentPositionAsync can stay pending forever.
+export const nativeLocationProvider: LocationProvider = {
+  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  async watchPosition(listener) {
+    const subscription = await Location.watchPositionAsync(
+      {
+        accuracy: Location.Accuracy.Highest,
+        timeInterval: 1000,
+        distanceInterval: 0,
+        // Android's dialog asks for network location, and declining it would also stop GPS fixes.
+        mayShowUserSettingsDialog: false,
+      },
+      listener,
+    );
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,50 @@
+import { type AxiosAdapter, getAdapter } from 'axios';
+import { addNetworkStateListener } from 'expo-network';
+import type { Unsubscribe } from '@/lib/services/store';
+
+export interface WebSocketListeners {
+  onOpen: () => void;
+  onMessage: (text: string) => void;
+  /** Also called if the connection fails to open. */
+  onClose: (code: number) => void;
+}
+
+export interface WebSocketConnection {
+  send(text: string): void;
+  close(): void;
+}
+
+export interface Network {
+  httpAdapter: AxiosAdapter;
+  openWebSocket(
+    url: string,
+    headers: Record<string, string>,
+    listeners: WebSocketListeners,
+  ): WebSocketConnection;
+  /** Reports changes of the phone's link. A link does not imply that the API is reachable. */
+  subscribe(listener: (hasLink: boolean) => void): Unsubscribe;
+}
+
+/** React Native's WebSocket takes request headers, which the DOM type does not declare. */
+type ReactNativeWebSocket = new (
+  url: string,
+  protocols: undefined,
+  options: { headers: Record<string, string> },
+) => WebSocket;
+
+export const nativeNetwork: Network = {
+  httpAdapter: getAdapter('xhr'),
+  openWebSocket(url, headers, { onOpen, onMessage, onClose }) {
+    const socket = new (WebSocket as ReactNativeWebSocket)(url, undefined, { headers });
+    socket.onopen = () => onOpen();
+    socket.onmessage = (event) => onMessage(String(event.data));
+    socket.onclose = (event) => onClose(event.code);
+    return socket;
+  },
+  subscribe(listener) {
+    const subscription = addNetworkStateListener(({ isConnected }) =>
+      listener(isConnected !== false),
+    );
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,35 @@
+import type { Position } from '@sidehill/core/geodesy';
+import {
+  DEFAULT_MARKER_ICON,
+  DEFAULT_RECORD_COLOR,
+  type NewRecordByType,
+} from '@sidehill/core/records';
+import { format } from 'date-fns/format';
+
+/** Returns a name such as "Marker Oct 12, 6:45 AM", so that saving in gloves needs no typing. */
+export function generateRecordName(noun: string, timeMs: number): string {
+  return `${noun} ${format(timeMs, 'MMM d, p')}`;
+}
+
+/** @param photoId makes the marker a photo marker. */
+export function createMarkerFields(
+  { lat, lon }: Position,
+  nowMs: number,
+  photoId?: string,
+): NewRecordByType['marker'] {
+  const common = { lat, lon, color: DEFAULT_RECORD_COLOR };
+  return photoId
+    ? {
+        ...common,
+        kind: 'photo',
+        name: generateRecordName('Photo', nowMs),
+        icon: 'camera',
+        photoId,
+      }
+    : {
+        ...common,
+        kind: 'manual',
+        name: generateRecordName('Marker', nowMs),
+        icon: DEFAULT_MARKER_ICON,
+      };
+}

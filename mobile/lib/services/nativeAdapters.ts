@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createBackendBilling } from '@sidehill/core/account';
+import { systemClock } from '@sidehill/core/clock';
+import { randomUUID } from 'expo-crypto';
+import { createNativeLocationUpdates } from '@/lib/backgroundLocation/locationUpdates';
+import { createNativeServiceNotification } from '@/lib/backgroundLocation/serviceNotification';
+import { createNativeSqlite } from '@/lib/database/sqlite';
+import { nativeAppActivity } from '@/lib/device/appActivity';
+import { nativeClipboard } from '@/lib/device/clipboard';
+import { nativeHaptics } from '@/lib/device/haptics';
+import { nativeCompassSensors } from '@/lib/heading/compassSensors';
+import { nativeLocationProvider } from '@/lib/location/locationProvider';
+import { nativeNetwork } from '@/lib/network/network';
+import { nativePhotoDevice } from '@/lib/photos/photoDevice';
+import { createBlePlxBluetooth } from '@/lib/rangefinder/blePlxBluetooth';
+import { nativeFileStorage } from '@/lib/storage/fileStorage';
+import { nativeSecureStorage } from '@/lib/storage/secureStorage';
+import type { Adapters } from './adapters';
+
+export function createNativeAdapters(): Adapters {
+  return {
+    appActivity: nativeAppActivity,
+    bluetooth: createBlePlxBluetooth(),
+    clipboard: nativeClipboard,
+    clock: systemClock,
+    compassSensors: nativeCompassSensors,
+    createBilling: createBackendBilling,
+    createId: randomUUID,
+    files: nativeFileStorage,
+    haptics: nativeHaptics,
+    keyValueStorage: AsyncStorage,
+    locationProvider: nativeLocationProvider,
+    locationUpdates: createNativeLocationUpdates(),
+    network: nativeNetwork,
+    photoDevice: nativePhotoDevice,
+    secureStorage: nativeSecureStorage,
+    serviceNotification: createNativeServiceNotification(),
+    sqlite: createNativeSqlite(),
+  };
+}
