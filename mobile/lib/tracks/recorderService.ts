@@ -15,10 +15,10 @@ import {
   recordFixes,
   type Recording,
 } from '@sidehill/core/track';
-import { format } from 'date-fns/format';
 import { createStore } from 'zustand/vanilla';
 import type { AccountDatabase } from '@/lib/database/accountDatabase';
 import type { AppActivity } from '@/lib/device/appActivity';
+import { generateRecordName } from '@/lib/records/defaults';
 import type { RecordService } from '@/lib/records/recordService';
 import type { ReadonlyStore } from '@/lib/services/store';
 import { createFixSubscription, type FixSubscriptionDependencies } from './fixSubscription';
@@ -51,10 +51,6 @@ export interface RecorderDependencies extends FixSubscriptionDependencies {
   trackSummaries: Pick<TrackSummaryService, 'saveSummary'>;
 }
 
-export function createDefaultTrackName({ startedAtMs }: Recording): string {
-  return `Track ${format(startedAtMs, 'MMM d, h:mm a')}`;
-}
-
 /** Continues the recording that an earlier process left, whether or not a screen is mounted. */
 export function createRecorderService(dependencies: RecorderDependencies): RecorderService {
   const { adapters, database, records, trackSummaries, addCleanup } = dependencies;
@@ -81,7 +77,8 @@ export function createRecorderService(dependencies: RecorderDependencies): Recor
 
   function handleFixes(fixes: GpsFix[]): void {
     if (state.recording && state.recording.pointCount + fixes.length > MAX_TRACK_POINT_COUNT) {
-      saveRecording({ name: createDefaultTrackName(state.recording), color: DEFAULT_RECORD_COLOR });
+      const name = generateRecordName('Track', state.recording.startedAtMs);
+      saveRecording({ name, color: DEFAULT_RECORD_COLOR });
       commitRecording(createRecording(createId(), fixes[0]!.timeMs));
     }
     if (!state.recording) return;

@@ -1,0 +1,1 @@
+export { SaveShapeSheet as default } from '@/components/measure/SaveShapeSheet';

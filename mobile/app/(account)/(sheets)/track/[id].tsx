@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { EditDetailsSheet } from '@/components/records/EditDetailsSheet';
+
+export default function EditTrackRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EditDetailsSheet type="track" id={id} />;
+}

@@ -1,0 +1,1 @@
+export { SaveTrackSheet as default } from '@/components/tracks/SaveTrackSheet';

@@ -1,0 +1,1 @@
+export { TargetPickerScreen as default } from '@/components/navigation/TargetPickerScreen';

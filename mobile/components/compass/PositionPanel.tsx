@@ -1,0 +1,82 @@
+import { formatCoordinates } from '@sidehill/core/coordinates';
+import { RADII, SPACING, TYPE_SCALE } from '@sidehill/core/theme';
+import { formatElevation } from '@sidehill/core/units';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useToast } from 'react-native-toast-notifications';
+import { useStore } from 'zustand';
+import { LocationNotice } from '@/components/map/MapNotices';
+import { IconButton } from '@/components/ui/IconButton';
+import { MetricTile } from '@/components/ui/MetricTile';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import { useCurrentFix } from '@/lib/location/hooks';
+import { useUser } from '@/lib/profile/hooks';
+import { useAccount } from '@/lib/services/hooks';
+import { createStylesHook } from '@/lib/theme/useTheme';
+
+export function PositionPanel(): ReactNode {
+  const { adapters, location, profile } = useAccount();
+  const styles = useStyles();
+  const toast = useToast();
+  const { coordFormat, units } = useUser();
+  const fix = useCurrentFix();
+  const isLocationOff = useStore(
+    location.store,
+    (state) => state.permission === 'denied' || state.isUnavailable,
+  );
+  if (isLocationOff) return <LocationNotice />;
+  if (!fix) return <Notice icon="locate-outline" message="Waiting for GPS. Move into the open." />;
+
+  const coordinates = formatCoordinates(fix, coordFormat);
+
+  async function copyCoordinates(): Promise<void> {
+    await adapters.clipboard.copyText(coordinates);
+    toast.show('Coordinates copied');
+  }
+
+  return (
+    <Section title="Your position">
+      <View style={styles.card}>
+        <Text variant="coordinates" style={styles.coordinates}>
+          {coordinates}
+        </Text>
+        <IconButton
+          icon="copy-outline"
+          label="Copy coordinates"
+          onPress={() => void copyCoordinates()}
+        />
+      </View>
+      <SegmentedControl
+        label="Coordinate format"
+        options={{ dd: 'Decimal', mgrs: 'MGRS' }}
+        value={coordFormat}
+        onChange={(value) => profile.updateSettings({ coordFormat: value })}
+      />
+      <Row>
+        <MetricTile
+          label="Elevation"
+          value={fix.altM === null ? '–' : formatElevation(fix.altM, units)}
+        />
+        <MetricTile label="GPS accuracy" value={`± ${formatElevation(fix.accuracyM, units)}`} />
+      </Row>
+    </Section>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.xs,
+    paddingLeft: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADII.md,
+    backgroundColor: colors.card,
+  },
+  coordinates: { flex: 1, ...TYPE_SCALE.heading },
+}));

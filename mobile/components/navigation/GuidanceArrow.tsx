@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { useColors } from '@/lib/theme/useTheme';
+
+const SIZE = 124;
+
+interface GuidanceArrowProps {
+  /** Clockwise from straight ahead. Null while the heading is unknown. */
+  turnDeg: number | null;
+  isOffCourse: boolean;
+}
+
+export function GuidanceArrow({ turnDeg, isOffCourse }: GuidanceArrowProps): ReactNode {
+  const colors = useColors();
+  // The arrow is neutral on course, because amber is hard to tell from the orange accent.
+  const { arrow, disc, rim } = isOffCourse
+    ? { arrow: colors.warningBorder, disc: colors.warningBackground, rim: colors.warningText }
+    : { arrow: colors.text, disc: colors.subdued, rim: colors.text };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={isOffCourse ? 'Direction arrow, off course' : 'Direction arrow'}
+    >
+      <Svg width={SIZE} height={SIZE} viewBox="-50 -50 100 100">
+        <Circle
+          r={48}
+          fill={disc}
+          stroke={isOffCourse ? rim : colors.strongBorder}
+          strokeWidth={2}
+        />
+        <Path d="M0 -48v8" stroke={rim} strokeWidth={3} />
+        {turnDeg === null ? (
+          <Circle r={4} fill={colors.tertiaryText} />
+        ) : (
+          <Path
+            d="M0 -35 22 27 0 15 -22 27Z"
+            fill={arrow}
+            stroke={rim}
+            strokeWidth={2}
+            strokeLinejoin="round"
+            transform={`rotate(${turnDeg})`}
+          />
+        )}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { formatDistance } from '@sidehill/core/units';
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/ui/Notice';
+import { useMapState } from '@/lib/map/hooks';
+import { useGuidance } from '@/lib/navigation/useGuidance';
+import { useUnits } from '@/lib/profile/hooks';
+import { useAccount } from '@/lib/services/hooks';
+
+/** Shows the target and its distance on the Map while the Navigate sheet is closed. */
+export function NavigationIndicator(): ReactNode {
+  const { map } = useAccount();
+  const units = useUnits();
+  const { target, guidance } = useGuidance();
+  const isSheetOpen = useMapState(({ mode }) => mode?.name === 'navigate');
+  if (!target || isSheetOpen) return null;
+
+  const distance = guidance ? formatDistance(guidance.distanceM, units) : 'No GPS';
+  return (
+    <Notice
+      tone="active"
+      icon="navigate"
+      message={`${target.name} · ${guidance?.hasArrived ? 'Arrived' : distance}`}
+      onPress={() => map.setMode({ name: 'navigate' })}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import type { Position } from '@sidehill/core/geodesy';
+import { type BearingLine, calculateGuidance } from '@sidehill/core/navigation';
+import { createStore } from 'zustand/vanilla';
+import type { MapService } from '@/lib/map/mapService';
+import type { AccountContext } from '@/lib/services/context';
+import type { ReadonlyStore } from '@/lib/services/store';
+
+/** Arrival is signalled again only after leaving this far, so GPS drift does not repeat it. */
+const DEPARTURE_DISTANCE_M = 30;
+
+export interface NavigationTarget extends Position {
+  /** Identifies a target that can move or disappear. */
+  id?: string;
+  name: string;
+}
+
+export interface NavigationState {
+  target: NavigationTarget | null;
+  /** Set while the heading is locked. */
+  lockedLine: BearingLine | null;
+}
+
+/** Guides the user to one target. It continues while other map modes are open. */
+export interface NavigationService {
+  store: ReadonlyStore<NavigationState>;
+  /** Replaces any current target and opens the Navigate sheet. */
+  start(target: NavigationTarget): void;
+  stop(): void;
+  /** Has no effect unless `id` is the current target's. */
+  moveTarget(id: string, position: Position): void;
+  /** Has no effect unless `id` is the current target's. */
+  removeTarget(id: string): void;
+  setLockedLine(lockedLine: BearingLine | null): void;
+}
+
+export function createNavigationService(
+  { adapters, location, addCleanup }: Pick<AccountContext, 'adapters' | 'location' | 'addCleanup'>,
+  map: Pick<MapService, 'store' | 'setMode' | 'closeMode'>,
+): NavigationService {
+  const store = createStore<NavigationState>(() => ({ target: null, lockedLine: null }));
+  let isArrivalSignalled = false;
+
+  function checkArrival(): void {
+    const { target } = store.getState();
+    const { currentFix } = location.store.getState();
+    if (!target || !currentFix) return;
+    const { hasArrived, distanceM } = calculateGuidance(currentFix, target, null);
+    if (distanceM > DEPARTURE_DISTANCE_M) isArrivalSignalled = false;
+    if (hasArrived && !isArrivalSignalled) {
+      isArrivalSignalled = true;
+      adapters.haptics.signalSuccess();
+    }
+  }
+
+  function stop(): void {
+    store.setState({ target: null, lockedLine: null });
+    if (map.store.getState().mode?.name === 'navigate') map.closeMode();
+  }
+
+  addCleanup(location.store.subscribe(checkArrival));
+
+  return {
+    store,
+    start({ id, name, lat, lon }) {
+      isArrivalSignalled = false;
+      store.setState({ target: { id, name, lat, lon }, lockedLine: null });
+      map.setMode({ name: 'navigate' });
+    },
+    stop,
+    moveTarget(id, { lat, lon }) {
+      const { target } = store.getState();
+      if (target?.id === id) store.setState({ target: { ...target, lat, lon } });
+    },
+    removeTarget(id) {
+      if (store.getState().target?.id === id) stop();
+    },
+    setLockedLine: (lockedLine) => store.setState({ lockedLine }),
+  };
+}
