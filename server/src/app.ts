@@ -14,6 +14,7 @@ import { createSearchRoutes } from './search/routes';
 import { createShareRoutes } from './share/routes';
 import { createSyncRoutes } from './sync/routes';
 import { createTrackPointRoutes } from './trackPoints/routes';
+import { createWeatherRoutes } from './weather/routes';
 
 export function createApp(dependencies: AppDependencies): Router {
   const app = createRouter();
@@ -29,6 +30,7 @@ export function createApp(dependencies: AppDependencies): Router {
   app.route('/', createHealthRoutes(dependencies));
   app.route('/', createAuthRoutes(dependencies));
   app.route('/', createAccountRoutes(dependencies));
+  app.route('/', createWeatherRoutes(dependencies));
   app.route('/', createSyncRoutes(dependencies));
   app.route('/', createPhotoRoutes(dependencies));
   app.route('/', createTrackPointRoutes(dependencies));
