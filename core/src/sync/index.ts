@@ -2,6 +2,7 @@ export * from './api';
 export * from './client';
 export { isNewerVersion } from './conflicts';
 export type { SyncDependencies } from './context';
+export { calculateRetryDelayMs } from './delays';
 export * from './keys';
 export * from './protocol';
 export type { RejectedChange } from './queue';

@@ -4,7 +4,7 @@ import { and, eq, ne, notExists, sum } from 'drizzle-orm';
 import { HttpError } from '../http/errors';
 import { lockAccount } from '../sync/accountLock';
 
-export const MAX_ACCOUNT_PHOTO_BYTES = 5_000_000_000;
+const MAX_ACCOUNT_PHOTO_BYTES = 5_000_000_000;
 
 export async function readPhoto(
   database: Database,

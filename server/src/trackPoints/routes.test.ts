@@ -1,0 +1,46 @@
+import type { ApiClient } from '@sidehill/core/api';
+import type { TrackPoint } from '@sidehill/core/records';
+import { downloadTrackPoints, uploadTrackPoints } from '@sidehill/core/sync';
+import { buildTrackPoints } from '@sidehill/dev/testing/recordFixtures';
+import { startTestServer, type TestServer } from '@sidehill/dev/testing/testServer';
+import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+
+const trackId = crypto.randomUUID();
+let server: TestServer;
+let api: ApiClient;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  api = server.createApiClient((await server.createAccount()).token);
+});
+
+it('returns the uploaded points in order', async () => {
+  const points = buildTrackPoints(1000);
+
+  await uploadTrackPoints(api, trackId, points);
+
+  expect(await downloadTrackPoints(api, trackId)).toEqual(points);
+});
+
+it('keeps the first upload of a track', async () => {
+  await uploadTrackPoints(api, trackId, buildTrackPoints(3));
+  await uploadTrackPoints(api, trackId, buildTrackPoints(1));
+
+  expect(await downloadTrackPoints(api, trackId)).toHaveLength(3);
+});
+
+it('names the point that is invalid', async () => {
+  const points = [...buildTrackPoints(2), { lat: 91, lon: 0 } as TrackPoint];
+
+  await expect(uploadTrackPoints(api, trackId, points)).rejects.toThrow('points.2.lat');
+});
+
+it('refuses more than 500,000 points and stores none', async () => {
+  const points = new Array(500_001).fill({ lat: 45, lon: -110 });
+
+  await expect(uploadTrackPoints(api, trackId, points)).rejects.toThrow('500,000');
+  await expect(downloadTrackPoints(api, trackId)).rejects.toMatchObject({ status: 404 });
+});
