@@ -1,4 +1,4 @@
-import type { BoundingBox, LonLat } from './types';
+import type { BoundingBox, LonLat, Position } from './types';
 
 /**
  * Returns `path` with each longitude within 180° of the previous one, so that a path across the
@@ -22,4 +22,12 @@ export function calculatePathBounds(path: readonly LonLat[]): BoundingBox {
     north = Math.max(north, lat);
   }
   return [west, south, east, north];
+}
+
+/** The edges are inside. */
+export function containsPosition(
+  [west, south, east, north]: BoundingBox,
+  { lat, lon }: Position,
+): boolean {
+  return lon >= west && lon <= east && lat >= south && lat <= north;
 }
