@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useFocusEffect } from 'expo-router';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { HeadingState } from '@/lib/heading/headingService';
+import { useServices } from '@/lib/services/hooks';
+
+/** Runs the compass, and reports the direction in which the phone points when it is pressed. */
+export function CompassBearingButton({
+  onHeading,
+}: {
+  onHeading: (heading: HeadingState) => void;
+}): ReactNode {
+  const { heading } = useServices();
+  const hasHeading = useStore(heading.store, ({ magneticDeg }) => magneticDeg !== null);
+  useFocusEffect(heading.acquire);
+  return (
+    <Button
+      variant="outlined"
+      icon="compass-outline"
+      label="Use compass"
+      isDisabled={!hasHeading}
+      onPress={() => onHeading(heading.store.getState())}
+    />
+  );
+}
+
+export function CompassWarning(): ReactNode {
+  const isDisturbed = useStore(useServices().heading.store, ({ status }) => status === 'disturbed');
+  return (
+    isDisturbed && (
+      <Notice
+        tone="warning"
+        message="The compass may be wrong. Move the phone away from your rifle and magnets."
+      />
+    )
+  );
+}

@@ -1,0 +1,73 @@
+import { type SightingForm, sightingFormSchema } from '@sidehill/core/remoteMarker';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { Row } from '@/components/ui/Row';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+
+/** The iOS number pads have no minus key. */
+const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+interface SightingFieldsProps {
+  form: SightingForm;
+  areEmptyFieldsInvalid: boolean;
+  onChange: (form: SightingForm) => void;
+}
+
+export function SightingFields({
+  form,
+  areEmptyFieldsInvalid,
+  onChange,
+}: SightingFieldsProps): ReactNode {
+  const issues = sightingFormSchema.safeParse(form).error?.issues ?? [];
+
+  function bindField(name: 'range' | 'bearing' | 'inclination'): Partial<TextFieldProps> {
+    const issue = issues.find(({ path }) => path[0] === name);
+    return {
+      value: form[name],
+      error: form[name] !== '' || areEmptyFieldsInvalid ? issue?.message : undefined,
+      selectTextOnFocus: true,
+      onChangeText: (text) => onChange({ ...form, [name]: text }),
+    };
+  }
+
+  return (
+    <>
+      <Row>
+        <TextField
+          label="Range"
+          unit={form.rangeUnit}
+          inputMode="decimal"
+          {...bindField('range')}
+        />
+        <TextField
+          label="Bearing"
+          unit={form.northReference === 'true' ? '°T' : '°M'}
+          inputMode="decimal"
+          {...bindField('bearing')}
+        />
+        <TextField
+          label="Inclination"
+          unit="°"
+          placeholder="0"
+          keyboardType={SIGNED_KEYBOARD_TYPE}
+          {...bindField('inclination')}
+        />
+      </Row>
+      <Row>
+        <SegmentedControl
+          label="Range unit"
+          options={{ yd: 'Yards', m: 'Meters' }}
+          value={form.rangeUnit}
+          onChange={(rangeUnit) => onChange({ ...form, rangeUnit })}
+        />
+        <SegmentedControl
+          label="North reference"
+          options={{ true: 'True', magnetic: 'Magnetic' }}
+          value={form.northReference}
+          onChange={(northReference) => onChange({ ...form, northReference })}
+        />
+      </Row>
+    </>
+  );
+}
