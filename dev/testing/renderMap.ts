@@ -57,7 +57,7 @@ export async function renderMap(browser: Browser, options: RenderMapOptions): Pr
     const url = route.request().url();
     if (url === PAGE_URL) return route.fulfill({ contentType: 'text/html', body: PAGE_HTML });
     if (url.startsWith(PAGE_URL)) {
-      return route.fulfill({ path: path.join(MAPLIBRE_DIRECTORY, path.basename(url)) });
+      return route.fulfill({ path: path.join(MAPLIBRE_DIRECTORY, new URL(url).pathname) });
     }
     const response = await handleRequest(url);
     if (!response || (response.status >= 400 && response.status !== 404)) failedRequests.push(url);

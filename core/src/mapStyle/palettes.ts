@@ -30,7 +30,7 @@ const lightTopo: MapPalette = {
   background: '#F8F6EF',
   shadow: 'rgba(46, 52, 66, 0.62)',
   highlight: 'rgba(255, 253, 240, 0.45)',
-  forest: 'rgba(150, 190, 120, 0.34)',
+  forest: 'rgba(140, 186, 108, 0.4)',
   wetland: 'rgba(110, 185, 190, 0.3)',
   building: '#4A4744',
   contour: '#96622F',
@@ -104,9 +104,9 @@ const nightTopo: MapPalette = {
 /** Imagery is mostly dark, so both day themes draw light lines and text with a dark halo. */
 const dayImagery: MapPalette = {
   ...darkTopo,
-  shadow: 'rgba(0, 6, 16, 0.5)',
+  shadow: 'rgba(0, 6, 16, 0.42)',
   highlight: 'rgba(255, 250, 230, 0.14)',
-  contour: '#FFE9B8',
+  contour: 'rgba(255, 233, 184, 0.68)',
   contourText: '#FFEFC9',
   waterFill: 'rgba(70, 160, 225, 0.22)',
   waterLine: '#6EC3FF',
@@ -119,7 +119,7 @@ const dayImagery: MapPalette = {
   huntingUnit: '#EBB8FF',
   text: '#FFFFFF',
   landformText: '#FFFFFF',
-  landOpacity: 0.14,
+  landOpacity: 0.12,
 };
 
 export const TOPO_PALETTES: Record<ThemeName, MapPalette> = {

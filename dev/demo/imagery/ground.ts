@@ -13,8 +13,9 @@ export type Color = [red: number, green: number, blue: number];
 
 const SAGE: Color = [146, 139, 108];
 const CURED_GRASS: Color = [172, 159, 118];
-const MEADOW: Color = [119, 130, 82];
-const WILLOW: Color = [84, 111, 62];
+const MEADOW: Color = [127, 132, 88];
+const BRUSH: Color = [98, 101, 76];
+const WILLOW: Color = [88, 108, 68];
 const TUNDRA: Color = [142, 135, 102];
 const DARK_ROCK: Color = [122, 116, 110];
 const PALE_ROCK: Color = [186, 178, 166];
@@ -22,6 +23,7 @@ const SNOW: Color = [250, 251, 255];
 const FOREST_FLOOR: Color = [62, 72, 52];
 
 const samplePatches = createFractalNoise(70, 600, 5);
+const sampleMottling = createFractalNoise(71, 70, 2);
 
 /** Returns the brightness of each cell, 1 on level ground, under a high sun in the west. */
 export function calculateSunlight(terrain: Grid): Grid {
@@ -55,7 +57,8 @@ export function mixColors(from: Color, to: Color, fraction: number): Color {
 function getGroundColor({ terrain, moisture, canopy }: Landscape, index: number): Color {
   const point = getCellCenter(terrain.size, index);
   const [eastRise, southRise] = calculateGradient(terrain, point);
-  const patch = samplePatches(point);
+  const mottling = sampleMottling(point);
+  const patch = samplePatches(point) + 0.45 * mottling;
   const wetness = moisture.values[index]!;
   const elevationM = terrain.values[index]! + 90 * patch;
   const alpine = smoothStep(2750, 3400, elevationM);
@@ -65,6 +68,7 @@ function getGroundColor({ terrain, moisture, canopy }: Landscape, index: number)
     [MEADOW, 0.75 * smoothStep(2150, 2750, elevationM + 500 * southRise)],
     [TUNDRA, smoothStep(2850, 3150, elevationM)],
     [rock, smoothStep(0.65, 1, Math.hypot(eastRise, southRise) + 0.6 * alpine + 0.15 * patch)],
+    [BRUSH, 0.55 * smoothStep(-0.3, 1, mottling - 0.9 * patch) * (1 - alpine)],
     [WILLOW, 0.85 * smoothStep(0, 0.7, wetness + 0.15 * patch)],
     [SNOW, smoothStep(1.22, 1.3, alpine + southRise + wetness)],
     [FOREST_FLOOR, 0.85 * canopy.values[index]! ** 2],

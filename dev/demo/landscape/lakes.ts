@@ -12,9 +12,9 @@ import { createFractalNoise } from './noise';
 import { type Polygon, tracePolygons } from './polygons';
 import { selectSites, type Site } from './sites';
 
-const LARGEST_RADIUS_M = 330;
+const LARGEST_RADIUS_M = 470;
 /** The basin that blends a lake into the terrain, as a multiple of the lake's radius. */
-const BASIN_RADIUS_RATIO = 2.8;
+const BASIN_RADIUS_RATIO = 3.2;
 
 const sampleShoreNoise = createFractalNoise(10, 520, 3);
 
@@ -40,7 +40,7 @@ function carveLake(terrain: Grid, site: Site, radiusM: number): Lake {
     const radiusRatio = measureDistanceM(point, site.point) / radiusM;
     if (radiusRatio > 2 * BASIN_RADIUS_RATIO) return -BASIN_RADIUS_RATIO;
     const riseM = Math.abs(terrain.values[index]! - levelM);
-    return 1 - radiusRatio * (1 + 0.3 * sampleShoreNoise(point)) - riseM / 160;
+    return 1 - radiusRatio * (1 + 0.42 * sampleShoreNoise(point)) - riseM / 110;
   });
   wetness.values.forEach((value, index) => {
     const blend = smoothStep(0, 1 - BASIN_RADIUS_RATIO, value);

@@ -7,7 +7,7 @@ import { createRouteNetwork } from './pathfinding';
 import type { Site } from './sites';
 import type { StreamReach } from './streams';
 
-const PREFERRED_GRADES = { major: 0.05, minor: 0.08, track: 0.12, trail: 0.2 };
+const PREFERRED_GRADES = { major: 0.05, minor: 0.13, track: 0.17, trail: 0.26 };
 const CREEK_ROAD_CLASSES: RoadClass[] = [
   'minor',
   'minor',

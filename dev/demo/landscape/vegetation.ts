@@ -2,10 +2,10 @@ import type { Drainage } from './drainage';
 import { blurGrid, calculateGradient, createGrid, type Grid, smoothStep } from './grid';
 import { createFractalNoise } from './noise';
 
-const TREELINE_M = 3020;
+const TREELINE_M = 2960;
 const LOWEST_FOREST_M = 2090;
 
-const sampleStands = createFractalNoise(30, 1300, 5);
+const sampleStands = createFractalNoise(30, 1300, 6);
 
 export interface Vegetation {
   /** 0 on dry ground and 1 beside a stream. */
@@ -29,9 +29,9 @@ export function growVegetation(terrain: Grid, { catchmentKm2 }: Drainage): Veget
     const elevationM = terrain.values[index]!;
     const suitability =
       0.3 +
-      0.85 * southRise -
+      0.7 * southRise -
       0.3 * eastRise +
-      0.55 * stands +
+      0.7 * stands +
       0.55 * wetness -
       1.8 * smoothStep(TREELINE_M - 250, TREELINE_M + 250, elevationM) -
       0.9 * smoothStep(LOWEST_FOREST_M + 150, LOWEST_FOREST_M - 50, elevationM);

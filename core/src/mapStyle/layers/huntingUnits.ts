@@ -27,7 +27,7 @@ export function buildHuntingUnitBoundaryLayers({ palette }: StyleContext): Layer
       paint: {
         'line-color': palette.huntingUnit,
         'line-opacity': 0.12,
-        'line-width': interpolateByZoom([6, 2], [12, 7], [16, 12]),
+        'line-width': interpolateByZoom([6, 2], [12, 10], [16, 20]),
       },
     },
     {
@@ -54,6 +54,7 @@ export function buildHuntingUnitLabelLayer({ palette }: StyleContext): LayerSpec
     minzoom: 8,
     layout: {
       ...buildLineTextLayout(['case', startsWithDigit, ['concat', 'Unit ', name], name]),
+      'symbol-spacing': 420,
       'text-size': interpolateByZoom([8, 11], [14, 14]),
       'text-transform': 'uppercase',
       'text-letter-spacing': 0.08,

@@ -14,6 +14,7 @@ import {
 
 export const LAND_AREA_LAYER_ID = 'land-area';
 
+const IS_CLOSED = matchProperty('access', 'closed');
 const HAS_LIMITED_ACCESS = matchProperty('access', 'restricted', 'closed');
 
 /** With the overlay off the layer is transparent, so that a tap still finds the owner. */
@@ -22,6 +23,11 @@ export function buildLandAreaLayer({
   themeName,
   overlays,
 }: StyleContext): LayerSpecification {
+  // Close up the tint thins, so that timber and openings show through it.
+  const tintOpacity = interpolateByZoom(
+    [10, 1.3 * palette.landOpacity],
+    [13, ['case', IS_CLOSED, palette.landOpacity, 0.55 * palette.landOpacity]],
+  );
   return {
     id: LAND_AREA_LAYER_ID,
     type: 'fill',
@@ -30,11 +36,11 @@ export function buildLandAreaLayer({
       // Closed land loses its agency's colour, since its boundary may be off the screen.
       'fill-color': [
         'case',
-        matchProperty('access', 'closed'),
+        IS_CLOSED,
         LIMITED_ACCESS_COLORS[themeName].closed,
         buildLandColor(themeName),
       ],
-      'fill-opacity': overlays.land ? palette.landOpacity : 0,
+      'fill-opacity': overlays.land ? tintOpacity : 0,
       'fill-antialias': false,
     },
   };
