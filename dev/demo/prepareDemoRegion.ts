@@ -1,12 +1,10 @@
-import { createHash } from 'node:crypto';
-import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { BoundingBox } from '@sidehill/core/geodesy';
 import { buildDemoRegion, type DemoRegionSettings, PLACES_FILE_NAME } from './buildDemoRegion';
-import { ensureDirectory } from './directoryCache';
+import { ensureDirectory, hashSourceCode } from './directoryCache';
 import { createGeoreference } from './sources/georeference';
 
-const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+const CACHE_DIRECTORY = path.resolve(import.meta.dirname, '../.cache');
 
 /** The code that determines the region's files. */
 const CODE_DIRECTORIES = ['dev/demo', 'ingest/src/map', 'core/src/tiles'];
@@ -33,9 +31,8 @@ export async function prepareDemoRegion({
 }): Promise<DemoRegion> {
   const settings = SETTINGS_BY_SIZE[size];
   const directory = path.join(
-    REPOSITORY_DIRECTORY,
-    'dev/.cache',
-    `demo-${size}-${await hashSourceCode()}`,
+    CACHE_DIRECTORY,
+    `demo-${size}-${await hashSourceCode(CODE_DIRECTORIES)}`,
   );
   await ensureDirectory(directory, (stagingDirectory) =>
     buildDemoRegion(stagingDirectory, settings),
@@ -45,22 +42,4 @@ export async function prepareDemoRegion({
     placesPath: path.join(directory, PLACES_FILE_NAME),
     bounds: settings.georeference.bounds,
   };
-}
-
-async function hashSourceCode(): Promise<string> {
-  const hash = createHash('sha256');
-  for (const relativePath of CODE_DIRECTORIES) {
-    const directory = path.join(REPOSITORY_DIRECTORY, relativePath);
-    const fileNames = await readdir(directory, { recursive: true });
-    for (const fileName of fileNames.filter(isSourceFile).sort()) {
-      hash.update(await readFile(path.join(directory, fileName)));
-    }
-  }
-  return hash.digest('hex').slice(0, 12);
-}
-
-function isSourceFile(fileName: string): boolean {
-  return (
-    fileName.endsWith('.ts') && !fileName.endsWith('.test.ts') && !fileName.includes('__tests__')
-  );
 }
