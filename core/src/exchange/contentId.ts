@@ -15,7 +15,8 @@ export function createContentId(
   occurrenceIndex = 0,
 ): string {
   const latSum = positions.reduce((sum, { lat }) => sum + lat, 0);
-  const lonSum = positions.reduce((sum, { lon }) => sum + lon, 0);
+  // The remainder makes 180 and -180 equal, since GPX allows only the latter.
+  const lonSum = positions.reduce((sum, { lon }) => sum + (lon % 180), 0);
   const fingerprint = JSON.stringify([
     name,
     positions.length,

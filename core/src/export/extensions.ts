@@ -1,8 +1,8 @@
 /** The `sidehill:record` elements, which other apps ignore and which make a re-import exact. */
 import { createContentId, type EmbeddedRecord } from '../exchange';
 import { type Position, toPosition } from '../geodesy';
-import { createShapeOutline } from '../measure';
 import type { Favorite, Marker, RecordType, Shape } from '../records';
+import { createExportOutline } from './outline';
 import type { TrackWithPoints } from './types';
 import { formatTextElement } from './xml';
 
@@ -27,7 +27,7 @@ export function formatFavoriteExtension(favorite: Favorite): string {
 /** @param formatFields The fields that only the caller's format cannot express. */
 export function formatShapeExtension(shape: Shape, formatFields: Partial<Shape> = {}): string {
   const { type, coords, radiusM, lengthM, areaM2, color } = shape;
-  const outline = createShapeOutline(shape);
+  const outline = createExportOutline(shape);
   const vertices = type === 'line' ? outline : outline.slice(0, -1);
   return formatExtension('shape', shape, vertices.map(toPosition), {
     lengthM,

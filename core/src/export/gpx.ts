@@ -1,6 +1,5 @@
 import { SIDEHILL_XML_NAMESPACE } from '../exchange';
 import type { Position } from '../geodesy';
-import { createShapeOutline } from '../measure';
 import {
   type Favorite,
   type Marker,
@@ -17,6 +16,7 @@ import {
   formatTrackExtension,
 } from './extensions';
 import { GARMIN_DISPLAY_COLORS, getGarminSymbol } from './garmin';
+import { createExportOutline } from './outline';
 import type { ExportRecords, TrackWithPoints } from './types';
 import { formatElement, formatTextElement, XML_DECLARATION } from './xml';
 
@@ -68,7 +68,7 @@ function formatShape(shape: Shape): string {
       shape.color === null ? '' : formatLineStyle(shape.color),
       formatShapeExtension(shape, { holes: shape.holes }),
     ]),
-    ...createShapeOutline(shape).map(([lon, lat]) => formatPoint('rtept', { lat, lon }, [])),
+    ...createExportOutline(shape).map(([lon, lat]) => formatPoint('rtept', { lat, lon }, [])),
   ]);
 }
 

@@ -1,7 +1,8 @@
 import { type LonLat, type Position, toPosition } from '../geodesy';
-import { closeRing, createShapeOutline } from '../measure';
+import { closeRing } from '../measure';
 import type { Shape, TrackPoint } from '../records';
 import { splitSegments } from '../track';
+import { createExportOutline } from './outline';
 import { formatDecimal, formatElement, formatTextElement } from './xml';
 
 type Vertex = Position & { altM?: number | null };
@@ -14,7 +15,7 @@ export function formatPoint(vertex: Vertex): string {
 }
 
 export function formatShapeGeometry(shape: Shape): string {
-  const outline = createShapeOutline(shape);
+  const outline = createExportOutline(shape);
   if (shape.type === 'line') return formatLineString(outline.map(toPosition));
   return formatElement('Polygon', [
     TESSELLATE_ELEMENT,

@@ -36,7 +36,10 @@ export interface SyncClient {
    */
   syncNow(): Promise<void>;
   retryRejected(): Promise<void>;
-  /** Polls rarely in the background, and syncs at once on returning to the foreground. */
+  /**
+   * Polls rarely in the background. It syncs at once either way, since the system may suspend a
+   * background app before its next timer fires.
+   */
   setForeground(isForeground: boolean): void;
   /**
    * Cancels all requests for good, and resolves when storage is no longer in use. Call it before
@@ -144,7 +147,7 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
     },
     setForeground(isForeground) {
       schedule = isForeground ? FOREGROUND_SCHEDULE : BACKGROUND_SCHEDULE;
-      if (isForeground) void syncNow();
+      void syncNow();
     },
     async stop() {
       abortController.abort();

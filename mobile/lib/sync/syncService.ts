@@ -38,6 +38,5 @@ export function createSyncService(
   );
 
   client.setForeground(adapters.appActivity.isInForeground());
-  void client.syncNow();
   return client;
 }
