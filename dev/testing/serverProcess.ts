@@ -53,6 +53,8 @@ export async function startServerProcess(
     readSignInMail: bindControl('readSignInMail'),
     shiftClock: bindControl('shiftClock'),
     importPlaces: bindControl('importPlaces'),
+    storeDemoForecast: bindControl('storeDemoForecast'),
+    replaceForecastRuns: bindControl('replaceForecastRuns'),
     restart,
     async kill() {
       child.kill('SIGKILL');

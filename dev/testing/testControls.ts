@@ -8,8 +8,10 @@ import { hashPassword } from '@sidehill/server/auth/passwords';
 import { createSession, deleteUserSessions } from '@sidehill/server/auth/sessions';
 import type { AppDependencies } from '@sidehill/server/dependencies';
 import type { Mail } from '@sidehill/server/mail/mailer';
+import { storeDemoForecast } from '../demo/forecast';
 import type { ShiftableClock } from './shiftableClock';
 import type { SmtpInbox } from './smtpInbox';
+import { replaceForecastRuns, type UniformRun } from './uniformForecast';
 
 const PASSWORD = 'correct horse battery';
 const PRO_DURATION_MS = 365 * 24 * 60 * 60 * 1000;
@@ -34,6 +36,8 @@ export interface TestControls {
   shiftClock(durationMs: number): Promise<void>;
   /** Adds `places` to the gazetteer and returns their count. */
   importPlaces(places: Place[]): Promise<number>;
+  storeDemoForecast(): Promise<void>;
+  replaceForecastRuns(runs: UniformRun[]): Promise<void>;
 }
 
 export function createTestControls(
@@ -73,6 +77,8 @@ export function createTestControls(
         : Promise.reject(new Error(`The inbox has no sign-in mail to ${email}`));
     },
     importPlaces: (places) => importPlaces(database, places),
+    storeDemoForecast: () => storeDemoForecast(database, clock.getNowMs()),
+    replaceForecastRuns: (runs) => replaceForecastRuns(database, runs),
     shiftClock: (durationMs) => Promise.resolve(clock.shiftTime(durationMs)),
   };
 }

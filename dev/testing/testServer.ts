@@ -49,6 +49,7 @@ export interface TestServer extends TestControls {
   databaseUrl: string;
   mapDataDirectory: string;
   inbox: SmtpInbox;
+  dependencies: AppDependencies;
   /** Returns a client that sends `token`, or an anonymous one. */
   createApiClient(token?: string): ApiClient;
   /** A second call does nothing. */
@@ -112,6 +113,7 @@ async function startServices(
     databaseUrl,
     mapDataDirectory,
     inbox,
+    dependencies,
     createApiClient: (token) => createApiClient({ baseUrl: url, getToken: () => token ?? null }),
     stop: cleanup.runHooks,
   };

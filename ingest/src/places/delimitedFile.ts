@@ -47,10 +47,3 @@ async function openDataEntry(archive: StreamZip.StreamZipAsync): Promise<Readabl
   if (!entry) throw new Error('the archive holds no .txt file');
   return Readable.from(await archive.stream(entry));
 }
-
-/** Returns an error whose message is that of `cause`, prefixed with `filePath`. */
-export function createFileError(filePath: string, cause: unknown): Error {
-  return new Error(`${filePath}: ${cause instanceof Error ? cause.message : String(cause)}`, {
-    cause,
-  });
-}

@@ -1,7 +1,8 @@
 import { defaultToNull } from '@sidehill/core/fields';
 import type { Place } from '@sidehill/core/search';
 import { z } from 'zod';
-import { createFileError, readRows } from './delimitedFile';
+import { createFileError } from '../fileErrors';
+import { readRows } from './delimitedFile';
 import {
   featureIdFieldSchema,
   latitudeFieldSchema,

@@ -2,7 +2,8 @@ import { decimalTextSchema } from '@sidehill/core/decimalText';
 import { defaultToNull } from '@sidehill/core/fields';
 import type { Position } from '@sidehill/core/geodesy';
 import { z } from 'zod';
-import { createFileError, readRows, type Row } from './delimitedFile';
+import { createFileError } from '../fileErrors';
+import { readRows, type Row } from './delimitedFile';
 import {
   featureIdFieldSchema,
   latitudeFieldSchema,
