@@ -1,0 +1,47 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Tooltip } from 'radix-ui';
+import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useStore } from 'zustand';
+import { Workspace } from './features/shell/Workspace';
+import { MagicLinkScreen } from './features/signIn/MagicLinkScreen';
+import { SignInScreen } from './features/signIn/SignInScreen';
+import { useMagicLink } from './features/signIn/useMagicLink';
+import type { AppServices } from './services/appServices';
+import { AccountContext, AppServicesContext, useAppServices } from './services/context';
+import { FailureScreen } from './ui/FailureScreen';
+import { LOGO_URL } from './ui/Logo';
+
+export function App({ services }: { services: AppServices }): ReactNode {
+  return (
+    <AppServicesContext value={services}>
+      <link rel="icon" href={LOGO_URL} />
+      <ErrorBoundary
+        fallback={
+          <FailureScreen title="Something went wrong" message="Everything you saved is safe." />
+        }
+      >
+        <QueryClientProvider client={services.queryClient}>
+          <Tooltip.Provider delayDuration={400} disableHoverableContent>
+            <CurrentScreen />
+          </Tooltip.Provider>
+        </QueryClientProvider>
+      </ErrorBoundary>
+    </AppServicesContext>
+  );
+}
+
+function CurrentScreen(): ReactNode {
+  const { account } = useStore(useAppServices().accountStore);
+  const { magicLink, dismissMagicLink } = useMagicLink();
+
+  if (magicLink) {
+    return <MagicLinkScreen key={magicLink.code} magicLink={magicLink} onDone={dismissMagicLink} />;
+  }
+  if (!account) return <SignInScreen />;
+  return (
+    <AccountContext key={account.token} value={account}>
+      <Workspace />
+    </AccountContext>
+  );
+}

@@ -1,0 +1,38 @@
+import { getErrorMessage } from '@sidehill/core/api';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../services/context';
+import { useUser } from '../../services/hooks';
+import { Notice } from '../../ui/Notice';
+import { Section } from '../../ui/Section';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+
+export function SettingsSection(): ReactNode {
+  const { profile } = useAccount();
+  const user = useUser();
+  // Mutations of one scope run in order, so an earlier response never replaces a later one.
+  const update = useMutation({ mutationFn: profile.updateSettings, scope: { id: 'settings' } });
+  const { units, coordFormat } = { ...user, ...(update.isPending && update.variables) };
+
+  return (
+    <Section title="Settings">
+      <div className="grid grid-cols-2 items-center gap-2">
+        <span className="font-semibold">Units</span>
+        <SegmentedControl
+          label="Units"
+          options={{ imperial: 'Imperial', metric: 'Metric' }}
+          value={units}
+          onChange={(value) => update.mutate({ units: value })}
+        />
+        <span className="font-semibold">Coordinates</span>
+        <SegmentedControl
+          label="Coordinates"
+          options={{ dd: 'Decimal', mgrs: 'MGRS' }}
+          value={coordFormat}
+          onChange={(value) => update.mutate({ coordFormat: value })}
+        />
+      </div>
+      {update.error && <Notice tone="error">{getErrorMessage(update.error)}</Notice>}
+    </Section>
+  );
+}

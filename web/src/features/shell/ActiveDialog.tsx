@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useAccount } from '../../services/context';
+import { useIsPro, useWorkspace } from '../../services/hooks';
+import { AccountDialog } from '../account/AccountDialog';
+import { DeleteAccountDialog } from '../account/DeleteAccountDialog';
+import { SignOutDialog } from '../account/SignOutDialog';
+import { UpgradeDialog } from '../account/UpgradeDialog';
+import { ExportDialog } from '../transfer/ExportDialog';
+import { ImportDialog } from '../transfer/ImportDialog';
+import { DiscardDialog } from './DiscardDialog';
+import { ShortcutsDialog } from './ShortcutsDialog';
+import { useShortcut } from './useShortcut';
+
+export function ActiveDialog(): ReactNode {
+  const { workspace } = useAccount();
+  const dialog = useWorkspace((state) => state.dialog);
+  const isPro = useIsPro();
+  useShortcut('shift+slash', () => workspace.openDialog({ kind: 'shortcuts' }));
+
+  switch (dialog?.kind) {
+    case undefined:
+      return null;
+    case 'account':
+      return <AccountDialog />;
+    case 'signOut':
+      return <SignOutDialog />;
+    case 'deleteAccount':
+      return <DeleteAccountDialog />;
+    case 'shortcuts':
+      return <ShortcutsDialog />;
+    case 'discard':
+      return <DiscardDialog nextPanel={dialog.nextPanel} />;
+    case 'upgrade':
+      return <UpgradeDialog feature={dialog.feature} onUpgraded={workspace.closeDialog} />;
+    case 'import':
+      return isPro ? <ImportDialog file={dialog.file} /> : <UpgradeDialog feature="importExport" />;
+    case 'export':
+      return isPro ? <ExportDialog /> : <UpgradeDialog feature="importExport" />;
+  }
+}

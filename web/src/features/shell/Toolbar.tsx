@@ -1,0 +1,53 @@
+import { Lock } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useAccount } from '../../services/context';
+import { useIsPro, useWorkspace } from '../../services/hooks';
+import { MapButton } from '../../ui/MapButton';
+import type { MapTool } from './mapTool';
+import { MAP_TOOLS } from './mapTools';
+import { useOpenTool } from './useOpenTool';
+import { useShortcut } from './useShortcut';
+
+export function Toolbar(): ReactNode {
+  return (
+    <div className="pointer-events-none absolute inset-x-3 bottom-9 flex justify-center @3xl:left-90 @6xl:left-3">
+      <div
+        role="group"
+        aria-label="Map tools"
+        className="control-plate pointer-events-auto flex gap-0.5"
+      >
+        {MAP_TOOLS.map((tool) => (
+          <ToolButton key={tool.id} tool={tool} />
+        ))}
+      </div>
+    </div>
+  );
+}
+
+function ToolButton({ tool }: { tool: MapTool }): ReactNode {
+  const { workspace } = useAccount();
+  const openTool = useOpenTool();
+  const isPro = useIsPro();
+  const isOpen = useWorkspace(({ panel }) => panel?.kind === 'tool' && panel.toolId === tool.id);
+
+  function toggleTool(): void {
+    if (isOpen) workspace.requestPanel(null);
+    else openTool(tool);
+  }
+  useShortcut(tool.shortcut, toggleTool);
+
+  return (
+    <MapButton
+      label={tool.label}
+      shortcut={tool.shortcut}
+      tooltipSide="top"
+      aria-pressed={isOpen}
+      className="relative h-12.5 w-18 flex-col gap-0.5 text-xs"
+      onClick={toggleTool}
+    >
+      <tool.icon className="size-5" />
+      {tool.label}
+      {tool.proFeature && !isPro && <Lock className="absolute top-1.5 right-2 size-2.5" />}
+    </MapButton>
+  );
+}

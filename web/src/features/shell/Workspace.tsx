@@ -1,0 +1,53 @@
+import { MapProvider } from '@vis.gl/react-maplibre';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '../../services/context';
+import { FailureScreen } from '../../ui/FailureScreen';
+import { Toasts } from '../../ui/Toasts';
+import { MapControls } from '../map/MapControls';
+import { MapStatusBar } from '../map/MapStatusBar';
+import { MapView } from '../map/MapView';
+import { RecordLayers } from '../records/RecordLayers';
+import { SearchBox } from '../search/SearchBox';
+import { Sidebar } from '../sidebar/Sidebar';
+import { SidebarToggle } from '../sidebar/SidebarToggle';
+import { ImportDropZone } from '../transfer/ImportDropZone';
+import { ActiveDialog } from './ActiveDialog';
+import { ActivePanel } from './ActivePanel';
+import { Toolbar } from './Toolbar';
+
+/** The signed-in screen: the record sidebar beside a map that fills the window. */
+export function Workspace(): ReactNode {
+  const loadState = useStore(useAccount().recordCache.store, (state) => state.loadState);
+
+  if (loadState === 'loading') return null;
+  if (loadState === 'failed') {
+    return (
+      <FailureScreen
+        title="Can't open your saved items"
+        message="Allow this site to store data in your browser's settings, then reload."
+      />
+    );
+  }
+  return (
+    <MapProvider>
+      <ImportDropZone>
+        <Sidebar />
+        <main className="@container relative min-w-0 flex-1">
+          <MapView>
+            <RecordLayers />
+            <div className="pointer-events-none absolute top-3 bottom-26 left-3 z-10 flex w-84 flex-col gap-2 *:pointer-events-auto @3xl:bottom-9">
+              <SearchBox leadingButton={<SidebarToggle />} />
+              <ActivePanel />
+            </div>
+            <Toolbar />
+            <MapControls />
+            <MapStatusBar />
+          </MapView>
+        </main>
+        <ActiveDialog />
+      </ImportDropZone>
+      <Toasts />
+    </MapProvider>
+  );
+}

@@ -1,0 +1,7 @@
+import { favoriteTool } from '../favorites/favoriteTool';
+import { markerTool } from '../markers/markerTool';
+import { measureTool } from '../shapes/measureTool';
+import type { MapTool } from './mapTool';
+
+/** In toolbar order. */
+export const MAP_TOOLS: MapTool[] = [markerTool, measureTool, favoriteTool];

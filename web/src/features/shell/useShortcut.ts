@@ -1,0 +1,22 @@
+import { useHotkeys } from 'react-hotkeys-hook';
+import { useAccount } from '../../services/context';
+
+/**
+ * Calls `handler` for `keys`, in the syntax of react-hotkeys-hook. A dialog suspends every
+ * shortcut, and a text field every shortcut but Escape.
+ */
+export function useShortcut(keys: string | string[], handler: () => unknown): void {
+  const { workspace } = useAccount();
+
+  useHotkeys(
+    keys,
+    (event) => {
+      const isTyping = event.target instanceof Element && event.target.matches('input, textarea');
+      if (event.defaultPrevented || workspace.store.getState().dialog) return;
+      if (isTyping && event.key !== 'Escape') return;
+      event.preventDefault();
+      handler();
+    },
+    { enableOnFormTags: true },
+  );
+}

@@ -1,0 +1,43 @@
+import { createGpx, createKml } from '@sidehill/core/export';
+import type { AttachmentStorage } from '@sidehill/core/sync';
+import { format } from 'date-fns/format';
+import type { SavedRecord } from '../../storage/recordCache';
+import { filterRecordsOfType } from '../records/hooks';
+
+const FORMATS = {
+  gpx: { createText: createGpx, mediaType: 'application/gpx+xml' },
+  kml: { createText: createKml, mediaType: 'application/vnd.google-earth.kml+xml' },
+};
+export type ExportFormat = keyof typeof FORMATS;
+
+export async function createExportFile(
+  savedRecords: SavedRecord[],
+  exportFormat: ExportFormat,
+  attachments: AttachmentStorage,
+  nowMs: number,
+): Promise<File> {
+  const { createText, mediaType } = FORMATS[exportFormat];
+  const tracks = filterRecordsOfType(savedRecords, 'track');
+  const text = createText({
+    markers: filterRecordsOfType(savedRecords, 'marker'),
+    shapes: filterRecordsOfType(savedRecords, 'shape'),
+    favorites: filterRecordsOfType(savedRecords, 'favorite'),
+    tracks: await Promise.all(
+      tracks.map(async (track) => ({
+        ...track,
+        points: await attachments.readTrackPoints(track.id),
+      })),
+    ),
+  });
+  return new File([text], `sidehill-${format(nowMs, 'yyyy-MM-dd')}.${exportFormat}`, {
+    type: mediaType,
+  });
+}
+
+export function downloadFile(file: File): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(file);
+  link.download = file.name;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}

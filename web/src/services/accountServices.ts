@@ -1,0 +1,113 @@
+import { type Billing, deleteAccount, type Session, signOut } from '@sidehill/core/account';
+import { type ApiClient, createApiClient } from '@sidehill/core/api';
+import type { Clock } from '@sidehill/core/clock';
+import { createPlaceSearch, type PlaceSearch } from '@sidehill/core/search';
+import {
+  type AttachmentStorage,
+  countUnsyncedChanges,
+  createSyncClient,
+  type SyncClient,
+} from '@sidehill/core/sync';
+import { type AccountDatabase, openAccountDatabase } from '../storage/accountDatabase';
+import { createAttachmentStorage } from '../storage/attachmentStorage';
+import { createRecordCache, type RecordCache } from '../storage/recordCache';
+import { createRecordStorage } from '../storage/recordStorage';
+import { createSyncStateStorage } from '../storage/syncStateStorage';
+import { createProfileService, type ProfileService } from './profile';
+import { createRecordSaver, type SaveRecords } from './records';
+import { startRefreshTriggers } from './refreshTriggers';
+import type { SessionService } from './session';
+import { createUndoHistory, type UndoHistory } from './undoHistory';
+import { createWorkspaceService, type WorkspaceService } from './workspace';
+
+/** The services of one session. Their API client never carries another session's token. */
+export interface AccountServices {
+  token: string;
+  api: ApiClient;
+  database: AccountDatabase;
+  attachments: AttachmentStorage;
+  recordCache: RecordCache;
+  saveRecords: SaveRecords;
+  undoHistory: UndoHistory;
+  sync: SyncClient;
+  profile: ProfileService;
+  placeSearch: PlaceSearch;
+  workspace: WorkspaceService;
+  /** Removes the account's data from this browser, unless part of it exists nowhere else. */
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  /** Stops all activity and keeps the stored data. */
+  close(): Promise<void>;
+}
+
+interface AccountDependencies {
+  clock: Clock;
+  session: SessionService;
+  createBilling: (api: ApiClient) => Billing;
+}
+
+export function createAccountServices(
+  { clock, session, createBilling }: AccountDependencies,
+  { token, user }: Session,
+): AccountServices {
+  const api = createApiClient({
+    baseUrl: location.origin,
+    getToken: () => token,
+    onUnauthorized: session.expireSession,
+  });
+  const database = openAccountDatabase(user.id);
+  const recordCache = createRecordCache(database);
+  const records = createRecordStorage(database, recordCache.publishRows);
+  const attachments = createAttachmentStorage(database, recordCache.publishTrackGeometry);
+  const state = createSyncStateStorage(database);
+  const sync = createSyncClient({ api, clock, records, attachments, state });
+  const saveRecords = createRecordSaver(records, sync);
+  const billing = createBilling(api);
+  const profile = createProfileService({ api, billing, clock, session }, { token, user });
+  const stopRefreshTriggers = startRefreshTriggers(clock, sync, profile);
+
+  async function close(): Promise<void> {
+    stopRefreshTriggers();
+    await sync.stop();
+    recordCache.close();
+    database.close();
+  }
+
+  async function isFullySynced(): Promise<boolean> {
+    // The rows also reveal changes that only another tab has queued.
+    const unsyncedKeys = await records.listUnsyncedKeys();
+    return unsyncedKeys.length + countUnsyncedChanges(sync.status.getState()) === 0;
+  }
+
+  async function deleteLocalData(): Promise<void> {
+    await close();
+    await database.delete();
+  }
+
+  return {
+    token,
+    api,
+    database,
+    attachments,
+    recordCache,
+    saveRecords,
+    undoHistory: createUndoHistory(saveRecords),
+    sync,
+    profile,
+    placeSearch: createPlaceSearch({ api, clock }),
+    workspace: createWorkspaceService(),
+    close,
+    async signOut() {
+      if (await isFullySynced()) await deleteLocalData();
+      else await close();
+      // The browser forgets the token even if the server cannot be told to revoke it.
+      await Promise.allSettled([signOut(api)]);
+      session.endSession();
+    },
+    async deleteAccount() {
+      await deleteAccount(api);
+      await deleteLocalData();
+      session.endSession();
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import type { Billing } from '@sidehill/core/account';
+import { type ApiClient, createApiClient } from '@sidehill/core/api';
+import type { Clock } from '@sidehill/core/clock';
+import { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand';
+import { type AccountServices, createAccountServices } from './accountServices';
+import { createPreferencesStore, type Preferences } from './preferences';
+import { createSessionService, type SessionService } from './session';
+
+/** What an entry point chooses. */
+export interface AppAdapters {
+  clock: Clock;
+  createBilling: (api: ApiClient) => Billing;
+}
+
+export interface AppServices {
+  clock: Clock;
+  anonymousApi: ApiClient;
+  queryClient: QueryClient;
+  preferences: StoreApi<Preferences>;
+  session: SessionService;
+  /** Holds the services of the current session, or null while signed out. */
+  accountStore: StoreApi<{ account: AccountServices | null }>;
+}
+
+export function createAppServices({ clock, createBilling }: AppAdapters): AppServices {
+  const session = createSessionService();
+  const accountStore = createStore<{ account: AccountServices | null }>(() => ({ account: null }));
+  // By default TanStack Query pauses while the browser is offline, which would block local saves.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  function switchAccount(): void {
+    const currentSession = session.store.getState().session;
+    const { account } = accountStore.getState();
+    if (account?.token === currentSession?.token) return;
+    void account?.close();
+    queryClient.clear();
+    accountStore.setState({
+      account:
+        currentSession && createAccountServices({ clock, session, createBilling }, currentSession),
+    });
+  }
+
+  session.store.subscribe(switchAccount);
+  switchAccount();
+
+  return {
+    clock,
+    anonymousApi: createApiClient({ baseUrl: location.origin }),
+    queryClient,
+    preferences: createPreferencesStore(),
+    session,
+    accountStore,
+  };
+}

@@ -1,0 +1,42 @@
+import { calculateUpdatedAt, type RecordByType, type RecordType } from '@sidehill/core/records';
+import {
+  changeSchema,
+  formatKey,
+  getRecordKey,
+  type LocalRecord,
+  type RecordStorage,
+  type SyncClient,
+} from '@sidehill/core/sync';
+
+/** The fields to change in a record, or all required fields of a new one. */
+export interface RecordEdit<Type extends RecordType = RecordType> {
+  type: Type;
+  id: string;
+  fields: Partial<RecordByType[Type]>;
+}
+
+/**
+ * Stores `edits` in one transaction and queues them for sync. An edit without `deletedAt` restores
+ * a deleted record, so a save is not lost to a delete that arrived while the editor was open.
+ */
+export type SaveRecords = <Type extends RecordType>(edits: RecordEdit<Type>[]) => Promise<void>;
+
+export function createRecordSaver(storage: RecordStorage, sync: SyncClient): SaveRecords {
+  function applyEdit({ type, id, fields }: RecordEdit, row: LocalRecord | undefined): LocalRecord {
+    const updatedAt = calculateUpdatedAt(sync.getNowMs(), row?.record.updatedAt);
+    const record = { ...row?.record, deletedAt: null, ...fields, id, updatedAt };
+    return {
+      ...changeSchema.parse({ type, record }),
+      syncedUpdatedAt: row?.syncedUpdatedAt ?? null,
+    };
+  }
+
+  return async (edits) => {
+    const keys = edits.map(({ type, id }) => ({ type, id }));
+    await storage.updateRecords(keys, (rows) => {
+      const rowsByKey = new Map(rows.map((row) => [formatKey(getRecordKey(row)), row]));
+      return edits.map((edit) => applyEdit(edit, rowsByKey.get(formatKey(edit))));
+    });
+    sync.enqueueRecords(keys);
+  };
+}

@@ -1,0 +1,3 @@
+export function toSvgUrl(svg: string): string {
+  return `data:image/svg+xml,${encodeURIComponent(svg)}`;
+}
