@@ -106,7 +106,7 @@ const dayImagery: MapPalette = {
   ...darkTopo,
   shadow: 'rgba(0, 6, 16, 0.42)',
   highlight: 'rgba(255, 250, 230, 0.14)',
-  contour: 'rgba(255, 233, 184, 0.68)',
+  contour: 'rgba(255, 233, 184, 0.7)',
   contourText: '#FFEFC9',
   waterFill: 'rgba(70, 160, 225, 0.22)',
   waterLine: '#6EC3FF',

@@ -9,14 +9,14 @@ import { selectVectorLayer } from './expressions';
 const IMAGERY_PAINTS: Record<ThemeName, RasterLayerSpecification['paint']> = {
   light: {},
   dark: { 'raster-brightness-max': 0.8 },
-  night: { 'raster-saturation': -1, 'raster-contrast': 0.3, 'raster-brightness-max': 0.5 },
+  night: { 'raster-saturation': -1, 'raster-contrast': 0.35, 'raster-brightness-max': 0.45 },
 };
 
 /** A raster layer cannot be colourised, so at night a red wash covers dim grey imagery. */
 const NIGHT_WASH_LAYER: LayerSpecification = {
   id: 'imagery-night-wash',
   type: 'background',
-  paint: { 'background-color': '#520000', 'background-opacity': 0.6 },
+  paint: { 'background-color': '#C80000', 'background-opacity': 0.2 },
 };
 
 export function buildBackgroundLayer({ palette }: StyleContext): LayerSpecification {

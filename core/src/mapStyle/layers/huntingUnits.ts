@@ -1,4 +1,5 @@
 import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { MAP_FONT } from '../resources';
 import type { StyleContext } from './context';
 import {
   buildLineTextLayout,
@@ -37,29 +38,46 @@ export function buildHuntingUnitBoundaryLayers({ palette }: StyleContext): Layer
       paint: {
         'line-color': palette.huntingUnit,
         'line-width': interpolateByZoom([6, 0.6], [12, 1.3], [16, 2]),
+        // Boundaries often follow a stream, which shows through the gaps.
+        'line-dasharray': [3, 4],
       },
     },
   ];
 }
 
-/** Writes each unit's name on its own side of the boundary. */
-export function buildHuntingUnitLabelLayer({ palette }: StyleContext): LayerSpecification {
+/** Names each unit once a tile, and close up on its own side of a boundary that is straight enough. */
+export function buildHuntingUnitLabelLayers({ palette }: StyleContext): LayerSpecification[] {
   const name: ExpressionSpecification = ['to-string', ['get', 'name']];
   // Digits sort before letters.
   const startsWithDigit: ExpressionSpecification = ['<', name, 'A'];
-  return {
-    id: 'hunting-unit-label',
+  const text: ExpressionSpecification = ['case', startsWithDigit, ['concat', 'Unit ', name], name];
+  const label = {
     type: 'symbol',
     ...selectVectorLayer('hunting_unit'),
-    minzoom: 8,
-    layout: {
-      ...buildLineTextLayout(['case', startsWithDigit, ['concat', 'Unit ', name], name]),
-      'symbol-spacing': 420,
-      'text-size': interpolateByZoom([8, 11], [14, 14]),
-      'text-transform': 'uppercase',
-      'text-letter-spacing': 0.08,
-      'text-offset': [0, 1.1],
-    },
     paint: buildTextPaint(palette.huntingUnit, palette),
-  };
+  } as const;
+  const lettering = {
+    'text-size': interpolateByZoom([7, 11], [12, 14]),
+    'text-transform': 'uppercase',
+    'text-letter-spacing': 0.08,
+  } as const;
+  return [
+    {
+      id: 'hunting-unit-label',
+      ...label,
+      maxzoom: 13,
+      layout: { 'text-field': text, 'text-font': [MAP_FONT], ...lettering },
+    },
+    {
+      id: 'hunting-unit-boundary-label',
+      ...label,
+      minzoom: 13,
+      layout: {
+        ...buildLineTextLayout(text),
+        ...lettering,
+        'text-max-angle': 50,
+        'text-offset': [0, 1.2],
+      },
+    },
+  ];
 }

@@ -86,7 +86,12 @@ function listPlaceGroups({ palette, units }: StyleContext): PlaceGroup[] {
       minzoom: 9,
       color: palette.text,
       hasDot: true,
-      layout: { 'text-field': buildPeakText(units), 'text-max-width': 10 },
+      layout: {
+        'text-field': buildPeakText(units),
+        'text-max-width': 10,
+        // Where labels collide, the higher peak keeps its name.
+        'symbol-sort-key': ['-', 0, ['to-number', ['get', 'elevationM']]],
+      },
     },
     {
       id: 'town',

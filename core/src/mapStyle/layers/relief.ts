@@ -23,7 +23,7 @@ export function buildHillshadeLayer({ palette }: StyleContext): LayerSpecificati
     source: 'terrain',
     paint: {
       'hillshade-illumination-direction': 315,
-      'hillshade-exaggeration': interpolateByZoom([9, 0.5], [13, 0.42], [16, 0.3]),
+      'hillshade-exaggeration': interpolateByZoom([9, 0.5], [14, 0.5], [16, 0.42]),
       'hillshade-shadow-color': palette.shadow,
       'hillshade-highlight-color': palette.highlight,
       'hillshade-accent-color': 'rgba(0, 0, 0, 0.15)',
@@ -41,7 +41,7 @@ export function buildContourLayer({ palette, units }: StyleContext): LayerSpecif
       'line-color': palette.contour,
       'line-opacity': interpolateByZoom(
         [10, ['case', IS_INDEX_CONTOUR, 0.4, 0.2]],
-        [14, ['case', IS_INDEX_CONTOUR, 0.72, 0.44]],
+        [14, ['case', IS_INDEX_CONTOUR, 0.8, 0.5]],
       ),
       'line-width': interpolateByZoom(
         [10, ['case', IS_INDEX_CONTOUR, 0.8, 0.5]],

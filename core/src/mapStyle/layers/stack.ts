@@ -4,7 +4,7 @@ import type { StyleContext } from './context';
 import { buildBackgroundLayer, buildImageryLayers, buildLandcoverLayers } from './ground';
 import {
   buildHuntingUnitBoundaryLayers,
-  buildHuntingUnitLabelLayer,
+  buildHuntingUnitLabelLayers,
   HUNTING_UNIT_AREA_LAYER,
 } from './huntingUnits';
 import { buildLandAreaLayer, buildLandBoundaryLayers, buildLandLabelLayer } from './land';
@@ -36,7 +36,7 @@ export function buildLayerStack(
     land && buildLandLabelLayer(context),
     hasTopography && buildWaterLabelLayers(context),
     hasTopography && buildRoadLabelLayers(context),
-    huntingUnits && buildHuntingUnitLabelLayer(context),
     hasTopography && buildPlaceLayers(context),
+    huntingUnits && buildHuntingUnitLabelLayers(context),
   ].flatMap((layers) => layers || []);
 }
