@@ -2,7 +2,7 @@ import { hasActivePro } from '@sidehill/core/account';
 import { type Peer, SOCKET_CLOSE_CODES } from '@sidehill/core/share';
 import type { AppDependencies } from '../dependencies';
 import { listenForNotifications } from './notifications';
-import { findUsersByTokenHash, listPeersByUserId } from './peers';
+import { preparePeerQuery, prepareViewerQuery } from './peers';
 
 const MAX_BATCH_SIZE = 500;
 
@@ -26,6 +26,8 @@ export interface PeerHub {
  */
 export function createPeerHub(dependencies: AppDependencies): PeerHub {
   const { database, clock, logger, shutdownHooks } = dependencies;
+  const listPeersByUserId = preparePeerQuery(database);
+  const findUsersByTokenHash = prepareViewerQuery(database);
   const subscribersByUserId = new Map<string, Set<Subscriber>>();
   const dueSubscribers = new Set<Subscriber>();
   let isDelivering = false;
@@ -34,9 +36,9 @@ export function createPeerHub(dependencies: AppDependencies): PeerHub {
     const nowMs = clock.getNowMs();
     const userIds = batch.map(({ userId }) => userId);
     const tokenHashes = batch.map(({ tokenHash }) => tokenHash);
-    const peersByUserId = await listPeersByUserId(database, userIds, nowMs);
+    const peersByUserId = await listPeersByUserId(userIds, nowMs);
     // Read second, so that no position stored after a sign-out can pass the check.
-    const usersByTokenHash = await findUsersByTokenHash(database, tokenHashes, nowMs);
+    const usersByTokenHash = await findUsersByTokenHash(tokenHashes, nowMs);
 
     for (const subscriber of batch) {
       const user = usersByTokenHash.get(subscriber.tokenHash);

@@ -9,7 +9,7 @@ import { HttpError } from '../http/errors';
 import { describeJsonResponse, ERROR_RESPONSE } from '../http/openApi';
 import { createRouter, type Router } from '../http/router';
 import { createPeerHub } from './peerHub';
-import { listPeersByUserId } from './peers';
+import { preparePeerQuery } from './peers';
 import { servePeerSocket } from './peerSocket';
 
 const listRoute = createRoute({
@@ -32,11 +32,12 @@ const socketRoute = createRoute({
 export function createPeerRoutes(dependencies: AppDependencies): Router {
   const { database, clock } = dependencies;
   const hub = createPeerHub(dependencies);
+  const listPeersByUserId = preparePeerQuery(database);
   const router = createRouter();
 
   router.openapi({ ...listRoute, middleware: requirePro(dependencies) }, async (context) => {
     const { id } = context.var.user;
-    const peersByUserId = await listPeersByUserId(database, [id], clock.getNowMs());
+    const peersByUserId = await listPeersByUserId([id], clock.getNowMs());
     return context.json({ peers: peersByUserId.get(id)! }, 200);
   });
 

@@ -1,9 +1,10 @@
+/** The queries of each delivery. Building one takes longer than running it, so they are prepared. */
 import type { User } from '@sidehill/core/account';
 import { type Peer, SHARE_DURATION_MS } from '@sidehill/core/share';
-import type { Queryable } from '@sidehill/db/connection';
+import type { Database } from '@sidehill/db/connection';
 import { sessions, users } from '@sidehill/db/schema/accounts';
 import { livePositions, shareContacts, shareSessions } from '@sidehill/db/schema/share';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { toUser } from '../account/users';
 import { isSessionActive } from './shareSessions';
 
@@ -12,13 +13,15 @@ import { isSessionActive } from './shareSessions';
  * chosen and whose invitation they accepted. No other query reads a position. The caller checks
  * each user's own sign-in and plan.
  */
-export async function listPeersByUserId(
-  database: Queryable,
-  userIds: string[],
-  nowMs: number,
-): Promise<Map<string, Peer[]>> {
+type ListPeersByUserId = (userIds: string[], nowMs: number) => Promise<Map<string, Peer[]>>;
+
+/** Omits each of `tokenHashes` that is signed out or expired. */
+type FindUsersByTokenHash = (tokenHashes: string[], nowMs: number) => Promise<Map<string, User>>;
+
+export function preparePeerQuery(database: Database): ListPeersByUserId {
+  const hasAccepted = sql`${shareContacts.acceptedByUserId} = any(${sql.placeholder('userIds')})`;
   const isChosen = sql`${shareContacts.id} = any(${shareSessions.viewerIds})`;
-  const rows = await database
+  const query = database
     .select({
       userId: shareContacts.acceptedByUserId,
       owner: { userId: users.id, email: users.email },
@@ -29,36 +32,34 @@ export async function listPeersByUserId(
     .innerJoin(users, eq(users.id, shareContacts.ownerId))
     .innerJoin(shareSessions, eq(shareSessions.ownerId, shareContacts.ownerId))
     .innerJoin(livePositions, eq(livePositions.sessionId, shareSessions.id))
-    .where(
-      and(
-        inArray(shareContacts.acceptedByUserId, userIds),
-        isChosen,
-        isSessionActive(database, nowMs),
-      ),
-    )
-    .orderBy(users.email);
+    .where(and(hasAccepted, isChosen, isSessionActive(database, sql.placeholder('now'))))
+    .orderBy(users.email)
+    .prepare('list_peers');
 
-  const peersByUserId = new Map<string, Peer[]>(userIds.map((userId) => [userId, []]));
-  for (const { userId, owner, position, startedAt } of rows) {
-    const { lat, lon, t, headingDeg } = position;
-    const expiresAt = new Date(startedAt.getTime() + SHARE_DURATION_MS).toISOString();
-    peersByUserId
-      .get(userId!)!
-      .push({ ...owner, lat, lon, t: t.toISOString(), headingDeg, expiresAt });
-  }
-  return peersByUserId;
+  return async function listPeersByUserId(userIds, nowMs) {
+    const rows = await query.execute({ userIds, now: new Date(nowMs) });
+    const peersByUserId = new Map<string, Peer[]>(userIds.map((userId) => [userId, []]));
+    for (const { userId, owner, position, startedAt } of rows) {
+      const { lat, lon, t, headingDeg } = position;
+      const expiresAt = new Date(startedAt.getTime() + SHARE_DURATION_MS).toISOString();
+      const peer = { ...owner, lat, lon, t: t.toISOString(), headingDeg, expiresAt };
+      peersByUserId.get(userId!)!.push(peer);
+    }
+    return peersByUserId;
+  };
 }
 
-/** Omits each of `tokenHashes` that is signed out or expired. */
-export async function findUsersByTokenHash(
-  database: Queryable,
-  tokenHashes: string[],
-  nowMs: number,
-): Promise<Map<string, User>> {
-  const rows = await database
+export function prepareViewerQuery(database: Database): FindUsersByTokenHash {
+  const hasToken = sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`;
+  const query = database
     .select({ tokenHash: sessions.tokenHash, user: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(inArray(sessions.tokenHash, tokenHashes), gt(sessions.expiresAt, new Date(nowMs))));
-  return new Map(rows.map(({ tokenHash, user }) => [tokenHash, toUser(user)]));
+    .where(and(hasToken, gt(sessions.expiresAt, sql.placeholder('now'))))
+    .prepare('find_viewers');
+
+  return async function findUsersByTokenHash(tokenHashes, nowMs) {
+    const rows = await query.execute({ tokenHashes, now: new Date(nowMs) });
+    return new Map(rows.map(({ tokenHash, user }) => [tokenHash, toUser(user)]));
+  };
 }

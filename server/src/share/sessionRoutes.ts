@@ -14,7 +14,8 @@ import { HttpError } from '../http/errors';
 import { describeJsonBody, describeJsonResponse, ERROR_RESPONSE } from '../http/openApi';
 import { createRouter, type Router } from '../http/router';
 import { notifyContacts } from './notifications';
-import { createShareSession, deleteShareSession, savePosition, saveViewers } from './shareSessions';
+import { preparePositionUpsert } from './positions';
+import { createShareSession, deleteShareSession, saveViewers } from './shareSessions';
 
 const startRoute = createRoute({
   method: 'post',
@@ -56,6 +57,7 @@ const positionRoute = createRoute({
 
 export function createSessionRoutes(dependencies: AppDependencies): Router {
   const { database, clock } = dependencies;
+  const savePosition = preparePositionUpsert(database);
   const router = createRouter();
 
   router.openapi({ ...startRoute, middleware: requirePro(dependencies) }, async (context) => {
@@ -86,7 +88,7 @@ export function createSessionRoutes(dependencies: AppDependencies): Router {
 
   router.openapi({ ...positionRoute, middleware: requirePro(dependencies) }, async (context) => {
     const { user } = context.var;
-    if (!(await savePosition(database, user.id, context.req.valid('json'), clock.getNowMs()))) {
+    if (!(await savePosition(user.id, context.req.valid('json'), clock.getNowMs()))) {
       throw new HttpError(409, 'sharing_ended', 'Sharing has ended.');
     }
     await notifyContacts(database, user.id);

@@ -1,21 +1,17 @@
-import {
-  type PositionUpdate,
-  SHARE_DURATION_MS,
-  type ShareSession,
-  type ViewersUpdate,
-} from '@sidehill/core/share';
+import { SHARE_DURATION_MS, type ShareSession, type ViewersUpdate } from '@sidehill/core/share';
 import type { Queryable } from '@sidehill/db/connection';
 import { users } from '@sidehill/db/schema/accounts';
-import { livePositions, shareSessions } from '@sidehill/db/schema/share';
-import { and, eq, exists, gt, lt, lte, not, type SQL } from 'drizzle-orm';
+import { shareSessions } from '@sidehill/db/schema/share';
+import { and, eq, exists, gt, lt, not, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 /** The condition that a session is under 12 hours old and that its owner has an active Pro plan. */
-export function isSessionActive(database: Queryable, nowMs: number): SQL {
+export function isSessionActive(database: Queryable, now: Date | Placeholder): SQL {
+  const endsAt = sql`${shareSessions.startedAt} + ${SHARE_DURATION_MS} * interval '1 ms'`;
   const isActive = and(
     eq(users.id, shareSessions.ownerId),
     eq(users.plan, 'pro'),
-    gt(users.proExpiresAt, new Date(nowMs)),
-    gt(shareSessions.startedAt, new Date(nowMs - SHARE_DURATION_MS)),
+    gt(users.proExpiresAt, now),
+    gt(endsAt, now),
   );
   return exists(database.select({ id: users.id }).from(users).where(isActive));
 }
@@ -56,35 +52,7 @@ export async function deleteShareSession(
 }
 
 export async function deleteInactiveSessions(database: Queryable, nowMs: number): Promise<void> {
-  await database.delete(shareSessions).where(not(isSessionActive(database, nowMs)));
-}
-
-/** Stores the position unless a newer one is stored. Returns false if the session has ended. */
-export function savePosition(
-  database: Queryable,
-  ownerId: string,
-  update: PositionUpdate,
-  nowMs: number,
-): Promise<boolean> {
-  // A `t` in the future would hide every later position and never become stale.
-  const position = { ...update, t: new Date(Math.min(Date.parse(update.t), nowMs)) };
-  return database.transaction(async (transaction) => {
-    const [session] = await transaction
-      .select({ id: shareSessions.id })
-      .from(shareSessions)
-      .where(and(isOwnSession(ownerId, update.sessionId), isSessionActive(transaction, nowMs)))
-      .for('key share');
-    if (!session) return false;
-    await transaction
-      .insert(livePositions)
-      .values(position)
-      .onConflictDoUpdate({
-        target: livePositions.sessionId,
-        set: position,
-        setWhere: lte(livePositions.t, position.t),
-      });
-    return true;
-  });
+  await database.delete(shareSessions).where(not(isSessionActive(database, new Date(nowMs))));
 }
 
 function isOwnSession(ownerId: string, sessionId: string): SQL | undefined {
