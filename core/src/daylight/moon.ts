@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { getMoonIllumination, getMoonTimes } from 'suncalc';
 import type { Position } from '../geodesy';
 import type { TimeRange } from './shootingLight';
@@ -35,12 +36,13 @@ export function calculateMoonPhase(timeMs: number): MoonPhase {
 
 /** Returns the first moonrise and moonset within the calendar day `day`, or null without one. */
 export function calculateMoonTimes({ lat, lon }: Position, day: TimeRange): MoonTimes {
-  // A calendar day lasts 23 to 25 hours, so it overlaps up to three solar days.
-  const solarDays = [day.startMs, (day.startMs + day.endMs) / 2, day.endMs].map((timeMs) =>
-    getMoonTimes(new Date(timeMs), lat, lon),
+  // SunCalc searches 24 hours from midnight at a UTC offset, and a calendar day can last 25.
+  const utcOffsetMinutes = -(day.startMs % millisecondsInDay) / millisecondsInMinute;
+  const searchResults = [day.startMs, day.startMs + millisecondsInDay].map((midnightMs) =>
+    getMoonTimes(new Date(midnightMs), lat, lon, utcOffsetMinutes),
   );
   const findEventMs = (event: 'rise' | 'set'): number | null =>
-    solarDays
+    searchResults
       .flatMap((times) => times[event]?.getTime() ?? [])
       .find((eventMs) => eventMs >= day.startMs && eventMs < day.endMs) ?? null;
   return { moonriseMs: findEventMs('rise'), moonsetMs: findEventMs('set') };

@@ -1,22 +1,12 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { z } from 'zod';
 import type { Position } from '../geodesy';
 import { calculateSunTimes, type SunTimes } from './sun';
 
-export const MIN_SHOOTING_LIGHT_OFFSET_MINUTES = -60;
-export const MAX_SHOOTING_LIGHT_OFFSET_MINUTES = 120;
-
-const offsetSchema = z
-  .int()
-  .min(MIN_SHOOTING_LIGHT_OFFSET_MINUTES)
-  .max(MAX_SHOOTING_LIGHT_OFFSET_MINUTES);
-
 /** A negative offset starts shooting light after sunrise, or ends it before sunset. */
-export const shootingLightOffsetsSchema = z.object({
-  beforeSunriseMinutes: offsetSchema,
-  afterSunsetMinutes: offsetSchema,
-});
-export type ShootingLightOffsets = z.infer<typeof shootingLightOffsetsSchema>;
+export interface ShootingLightOffsets {
+  beforeSunriseMinutes: number;
+  afterSunsetMinutes: number;
+}
 
 export const DEFAULT_SHOOTING_LIGHT_OFFSETS: ShootingLightOffsets = {
   beforeSunriseMinutes: 30,

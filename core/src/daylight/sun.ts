@@ -1,4 +1,4 @@
-import { getTimes } from 'suncalc';
+import { getPosition, getTimes } from 'suncalc';
 import type { Position } from '../geodesy';
 
 /** An event that does not occur on that day is null. */
@@ -21,4 +21,8 @@ export function calculateSunTimes({ lat, lon }: Position, timeMs: number): SunTi
     sunsetMs: times.sunset?.getTime() ?? null,
     isPolarNight: times.alwaysDown === true,
   };
+}
+
+export function isSunUp({ lat, lon }: Position, timeMs: number): boolean {
+  return getPosition(new Date(timeMs), lat, lon).altitude > 0;
 }

@@ -2,14 +2,13 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatCardinalPoint, formatNumber, KPH_PER_MPH, type UnitSystem } from '../units';
-import type { ModelRun, Wind } from './schemas';
+import type { Wind } from './schemas';
 
 export const MISSING_VALUE_TEXT = '–';
 const MILLIBARS_PER_INCH_OF_MERCURY = 33.8639;
 const MILLIMETERS_PER_INCH = 25.4;
 
 export const WIND_SPEED_UNITS: Record<UnitSystem, string> = { imperial: 'mph', metric: 'km/h' };
-export const TEMPERATURE_SCALES: Record<UnitSystem, string> = { imperial: 'F', metric: 'C' };
 
 /** Returns whole degrees without the scale's letter. */
 export function formatTemperature(tempC: number | null, units: UnitSystem): string {
@@ -57,10 +56,6 @@ export function formatAge(timestamp: string, nowMs: number): string {
   if (ageMs < millisecondsInHour) return `${Math.floor(ageMs / millisecondsInMinute)} min ago`;
   if (ageMs < 2 * millisecondsInDay) return `${Math.floor(ageMs / millisecondsInHour)} h ago`;
   return `${Math.floor(ageMs / millisecondsInDay)} days ago`;
-}
-
-export function formatModelRun({ model, issuedAt }: ModelRun, nowMs: number): string {
-  return `${model}, issued ${formatAge(issuedAt, nowMs)}`;
 }
 
 /** Returns "6 AM", with minutes in a time zone whose offset is not a whole hour. */

@@ -44,16 +44,17 @@ export function getGridBounds(layout: GridLayout): BoundingBox {
   return [layout.west, layout.south, northEast.lon, northEast.lat];
 }
 
+/** The layout has at least one whole cell, even if the bounding box is a point. */
 function createGridLayout([west, south, east, north]: BoundingBox, spacingDeg: number): GridLayout {
   const toOffset = (coordinate: number): number => roundToDecimals(coordinate / spacingDeg, 6);
-  const firstColumn = Math.floor(toOffset(west));
-  const firstRow = Math.floor(toOffset(south));
+  const firstColumn = Math.floor(toOffset(Math.min(west, 180 - spacingDeg)));
+  const firstRow = Math.floor(toOffset(Math.min(south, 90 - spacingDeg)));
   return {
     west: toCoordinate(firstColumn, spacingDeg),
     south: toCoordinate(firstRow, spacingDeg),
     spacingDeg,
-    columnCount: Math.ceil(toOffset(east)) - firstColumn + 1,
-    rowCount: Math.ceil(toOffset(north)) - firstRow + 1,
+    columnCount: Math.max(2, Math.ceil(toOffset(east)) - firstColumn + 1),
+    rowCount: Math.max(2, Math.ceil(toOffset(north)) - firstRow + 1),
   };
 }
 

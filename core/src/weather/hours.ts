@@ -10,3 +10,8 @@ export function listHourStartsMs(timeMs: number, hourCount: number): number[] {
   const firstMs = getHourStartMs(timeMs);
   return Array.from({ length: hourCount }, (_, index) => firstMs + index * millisecondsInHour);
 }
+
+/** Returns the number of hours from the hour that contains `nowMs` to `hourStartMs`. */
+export function getHourOffset(hourStartMs: number, nowMs: number): number {
+  return (hourStartMs - getHourStartMs(nowMs)) / millisecondsInHour;
+}

@@ -8,7 +8,8 @@ const PRESSURE_TREND_PERIOD_MS = 3 * millisecondsInHour;
 const SHORT_TERM_TREND_THRESHOLD_MB = 1;
 const DAILY_TREND_THRESHOLD_MB = 3;
 
-const MIN_HOURLY_PRECIPITATION_MM = 0.1;
+/** The smallest amount that rounds to 0.01 in. */
+const MIN_HOURLY_PRECIPITATION_MM = 0.13;
 /** 0.01 in, the US National Weather Service's measurable amount. */
 const MIN_DAILY_PRECIPITATION_MM = 0.25;
 const PARTLY_CLOUDY_COVER = 25;

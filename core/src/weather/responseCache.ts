@@ -65,7 +65,7 @@ export function createResponseCache<Response extends TimedResponse>(
 ): ResponseCache<Response> {
   const { clock } = options;
   const statusStore = createStore<CacheStatus>(() => ({ isLoaded: false, errors: {} }));
-  const { store, hydration } = createPersistedStore(options);
+  const { store, hydration, saveEntry } = createPersistedStore(options);
   const loading = hydration.then(() => statusStore.setState({ isLoaded: true }));
   const latestQueries = new Map<string, string>();
   const pendingRequestIds = new Set<string>();
@@ -92,10 +92,9 @@ export function createResponseCache<Response extends TimedResponse>(
     try {
       const response = stampResponse(await fetchResponse(), clock);
       if (latestQueries.get(key) !== query) return;
-      store.setState(({ entries }) => ({
-        entries: [{ key, query, response }, ...entries.filter((entry) => entry.key !== key)],
-      }));
       setError(key, undefined);
+      // On a full disk the write fails, and the entry is served from memory.
+      await Promise.allSettled([saveEntry({ key, query, response })]);
     } catch (error) {
       if (latestQueries.get(key) === query) setError(key, error);
     } finally {
@@ -110,6 +109,7 @@ export function createResponseCache<Response extends TimedResponse>(
 function createPersistedStore<Response>(options: ResponseCacheOptions<Response>): {
   store: ResponseCache<Response>['store'];
   hydration: Promise<void>;
+  saveEntry(entry: CacheEntry<Response>): Promise<void>;
 } {
   const stateSchema = z.object({
     entries: z.array(
@@ -134,5 +134,12 @@ function createPersistedStore<Response>(options: ResponseCacheOptions<Response>)
       skipHydration: true,
     }),
   );
-  return { store, hydration: Promise.resolve(store.persist.rehydrate()) };
+
+  async function saveEntry(entry: CacheEntry<Response>): Promise<void> {
+    await store.setState(({ entries }) => ({
+      entries: [entry, ...entries.filter(({ key }) => key !== entry.key)],
+    }));
+  }
+
+  return { store, saveEntry, hydration: Promise.resolve(store.persist.rehydrate()) };
 }

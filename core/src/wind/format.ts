@@ -1,5 +1,6 @@
 import { formatCardinalPoint, type UnitSystem } from '../units';
 import {
+  formatAge,
   formatDay,
   formatHour,
   formatWind,
@@ -14,13 +15,14 @@ const WIND_RATING_LABELS: Record<WindRating, string> = {
   wrongDirection: 'Wrong wind',
   tooStrong: 'Too windy',
 };
-export const DARK_LABEL = 'Dark';
+const DARK_LABEL = 'Dark';
 export const LIGHT_WIND_LABEL = 'Light and variable';
+export const LIGHT_WIND_SYMBOL = '~';
 
-export const SIT_OPTIONS: { value: SitName; label: string }[] = [
-  { value: 'morning', label: 'Next morning' },
-  { value: 'evening', label: 'Next evening' },
-];
+export const SIT_LABELS: Record<SitName, string> = {
+  morning: 'Next morning',
+  evening: 'Next evening',
+};
 
 /** The answers to "Game comes from", clockwise from north. */
 export const GAME_DIRECTIONS = [0, 45, 90, 135, 180, 225, 270, 315].map((originDeg) => ({
@@ -45,6 +47,11 @@ export function formatStandHour(hour: StandHour, units: UnitSystem): string {
     hour.isLightWind && LIGHT_WIND_LABEL,
     hour.isDark && DARK_LABEL,
   ]);
+}
+
+/** Returns the speed for a cell of the stand-by-hour grid, marked if the wind is light. */
+export function formatCellSpeed({ windKph, isLightWind }: StandHour, units: UnitSystem): string {
+  return `${isLightWind ? LIGHT_WIND_SYMBOL : ''}${formatWindSpeedValue(windKph, units)}`;
 }
 
 /** Returns text such as "Today 6 AM – 10 AM". The end names its day only if that differs. */
@@ -72,6 +79,12 @@ export function formatSitScore({ stand, hours, nextSits }: StandPlan, sitName: S
   if (score) return `${score.goodHourCount} of ${score.hourCount} h good`;
   if (stand.approachBearingDeg === null) return 'No game direction';
   return hours.length > 0 && hours.every(({ isDark }) => isDark) ? DARK_LABEL : 'No forecast';
+}
+
+/** Returns the age of the oldest forecast in `plans`, or undefined if none has a forecast. */
+export function formatForecastAge(plans: StandPlan[], nowMs: number): string | undefined {
+  const [oldestFetchedAt] = plans.flatMap(({ fetchedAt }) => fetchedAt ?? []).sort();
+  return oldestFetchedAt && `Forecast updated ${formatAge(oldestFetchedAt, nowMs)}`;
 }
 
 function joinLabels(labels: (string | false)[]): string {

@@ -1,5 +1,7 @@
 export * from './format';
 export * from './goodHours';
+export * from './hourColors';
 export * from './overlayFeatures';
 export * from './overlayLayers';
 export * from './standPlans';
+export * from './stands';

@@ -1,18 +1,13 @@
-import type {
-  ExpressionSpecification,
-  FillLayerSpecification,
-  LineLayerSpecification,
-} from '@maplibre/maplibre-gl-style-spec';
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { RecordLayer } from '../recordLayers';
 import type { ThemeColors } from '../theme';
 import type { OverlayRole } from './overlayFeatures';
 
 export const WIND_OVERLAY_SOURCE_ID = 'wind-overlay';
 const CASING_WIDTH = 2.5;
 
-/** Returns the layers, bottom first, for a GeoJSON source with the id WIND_OVERLAY_SOURCE_ID. */
-export function createWindOverlayLayers(
-  colors: ThemeColors,
-): (FillLayerSpecification | LineLayerSpecification)[] {
+/** Returns the layers, bottom first, that draw the result of `createWindOverlay`. */
+export function createWindOverlayLayers(colors: ThemeColors): RecordLayer[] {
   const scentColor: ExpressionSpecification = [
     'case',
     ['get', 'isUnfavorable'],
@@ -23,7 +18,6 @@ export function createWindOverlayLayers(
     {
       id: 'wind-overlay-scent-fill',
       type: 'fill',
-      source: WIND_OVERLAY_SOURCE_ID,
       filter: matchRole('scent'),
       paint: { 'fill-color': scentColor, 'fill-opacity': 0.5 },
     },
@@ -40,11 +34,10 @@ function createLineLayer(
   part: string,
   color: string,
   width: number,
-): LineLayerSpecification {
+): RecordLayer {
   return {
     id: `wind-overlay-${role}-${part}`,
     type: 'line',
-    source: WIND_OVERLAY_SOURCE_ID,
     filter: matchRole(role),
     layout: { 'line-cap': 'round', 'line-join': 'round' },
     paint: { 'line-color': color, 'line-width': width },

@@ -6,7 +6,7 @@ import {
   type TimeRange,
 } from '../daylight';
 import type { Marker } from '../records';
-import { findStoredForecast, getHourStartMs, type StoredWeather } from '../weather';
+import { findStoredForecast, getHourOffset, getHourStartMs, type StoredWeather } from '../weather';
 import { calculateWindOffsetDeg, rateHour, type StandHour } from './goodHours';
 
 export const MAX_HOUR_OFFSET = 72;
@@ -25,6 +25,8 @@ export interface SitScore extends TimeRange {
 
 export interface StandPlan {
   stand: Marker;
+  /** When the forecast was fetched, or null without one. */
+  fetchedAt: string | null;
   /** From the present hour to 72 hours ahead, as far as the stored forecast reaches. */
   hours: StandHour[];
   /** A sit is null without an approach bearing, a forecast or shooting light. */
@@ -35,11 +37,6 @@ export interface PlanningContext {
   stored: StoredWeather;
   offsets: ShootingLightOffsets;
   nowMs: number;
-}
-
-/** Any marker becomes a stand once it has an approach bearing. */
-export function isStand({ icon, approachBearingDeg }: Marker): boolean {
-  return approachBearingDeg !== null || icon === 'stand' || icon === 'blind';
 }
 
 export function createStandPlan(
@@ -64,6 +61,7 @@ export function createStandPlan(
 
   return {
     stand,
+    fetchedAt: forecast?.fetchedAt ?? null,
     hours,
     nextSits: { morning: scoreNextSit('morning'), evening: scoreNextSit('evening') },
   };
@@ -83,6 +81,16 @@ export function rankStandPlans(plans: StandPlan[], sitName: SitName): StandPlan[
       compareSitScores(left.nextSits[sitName], right.nextSits[sitName]) ||
       left.stand.name.localeCompare(right.stand.name),
   );
+}
+
+/** Returns the number of hours until the next `sitName` at the first of `rankedPlans`. */
+export function getSitHourOffset(
+  rankedPlans: StandPlan[],
+  sitName: SitName,
+  nowMs: number,
+): number {
+  const sitStartMs = rankedPlans[0]?.nextSits[sitName]?.startMs ?? nowMs;
+  return Math.max(0, getHourOffset(getHourStartMs(sitStartMs), nowMs));
 }
 
 function compareSitScores(left: SitScore | null, right: SitScore | null): number {
