@@ -3,14 +3,15 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { BoundingBox } from '@sidehill/core/geodesy';
 import type { ModelGrid } from '@sidehill/db/forecasts/modelGrid';
+import { fromArrayBuffer } from 'geotiff';
 import { cropGrid } from '../cropGrid';
 import { loadGdal } from './gdal';
 import type { MessageHeader } from './messageHeader';
 
 /** GDAL's value for a node that a message's bitmap leaves out. */
 const GDAL_MISSING_VALUE = 9999;
-/** Writes the bands one after another as raw 32-bit floats. */
-const RAW_OUTPUT_OPTIONS = ['-of', 'ENVI', '-co', 'INTERLEAVE=BSQ', '-ot', 'Float32'];
+/** A baseline TIFF has no coordinate system, which takes GDAL longer to write than the values. */
+const TIFF_OPTIONS = '-of GTiff -co PROFILE=BASELINE -co INTERLEAVE=BAND -ot Float32'.split(' ');
 
 export interface GribMessage {
   header: MessageHeader;
@@ -62,13 +63,8 @@ async function decodeFile(
     const { grid, firstColumn, firstRow } = cropGrid(toModelGrid(info, isProjected), bounds);
     const window = [firstColumn, firstRow, grid.columnCount, grid.rowCount].map(String);
     // The output is in GDAL's in-memory file system, where the next call overwrites it.
-    const output = await gdal.gdal_translate(dataset, [
-      ...RAW_OUTPUT_OPTIONS,
-      '-srcwin',
-      ...window,
-    ]);
-    const values = new Float32Array((await gdal.getFileBytes(output)).buffer);
-    return { grid, bands: splitBands(values, grid.columnCount * grid.rowCount) };
+    const output = await gdal.gdal_translate(dataset, [...TIFF_OPTIONS, '-srcwin', ...window]);
+    return { grid, bands: await readTiffBands(await gdal.getFileBytes(output)) };
   } finally {
     await gdal.close(dataset);
   }
@@ -90,10 +86,8 @@ function toModelGrid(info: DatasetInfo, isProjected: boolean): ModelGrid {
   };
 }
 
-function splitBands(values: Float32Array, nodeCount: number): Float32Array[] {
-  return Array.from({ length: values.length / nodeCount }, (_, bandIndex) =>
-    values
-      .subarray(bandIndex * nodeCount, (bandIndex + 1) * nodeCount)
-      .map((value) => (value === GDAL_MISSING_VALUE ? NaN : value)),
-  );
+async function readTiffBands(bytes: Uint8Array): Promise<Float32Array[]> {
+  const tiff = await fromArrayBuffer(bytes.buffer as ArrayBuffer);
+  const bands = (await tiff.readRasters()) as Float32Array[];
+  return bands.map((band) => band.map((value) => (value === GDAL_MISSING_VALUE ? NaN : value)));
 }
