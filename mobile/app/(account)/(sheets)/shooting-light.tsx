@@ -1,0 +1,1 @@
+export { ShootingLightSheet as default } from '@/components/weather/ShootingLightSheet';

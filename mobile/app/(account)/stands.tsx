@@ -1,0 +1,1 @@
+export { StandComparisonScreen as default } from '@/components/huntWind/StandComparisonScreen';
