@@ -10,7 +10,7 @@ interface SegmentedControlProps<Value extends string> {
   /** The visible label of each value, in display order. */
   options: Record<Value, string>;
   value: NoInfer<Value>;
-  onChange: (value: Value) => void;
+  onChange: (value: NoInfer<Value>) => void;
 }
 
 export function SegmentedControl<Value extends string>({

@@ -3,14 +3,12 @@ import { addNetworkStateListener } from 'expo-network';
 import type { Unsubscribe } from '@/lib/services/store';
 
 export interface WebSocketListeners {
-  onOpen: () => void;
   onMessage: (text: string) => void;
   /** Also called if the connection fails to open. */
   onClose: (code: number) => void;
 }
 
 export interface WebSocketConnection {
-  send(text: string): void;
   close(): void;
 }
 
@@ -34,9 +32,8 @@ type ReactNativeWebSocket = new (
 
 export const nativeNetwork: Network = {
   httpAdapter: getAdapter('xhr'),
-  openWebSocket(url, headers, { onOpen, onMessage, onClose }) {
+  openWebSocket(url, headers, { onMessage, onClose }) {
     const socket = new (WebSocket as ReactNativeWebSocket)(url, undefined, { headers });
-    socket.onopen = () => onOpen();
     socket.onmessage = (event) => onMessage(String(event.data));
     socket.onclose = (event) => onClose(event.code);
     return socket;

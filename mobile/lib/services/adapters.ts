@@ -10,6 +10,7 @@ import type { Haptics } from '@/lib/device/haptics';
 import type { CompassSensors } from '@/lib/heading/compassSensors';
 import type { LocationProvider } from '@/lib/location/locationProvider';
 import type { Network } from '@/lib/network/network';
+import type { OfflinePacks } from '@/lib/offline/offlinePacks';
 import type { PhotoDevice } from '@/lib/photos/photoDevice';
 import type { Bluetooth } from '@/lib/rangefinder/bluetooth';
 import type { FileStorage } from '@/lib/storage/fileStorage';
@@ -31,6 +32,7 @@ export interface Adapters {
   locationProvider: LocationProvider;
   locationUpdates: LocationUpdates;
   network: Network;
+  offlinePacks: OfflinePacks;
   photoDevice: PhotoDevice;
   secureStorage: KeyValueStorage;
   serviceNotification: ServiceNotification;

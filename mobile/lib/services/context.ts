@@ -12,6 +12,8 @@ import type { Adapters } from './adapters';
 export interface AppContext {
   apiUrl: string;
   adapters: Adapters;
+  /** Sends no token. Map resources use it, so that no request ties an account to a location. */
+  publicApi: ApiClient;
   backgroundLocation: BackgroundLocationService;
   connectivity: ConnectivityService;
   heading: HeadingService;

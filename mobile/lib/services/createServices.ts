@@ -34,6 +34,7 @@ export function createServices(apiUrl: string, adapters: Adapters): Services {
   const context: AppContext = {
     apiUrl,
     adapters,
+    publicApi: session.publicApi,
     connectivity,
     session,
     location,

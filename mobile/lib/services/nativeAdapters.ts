@@ -11,6 +11,7 @@ import { nativeHaptics } from '@/lib/device/haptics';
 import { nativeCompassSensors } from '@/lib/heading/compassSensors';
 import { nativeLocationProvider } from '@/lib/location/locationProvider';
 import { nativeNetwork } from '@/lib/network/network';
+import { nativeOfflinePacks } from '@/lib/offline/offlinePacks';
 import { nativePhotoDevice } from '@/lib/photos/photoDevice';
 import { createBlePlxBluetooth } from '@/lib/rangefinder/blePlxBluetooth';
 import { nativeFileStorage } from '@/lib/storage/fileStorage';
@@ -32,6 +33,7 @@ export function createNativeAdapters(): Adapters {
     locationProvider: nativeLocationProvider,
     locationUpdates: createNativeLocationUpdates(),
     network: nativeNetwork,
+    offlinePacks: nativeOfflinePacks,
     photoDevice: nativePhotoDevice,
     secureStorage: nativeSecureStorage,
     serviceNotification: createNativeServiceNotification(),

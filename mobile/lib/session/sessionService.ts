@@ -23,6 +23,8 @@ export interface SessionState {
 
 export interface SessionService {
   store: ReadonlyStore<SessionState>;
+  /** The client that sends no token. */
+  publicApi: ApiClient;
   /** Loads the stored session. It makes no request that it waits for. */
   restoreSession(): Promise<void>;
   signIn(request: SignInRequest): Promise<void>;
@@ -49,7 +51,7 @@ export function createSessionService(
 ): SessionService {
   const store = createStore(() => SIGNED_OUT);
   const storage = createSessionStorage(adapters);
-  const anonymousClient = createClient(() => null);
+  const publicApi = createClient(() => null);
   const newPasswordsByEmail = new Map<string, string | undefined>();
   let isKeychainLocked = false;
 
@@ -117,16 +119,17 @@ export function createSessionService(
 
   return {
     store,
+    publicApi,
     restoreSession,
     signOut,
-    signIn: (request) => startSession(() => accountApi.signIn(anonymousClient, request)),
+    signIn: (request) => startSession(() => accountApi.signIn(publicApi, request)),
     async requestMagicLink(request, newPassword) {
-      await accountApi.requestMagicLink(anonymousClient, request);
+      await accountApi.requestMagicLink(publicApi, request);
       newPasswordsByEmail.set(request.email, newPassword);
     },
     verifyCode: (request) =>
       startSession(() =>
-        accountApi.verifyCode(anonymousClient, {
+        accountApi.verifyCode(publicApi, {
           ...request,
           password: newPasswordsByEmail.get(request.email),
         }),
