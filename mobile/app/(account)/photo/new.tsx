@@ -1,0 +1,1 @@
+export { PhotoMarkerScreen as default } from '@/components/photos/PhotoMarkerScreen';

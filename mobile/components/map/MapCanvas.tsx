@@ -1,0 +1,65 @@
+import {
+  Images,
+  Map,
+  type PressEvent,
+  type ViewStateChangeEvent,
+} from '@maplibre/maplibre-react-native';
+import { type Position, wrapLongitude } from '@sidehill/core/geodesy';
+import { type ReactNode, useMemo, useState } from 'react';
+import { type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
+import { useMapStyle } from '@/lib/map/useMapStyle';
+import { useTiltOrRotateDetector } from '@/lib/map/useTiltOrRotateDetector';
+import { openUpgradeSheet, useIsPro } from '@/lib/profile/hooks';
+import { useAccount } from '@/lib/services/hooks';
+import { MapCamera } from './MapCamera';
+import { MARKER_IMAGES } from './markerImages';
+
+/** The native map and its gestures. `children` are the layers, which update on their own. */
+export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
+  const { adapters, map } = useAccount();
+  const isPro = useIsPro();
+  const mapStyle = useMapStyle();
+  const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
+  const proGestureDetector = useTiltOrRotateDetector(() => openUpgradeSheet('terrain3d'));
+  const [isMapReady, setIsMapReady] = useState(false);
+
+  function handlePress({ nativeEvent: { lngLat } }: NativeSyntheticEvent<PressEvent>): void {
+    const position: Position = { lat: lngLat[1], lon: wrapLongitude(lngLat[0]) };
+    const { pressHandler } = map.store.getState();
+    if (pressHandler) pressHandler(position);
+    else map.setMode({ name: 'point', position });
+  }
+
+  function handleLongPress(event: NativeSyntheticEvent<PressEvent>): void {
+    adapters.haptics.signalSelection();
+    handlePress(event);
+  }
+
+  function handleMove({ nativeEvent }: NativeSyntheticEvent<ViewStateChangeEvent>): void {
+    if (nativeEvent.userInteraction) map.stopFollowing();
+    map.updateView(nativeEvent);
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill} {...(!isPro && proGestureDetector)}>
+      <Map
+        testID="map"
+        mapStyle={styleJson}
+        touchRotate={isPro}
+        touchPitch={isPro}
+        attribution={false}
+        compass={false}
+        logo={false}
+        onPress={handlePress}
+        onLongPress={handleLongPress}
+        onRegionIsChanging={handleMove}
+        onRegionDidChange={({ nativeEvent }) => map.saveView(nativeEvent)}
+        onDidFinishLoadingStyle={() => setIsMapReady(true)}
+      >
+        <MapCamera isMapReady={isMapReady} />
+        <Images images={MARKER_IMAGES} />
+        {children}
+      </Map>
+    </View>
+  );
+}

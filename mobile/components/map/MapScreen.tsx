@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { FavoriteLayers } from '@/components/favorites/FavoriteLayers';
+import { MarkerLayers } from '@/components/markers/MarkerLayers';
+import { ShapeLayers } from '@/components/measure/ShapeLayers';
+import { NavigationLayers } from '@/components/navigation/NavigationLayers';
+import { DownloadedAreaLayers } from '@/components/offline/AreaLayers';
+import { SavedSightingLayers } from '@/components/remoteMarker/RemoteMarkerLayers';
+import { PeerLayers } from '@/components/share/PeerLayers';
+import { RecordingLayers } from '@/components/tracks/RecordingLayers';
+import { TrackLayers } from '@/components/tracks/TrackLayers';
+import { createStylesHook } from '@/lib/theme/useTheme';
+import { ActiveMode } from './ActiveMode';
+import { MapCanvas } from './MapCanvas';
+import { MapOverlay } from './MapOverlay';
+import { PositionLayers } from './PositionLayers';
+
+/** Subscribes to no store: each child selects its own state, so a GPS fix redraws only the dot. */
+export function MapScreen(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.screen}>
+      <MapCanvas>
+        <DownloadedAreaLayers />
+        <ShapeLayers />
+        <TrackLayers />
+        <RecordingLayers />
+        <NavigationLayers />
+        <FavoriteLayers />
+        <MarkerLayers />
+        <ActiveMode part="layers" />
+        <SavedSightingLayers />
+        <PeerLayers />
+        <PositionLayers />
+      </MapCanvas>
+      <ActiveMode part="overlay" />
+      <MapOverlay />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.screen },
+}));

@@ -1,0 +1,23 @@
+import type { Position } from '@sidehill/core/geodesy';
+import type { ReactNode } from 'react';
+import { MapButton } from '@/components/map/MapButton';
+import { useSave } from '@/components/ui/useSave';
+import { useRequireFix } from '@/lib/location/hooks';
+import { createMarkerFields } from '@/lib/records/defaults';
+import { useAccount } from '@/lib/services/hooks';
+
+/** Saves a marker at the current position in one tap. */
+export function QuickMarkButton(): ReactNode {
+  const { adapters, records } = useAccount();
+  const requireFix = useRequireFix();
+  const save = useSave();
+
+  function saveMarker(position: Position): void {
+    const fields = createMarkerFields(position, adapters.clock.getNowMs());
+    save(() => records.createRecord('marker', fields), `Saved "${fields.name}"`);
+  }
+
+  return (
+    <MapButton icon="pin-outline" label="Mark my position" onPress={() => requireFix(saveMarker)} />
+  );
+}
