@@ -1,0 +1,1 @@
+module.exports = require('@sidehill/mobile/babel.config.js');
