@@ -1,0 +1,98 @@
+/**
+ * Draws the phone's screens to `screenshots/`, to review layout and wording. Jest drives the real
+ * app through the scenarios and records each view tree, and Chromium lays the trees out. The images
+ * are no evidence of behaviour on a phone.
+ *
+ * Usage: npm run capture-screenshots -- [SCENARIO...] [--themes light,dark,night] [--small] [--blank-map]
+ */
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { prepareDemoRegion } from '../demo/prepareDemoRegion';
+import { launchBrowser } from '../testing/browser';
+import { startTestServer } from '../testing/testServer';
+import { drawMap } from './drawMap';
+import { findNode, renderViewTree, type ViewNode } from './viewTree';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const SCREENS = {
+  usual: { size: { width: 390, height: 844 }, insets: { top: 47, right: 0, bottom: 34, left: 0 } },
+  small: { size: { width: 320, height: 568 }, insets: { top: 20, right: 0, bottom: 0, left: 0 } },
+};
+const FONT_MODULES = {
+  ionicons: '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf',
+  BarlowCondensed_600SemiBold:
+    '@expo-google-fonts/barlow-condensed/600SemiBold/BarlowCondensed_600SemiBold.ttf',
+  BarlowCondensed_700Bold:
+    '@expo-google-fonts/barlow-condensed/700Bold/BarlowCondensed_700Bold.ttf',
+};
+
+const require = createRequire(import.meta.url);
+const { values: options, positionals: scenarioNames } = parseArgs({
+  allowPositionals: true,
+  options: {
+    themes: { type: 'string', default: 'light' },
+    small: { type: 'boolean' },
+    'blank-map': { type: 'boolean' },
+  },
+});
+const screen = options.small ? SCREENS.small : SCREENS.usual;
+
+function recordViewTrees(treeDirectory: string): void {
+  const settings = { treeDirectory, screen, themeNames: options.themes.split(',') };
+  const jestArguments = [
+    require.resolve('jest/bin/jest'),
+    '--config',
+    require.resolve('./jest.config.cjs'),
+    ...scenarioNames,
+  ];
+  const env = { ...process.env, SCREENSHOT_SETTINGS: JSON.stringify(settings) };
+  process.exitCode =
+    spawnSync(process.execPath, jestArguments, { stdio: 'inherit', env }).status ?? 1;
+}
+
+function buildStyleSheet(): string {
+  const fontFaces = Object.entries(FONT_MODULES).map(
+    ([family, moduleName]) =>
+      `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${readFileSync(require.resolve(moduleName), 'base64')}) }`,
+  );
+  return [...fontFaces, readFileSync(require.resolve('./page.css'), 'utf8')].join('\n');
+}
+
+async function drawViewTrees(treeDirectory: string): Promise<void> {
+  const mapDataDirectory =
+    process.env.MAP_DATA_DIR ?? (await prepareDemoRegion({ size: 'full' })).mapDataDirectory;
+  const server = await startTestServer({ mapDataDirectory });
+  const browser = await launchBrowser();
+  try {
+    const page = await browser.newPage({ viewport: screen.size, deviceScaleFactor: 2 });
+    page.setDefaultTimeout(0);
+    await page.setContent(`<!doctype html><style>${buildStyleSheet()}</style>`);
+    for (const fileName of readdirSync(treeDirectory)) {
+      const tree = JSON.parse(
+        readFileSync(path.join(treeDirectory, fileName), 'utf8'),
+      ) as ViewNode[];
+      await page.evaluate((html) => void (document.body.innerHTML = html), renderViewTree(tree));
+      const mapNode = findNode(tree, 'Map');
+      if (mapNode && !options['blank-map'])
+        await drawMap(browser, page.locator('.Map'), mapNode, server.url);
+      const imagePath = path.join(
+        OUTPUT_DIRECTORY,
+        fileName.replace('.json', `-${screen.size.width}.png`),
+      );
+      await page.screenshot({ path: imagePath });
+      console.log(imagePath);
+    }
+  } finally {
+    await browser.close();
+    await server.stop();
+  }
+}
+
+const treeDirectory = mkdtempSync(path.join(tmpdir(), 'sidehill-screenshots-'));
+recordViewTrees(treeDirectory);
+await drawViewTrees(treeDirectory);
+rmSync(treeDirectory, { recursive: true });
