@@ -45,13 +45,14 @@ export function describeLand(features: readonly { properties: unknown }[]): Land
     ({ properties }) => huntingUnitSchema.safeParse(properties).data ?? [],
   );
   const [parcel] = parcels.sort((left, right) => rankRestriction(right) - rankRestriction(left));
-  const sources = (parcel ? [parcel, ...units] : units).map(({ source }) => source);
+  const agreeingParcels = parcels.filter((other) => other.class === parcel?.class);
+  const sources = [...agreeingParcels, ...units].map(({ source }) => source);
 
   return {
     landClass: parcel?.class ?? null,
     access: parcel?.access ?? null,
     ownerText: parcel ? getLandClassLabel(parcel.class) : UNKNOWN_OWNER_LABEL,
-    nameText: parcels.find((other) => other.class === parcel?.class && other.name)?.name ?? null,
+    nameText: agreeingParcels.find(({ name }) => name)?.name ?? null,
     accessText: describeAccess(parcel),
     unitText: joinDistinct(units.map(({ name }) => formatUnitName(name))) || 'Unit unknown',
     sourceText: joinDistinct(sources) || null,

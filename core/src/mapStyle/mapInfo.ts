@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ApiClient } from '../api';
-import { TILESET_NAMES } from '../tiles';
+import { type MapStyleName, STYLE_TILESETS, TILESET_NAMES } from '../tiles';
 
 /** What only the server knows about its map data. The phone keeps a copy for use offline. */
 export const mapInfoSchema = z.object({
@@ -13,4 +13,12 @@ export type MapInfo = z.infer<typeof mapInfoSchema>;
 
 export function fetchMapInfo(api: ApiClient): Promise<MapInfo> {
   return api.sendRequest({ method: 'GET', path: '/map-info', responseSchema: mapInfoSchema });
+}
+
+/** Returns the credits of the data that `styleName` draws, each publisher once. */
+export function formatMapCredits({ attributions }: MapInfo, styleName: MapStyleName): string {
+  const credits = STYLE_TILESETS[styleName].flatMap(
+    (name) => attributions[name]?.split(', ') ?? [],
+  );
+  return [...new Set(credits.filter(Boolean))].join(', ');
 }

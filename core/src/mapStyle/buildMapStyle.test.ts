@@ -1,0 +1,139 @@
+import { Color, createExpression } from '@maplibre/maplibre-gl-style-spec';
+import { findStyleProblems } from '@sidehill/dev/testing/nativeStyleSupport';
+import { describe, expect, it } from 'vitest';
+import { MAP_STYLE_NAMES } from '../tiles';
+import { buildMapStyle, formatMapCredits, getLandLegend, LAND_INFO_LAYER_IDS } from '.';
+
+const NO_OVERLAYS = { land: false, huntingUnits: false, contours: false };
+
+const buildStyle = (options) =>
+  buildMapStyle({ styleName: 'hybrid', apiUrl: 'https://api.test', ...options });
+const findLayer = (style, layerId) => style.layers.find(({ id }) => id === layerId);
+const listTemplates = (style) => Object.values(style.sources).flatMap(({ tiles }) => tiles);
+
+function evaluateExpression(expression, properties) {
+  return createExpression(expression, 'expression').value.evaluate({ zoom: 14 }, { properties });
+}
+
+describe.each(MAP_STYLE_NAMES)('the %s style', (styleName) => {
+  it.each([
+    { themeName: 'light' },
+    { themeName: 'dark' },
+    { themeName: 'night' },
+    { units: 'metric' },
+    { overlays: NO_OVERLAYS },
+  ])('is valid for MapLibre Native with %j', (options) => {
+    expect(findStyleProblems(buildStyle({ styleName, ...options }))).toEqual([]);
+  });
+
+  it('has the same sources whatever the theme, units and overlays', () => {
+    const customized = buildStyle({
+      styleName,
+      themeName: 'night',
+      units: 'metric',
+      overlays: NO_OVERLAYS,
+    });
+
+    expect(customized.sources).toEqual(buildStyle({ styleName }).sources);
+  });
+
+  it('names one font in every label, so that a pack holds the glyphs for marker names', () => {
+    const labelLayers = buildStyle({ styleName }).layers.filter(({ type }) => type === 'symbol');
+
+    const fontStacks = new Set(labelLayers.map(({ layout }) => layout['text-font']?.join()));
+
+    expect([...fontStacks]).toEqual(['Noto Sans Regular']);
+  });
+
+  it('keeps the layers that a tap queries with the overlays off', () => {
+    const { layers } = buildStyle({ styleName, overlays: NO_OVERLAYS });
+
+    expect(layers.map(({ id }) => id)).toEqual(expect.arrayContaining(LAND_INFO_LAYER_IDS));
+  });
+
+  it('paints only red and black at night', () => {
+    const { layers } = buildStyle({ styleName, themeName: 'night' });
+
+    const colors = layers
+      .flatMap(({ paint }) => Object.values(paint).flat(Infinity))
+      .flatMap((value) => Color.parse(value) ?? []);
+
+    expect(colors.length).toBeGreaterThan(0);
+    expect(colors.filter(({ r, g, b }) => Math.max(g, b) > r / 3)).toEqual([]);
+  });
+});
+
+describe('the URL templates', () => {
+  it('are those that existing offline packs were stored under', () => {
+    const style = buildStyle();
+
+    expect([style.glyphs, ...listTemplates(style)]).toEqual([
+      'https://api.test/glyphs/{fontstack}/{range}.pbf',
+      'https://api.test/tiles/satellite/{z}/{x}/{y}',
+      'https://api.test/tiles/topo/{z}/{x}/{y}',
+      'https://api.test/tiles/terrain/{z}/{x}/{y}',
+    ]);
+  });
+
+  it('ignore a trailing slash in apiUrl', () => {
+    expect(buildStyle({ apiUrl: 'https://api.test/' })).toEqual(buildStyle());
+  });
+
+  it('match no tile of a pack with bypassOfflinePacks', () => {
+    const packTemplates = listTemplates(buildStyle());
+
+    const templates = listTemplates(buildStyle({ bypassOfflinePacks: true }));
+
+    expect(templates).toEqual(packTemplates.map((template) => `${template}?online=1`));
+  });
+});
+
+describe.each([
+  { units: 'imperial', contourLayer: 'contour_ft', peakText: 'Bald Knob\n10000 ft' },
+  { units: 'metric', contourLayer: 'contour_m', peakText: 'Bald Knob\n3048 m' },
+])('in $units units', ({ units, contourLayer, peakText }) => {
+  it.each(['contour', 'contour-label'])(`%s draws ${contourLayer}`, (layerId) => {
+    expect(findLayer(buildStyle({ units }), layerId)['source-layer']).toBe(contourLayer);
+  });
+
+  it('a peak is labelled with its elevation', () => {
+    const { layout } = findLayer(buildStyle({ units }), 'peak-label');
+
+    expect(evaluateExpression(layout['text-field'], { name: 'Bald Knob', elevationM: 3048 })).toBe(
+      peakText,
+    );
+  });
+});
+
+describe('the land overlay', () => {
+  it.each([
+    { properties: { class: 'blm' }, label: 'Bureau of Land Management' },
+    { properties: { class: 'usfs', access: 'open' }, label: 'US Forest Service' },
+    { properties: { class: 'usfs', access: 'closed' }, label: 'Closed to the public' },
+  ])('fills $properties with the legend colour of "$label"', ({ properties, label }) => {
+    const { paint } = findLayer(buildStyle(), 'land-area');
+
+    const color = evaluateExpression(paint['fill-color'], properties);
+
+    expect(getLandLegend('light').filter((entry) => entry.color === color)).toMatchObject([
+      { label },
+    ]);
+  });
+});
+
+it('labels a seasonal road with its open dates', () => {
+  const { layout } = findLayer(buildStyle(), 'road-label');
+
+  const text = evaluateExpression(layout['text-field'], {
+    name: 'Elk Road',
+    season: '06/16-10/14',
+  });
+
+  expect(text).toBe('Elk Road (open 06/16-10/14)');
+});
+
+it("credits each publisher of a style's tilesets once", () => {
+  const attributions = { satellite: 'USDA', topo: 'USGS, BLM', terrain: 'USGS' };
+
+  expect(formatMapCredits({ bounds: null, attributions }, 'topo')).toBe('USGS, BLM');
+});
