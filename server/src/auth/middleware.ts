@@ -3,16 +3,17 @@ import type { MiddlewareHandler } from 'hono';
 import type { AppDependencies } from '../dependencies';
 import { HttpError } from '../http/errors';
 import type { AppEnv } from '../http/router';
-import { authenticateToken } from './sessions';
+import { createAuthenticator } from './sessions';
 
 /** Sets `context.var.user` and `context.var.token` from the Bearer token, or answers 401. */
 export function requireSession({
   database,
   clock,
 }: Pick<AppDependencies, 'database' | 'clock'>): MiddlewareHandler<AppEnv> {
+  const { authenticateToken } = createAuthenticator(database);
   return async (context, next) => {
     const token = context.req.header('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
-    const user = token && (await authenticateToken(database, token, clock.getNowMs()));
+    const user = token && (await authenticateToken(token, clock.getNowMs()));
     if (!token || !user) {
       context.header('WWW-Authenticate', 'Bearer');
       throw new HttpError(401, 'unauthorized', 'Sign in to continue.');

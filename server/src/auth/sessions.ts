@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import type { Session, User } from '@sidehill/core/account';
 import type { Queryable } from '@sidehill/db/connection';
 import { sessions, type UserRow, users } from '@sidehill/db/schema/accounts';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import { toUser } from '../account/users';
 import { hashSecret } from './secrets';
 
@@ -29,25 +29,33 @@ export async function createSession(
   return { token, user: toUser(user) };
 }
 
-/** Returns the user of `token` and extends the session, or null if it is unknown or expired. */
-export async function authenticateToken(
-  database: Queryable,
-  token: string,
-  nowMs: number,
-): Promise<User | null> {
-  const hasToken = eq(sessions.tokenHash, hashSecret(token));
-  const [session] = await database
+export interface Authenticator {
+  /** Returns the user of `token` and extends the session, or null if it is unknown or expired. */
+  authenticateToken(token: string, nowMs: number): Promise<User | null>;
+}
+
+export function createAuthenticator(database: Queryable): Authenticator {
+  // Prepared, because nearly every request runs it.
+  const sessionQuery = database
     .select({ user: users, expiresAt: sessions.expiresAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(hasToken, gt(sessions.expiresAt, new Date(nowMs))));
-  if (!session) return null;
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_session');
 
-  const expiresAt = new Date(nowMs + SESSION_LIFETIME_MS);
-  if (expiresAt.getTime() - session.expiresAt.getTime() > EXTENSION_INTERVAL_MS) {
-    await database.update(sessions).set({ expiresAt }).where(hasToken);
-  }
-  return toUser(session.user);
+  return {
+    async authenticateToken(token, nowMs) {
+      const tokenHash = hashSecret(token);
+      const [session] = await sessionQuery.execute({ tokenHash });
+      if (!session || session.expiresAt.getTime() <= nowMs) return null;
+
+      const expiresAt = new Date(nowMs + SESSION_LIFETIME_MS);
+      if (expiresAt.getTime() - session.expiresAt.getTime() > EXTENSION_INTERVAL_MS) {
+        await database.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
+      }
+      return toUser(session.user);
+    },
+  };
 }
 
 export async function deleteSession(database: Queryable, token: string): Promise<void> {
