@@ -5,9 +5,11 @@ import pg from 'pg';
 /** Where Linux packages and macOS builds of PostgreSQL create their socket. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const CONNECTION_TIMEOUT_MS = 30_000;
+/** `URL` rejects the socket form `postgresql://user@/name?host=/tmp`, which `pg` accepts. */
+const URL_PATTERN = /^(?<authority>\w+:\/\/[^/?]*)\/?(?<name>[^?]*)/;
 
 /** Returns DATABASE_URL, or else the URL that connects as a bare `psql postgres` does. */
-function getMaintenanceUrl(): string {
+function getBaseUrl(): string {
   if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
   const port = process.env.PGPORT || '5432';
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
@@ -20,9 +22,13 @@ function getMaintenanceUrl(): string {
 
 /** Returns the URL of the database `name` on the developer's PostgreSQL server. */
 export function getDatabaseUrl(name: string): string {
-  const url = new URL(getMaintenanceUrl());
-  url.pathname = `/${name}`;
-  return url.href;
+  return getBaseUrl().replace(URL_PATTERN, `$<authority>/${encodeURIComponent(name)}`);
+}
+
+/** Returns the name of the database in DATABASE_URL, or else the default for `npm run dev`. */
+export function getDevDatabaseName(): string {
+  const name = process.env.DATABASE_URL?.match(URL_PATTERN)?.groups?.name;
+  return name ? decodeURIComponent(name) : 'sidehill_dev';
 }
 
 export async function listDatabaseNames(): Promise<string[]> {
@@ -43,7 +49,7 @@ export async function dropDatabase(name: string): Promise<void> {
 
 async function runStatement<Row extends pg.QueryResultRow>(statement: string): Promise<Row[]> {
   const client = new pg.Client({
-    connectionString: getMaintenanceUrl(),
+    connectionString: getDatabaseUrl('postgres'),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   try {
