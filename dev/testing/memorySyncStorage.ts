@@ -1,6 +1,7 @@
 import type { TrackPoint } from '@sidehill/core/records';
 import {
   formatKey,
+  formatRecordKey,
   getAttachmentKey,
   getRecordKey,
   type LocalRecord,
@@ -34,7 +35,7 @@ export function createMemorySyncStorage(beforeWrite?: () => void): MemorySyncSto
   }
 
   function writeRows(newRows: LocalRecord[]): Promise<void> {
-    return runWrite(() => newRows.forEach((row) => rows.set(formatKey(getRecordKey(row)), row)));
+    return runWrite(() => newRows.forEach((row) => rows.set(formatRecordKey(row), row)));
   }
 
   function isUnsynced({ record, syncedUpdatedAt }: LocalRecord): boolean {

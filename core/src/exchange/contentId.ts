@@ -5,6 +5,11 @@ import type { Position } from '../geodesy';
 const UUID_NAMESPACE = '6f1d0c1e-5b0a-4c57-9d0e-2a7b8f3c4e91';
 const COORDINATE_DECIMAL_COUNT = 6;
 
+/** Removes the differences in a name that a reader cannot see. */
+export function normalizeName(name: string): string {
+  return name.normalize('NFC').replace(/[\n\t\u00A0]+/g, ' ');
+}
+
 /**
  * Returns the id of an imported record, which is the same in every import and in both formats.
  * @param occurrenceIndex Tells apart records of one file that have the same name and positions.
@@ -18,7 +23,7 @@ export function createContentId(
   // The remainder makes 180 and -180 equal, since GPX allows only the latter.
   const lonSum = positions.reduce((sum, { lon }) => sum + (lon % 180), 0);
   const fingerprint = JSON.stringify([
-    name,
+    normalizeName(name),
     positions.length,
     latSum.toFixed(COORDINATE_DECIMAL_COUNT),
     lonSum.toFixed(COORDINATE_DECIMAL_COUNT),

@@ -58,7 +58,7 @@ function formatExtension(
   const embedded: EmbeddedRecord = {
     type,
     contentId: createContentId(name, positions),
-    fields: { id, ...fields },
+    fields: { id, name, ...fields },
   };
   return formatTextElement('sidehill:record', JSON.stringify(embedded));
 }

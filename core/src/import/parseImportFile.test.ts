@@ -21,6 +21,7 @@ describe('formats', () => {
     ['GPX with a byte order mark', encodeText(`\uFEFF${gpx}`)],
     ['UTF-16 GPX', Buffer.from(`\uFEFF${gpx}`, 'utf16le')],
     ['Latin-1 GPX', Buffer.from(gpx.replace('?>', ' encoding="ISO-8859-1"?>'), 'latin1')],
+    ['GPX with decomposed accents', encodeText(gpx.normalize('NFD'))],
     ['KML', encodeText(kml)],
     [
       'KML with an undeclared prefix',

@@ -1,3 +1,4 @@
+import { normalizeName } from '../exchange';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../records';
 
 export interface FittedText {
@@ -9,7 +10,7 @@ export interface FittedText {
 
 /** Fits a name and notes to their limits. A name that is too long moves to the notes in full. */
 export function fitText(sourceName: string, sourceNotes: string, defaultName: string): FittedText {
-  const name = removeUnstorableCharacters(sourceName).replace(/[\n\t]+/g, ' ') || defaultName;
+  const name = normalizeName(removeUnstorableCharacters(sourceName)) || defaultName;
   let notes = removeUnstorableCharacters(sourceNotes);
   const reasons: string[] = [];
   if (name.length > MAX_NAME_LENGTH) {

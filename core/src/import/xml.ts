@@ -75,7 +75,7 @@ export function findDescendants(element: XmlElement | undefined, name: string): 
 
 /** Returns the trimmed text with XML's line ends, or '' if there is no element. */
 export function getText(element: XmlElement | undefined): string {
-  return element?.text.replace(/\r+\n?/g, '\n').trim() ?? '';
+  return element?.text.replace(/\r\n?/g, '\n').trim() ?? '';
 }
 
 export function getChildText(element: XmlElement | undefined, name: string): string {

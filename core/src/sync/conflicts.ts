@@ -1,4 +1,4 @@
-import { formatKey, getRecordKey } from './keys';
+import { formatRecordKey, getRecordKey } from './keys';
 import type { Change } from './protocol';
 import type { LocalRecord, RecordStorage } from './storage';
 
@@ -14,9 +14,9 @@ export function isNewerVersion(candidate: RecordVersion, stored: RecordVersion):
 export async function mergeServerChanges(records: RecordStorage, changes: Change[]): Promise<void> {
   if (changes.length === 0) return;
   await records.updateRecords(changes.map(getRecordKey), (rows) => {
-    const rowsByKey = new Map(rows.map((row) => [formatKey(getRecordKey(row)), row]));
+    const rowsByKey = new Map(rows.map((row) => [formatRecordKey(row), row]));
     return changes
-      .filter((change) => shouldWrite(change, rowsByKey.get(formatKey(getRecordKey(change)))))
+      .filter((change) => shouldWrite(change, rowsByKey.get(formatRecordKey(change))))
       .map((change) => ({ ...change, syncedUpdatedAt: change.record.updatedAt }));
   });
 }

@@ -10,6 +10,10 @@ export function getRecordKey({ type, record }: Change): RecordKey {
   return { type, id: record.id };
 }
 
+export function formatRecordKey(change: Change): string {
+  return formatKey(getRecordKey(change));
+}
+
 /** Returns the attachment that a record refers to, or null if it has none or is deleted. */
 export function getAttachmentKey({ type, record }: Change): AttachmentKey | null {
   if (record.deletedAt !== null) return null;

@@ -2,7 +2,7 @@ import { calculateUpdatedAt } from '../records';
 import { pushChanges } from './api';
 import { mergeServerChanges } from './conflicts';
 import type { SyncContext } from './context';
-import { formatKey, getRecordKey } from './keys';
+import { formatKey, formatRecordKey } from './keys';
 import { type Change, MAX_PUSH_CHANGE_COUNT } from './protocol';
 import { isRecordEntry } from './queue';
 import type { LocalRecord, RecordKey } from './storage';
@@ -44,7 +44,7 @@ async function readQueuedChanges(
 ): Promise<QueuedChange[]> {
   const changesByKey = new Map<string, Change>();
   for (const { syncedUpdatedAt, ...change } of await records.readRecords(entries)) {
-    changesByKey.set(formatKey(getRecordKey(change)), change);
+    changesByKey.set(formatRecordKey(change), change);
   }
   queue.removeEntries(entries.filter((entry) => !changesByKey.has(formatKey(entry))));
   return entries.flatMap((entry) => {

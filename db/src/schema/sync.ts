@@ -3,6 +3,7 @@ import type { Change } from '@sidehill/core/sync';
 import { isNotNull } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   index,
   integer,
   json,
@@ -30,6 +31,9 @@ export const records = pgTable(
     id: uuid().notNull(),
     /** Numbers the writes of one user in commit order. */
     sequence: bigint({ mode: 'number' }).notNull(),
+    /** ISO 8601 in UTC, as the client sent it. */
+    updatedAt: text().notNull(),
+    isDeleted: boolean().notNull(),
     /** The photo or the track points that a live record refers to. */
     attachmentId: uuid(),
     byteCount: integer().notNull(),

@@ -13,6 +13,7 @@ export async function findMissingAttachments(
   userId: string,
   recordIds?: string[],
 ): Promise<MissingAttachment[]> {
+  if (recordIds?.length === 0) return [];
   const rows = await database
     .select({
       recordType: records.type,

@@ -3,7 +3,7 @@ import type { Database } from '@sidehill/db/connection';
 import { HttpError } from '../http/errors';
 import { formatCursor, parseCursor, readLastSequence, readSyncEpoch } from './cursor';
 import { findMissingAttachments } from './missingAttachments';
-import { readChangesAfter } from './recordTable';
+import { readChangesAfter } from './readChangesAfter';
 
 /** Returns the page after the cursor `since`, or the first page without one. */
 export async function readPullPage(

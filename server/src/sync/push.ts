@@ -1,9 +1,9 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   type Change,
   changeSchema,
-  formatKey,
+  formatRecordKey,
   getAttachmentKey,
-  getRecordKey,
   isNewerVersion,
   MAX_CLOCK_LEAD_MS,
   type PushResponse,
@@ -11,9 +11,8 @@ import {
 } from '@sidehill/core/sync';
 import type { Database } from '@sidehill/db/connection';
 import { formatIssues } from '../http/router';
-import { lockAccount } from './accountLock';
 import { findMissingAttachments } from './missingAttachments';
-import { readChanges, writeChanges } from './recordTable';
+import { upsertChanges } from './upsertChanges';
 
 type Rejection = Extract<PushResult, { status: 'rejected' }>;
 
@@ -27,23 +26,11 @@ export async function applyPush(
   const validated = candidates.map((candidate) => validateChange(candidate, nowMs));
   const changes = validated.filter((item) => 'record' in item);
 
-  const results = await database.transaction(async (transaction) => {
-    await lockAccount(transaction, userId);
-    const stored = await readChanges(
-      transaction,
-      userId,
-      changes.map(({ record }) => record.id),
-    );
-    const newestByKey = new Map(stored.map((change) => [formatKey(getRecordKey(change)), change]));
-    const results = validated.map((item) =>
-      'record' in item ? resolveChange(item, newestByKey) : item,
-    );
-    const winners = changes.filter(
-      (change) => newestByKey.get(formatKey(getRecordKey(change))) === change,
-    );
-    await writeChanges(transaction, userId, winners);
-    return results;
-  });
+  const storedChanges = await upsertChanges(database, userId, selectNewestVersions(changes));
+  const storedByKey = new Map(storedChanges.map((change) => [formatRecordKey(change), change]));
+  const results = validated.map((item) =>
+    'record' in item ? createResult(item, storedByKey.get(formatRecordKey(item))!) : item,
+  );
 
   const idsWithAttachment = changes.filter(getAttachmentKey).map(({ record }) => record.id);
   const missingAttachments = await findMissingAttachments(database, userId, idsWithAttachment);
@@ -60,15 +47,18 @@ function validateChange(candidate: unknown, nowMs: number): Change | Rejection {
   return change;
 }
 
-/** Puts `change` in `newestByKey` if it wins against the version there. */
-function resolveChange(change: Change, newestByKey: Map<string, Change>): PushResult {
-  const key = formatKey(getRecordKey(change));
-  const stored = newestByKey.get(key);
-  if (stored === undefined || isNewerVersion(change.record, stored.record)) {
-    newestByKey.set(key, change);
-    return { status: 'applied' };
+function selectNewestVersions(changes: Change[]): Change[] {
+  const newestByKey = new Map<string, Change>();
+  for (const change of changes) {
+    const key = formatRecordKey(change);
+    const newest = newestByKey.get(key);
+    if (!newest || isNewerVersion(change.record, newest.record)) newestByKey.set(key, change);
   }
-  // Both went through `changeSchema`, which fixes the order of the fields.
-  const isRetry = JSON.stringify(change.record) === JSON.stringify(stored.record);
-  return isRetry ? { status: 'applied' } : { status: 'superseded', stored };
+  return [...newestByKey.values()];
+}
+
+function createResult(change: Change, stored: Change): PushResult {
+  return isDeepStrictEqual(change, stored)
+    ? { status: 'applied' }
+    : { status: 'superseded', stored };
 }

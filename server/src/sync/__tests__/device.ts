@@ -9,7 +9,7 @@ import { calculateUpdatedAt, type Marker } from '@sidehill/core/records';
 import {
   type Change,
   createSyncClient,
-  formatKey,
+  formatRecordKey,
   getRecordKey,
   pullChanges,
 } from '@sidehill/core/sync';
@@ -49,7 +49,7 @@ export function createDevice(serverUrl: string, token: string, clock: Clock) {
 
   /** Writes a row as the apps do, without queueing it. */
   function writeRecord<Item extends Change>(change: Item): Item {
-    const key = formatKey(getRecordKey(change));
+    const key = formatRecordKey(change);
     const previous = storage.rows.get(key);
     const updatedAt = calculateUpdatedAt(device.client.getNowMs(), previous?.record.updatedAt);
     const stamped = { ...change, record: { ...change.record, updatedAt } };
