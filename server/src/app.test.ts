@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { requestMagicLink, verifyCode } from '@sidehill/core/account';
 import { users } from '@sidehill/db/schema/accounts';
 import { startTestServer, type TestServer } from '@sidehill/dev/testing/testServer';
@@ -109,6 +110,21 @@ describe('error responses', () => {
 
     expect(response.status).toBe(404);
     expect(await response.json()).toEqual({ error: { code: 'not_found', message: 'Not found.' } });
+  });
+
+  it('refuses a chunked body as soon as it passes the limit, and names the limit', async () => {
+    const upload = request(`${server.url}/auth/sign-in`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+    });
+    onTestFinished(() => upload.destroy());
+
+    upload.write(' '.repeat(100_001));
+
+    const [response] = await once(upload, 'response');
+    expect(await json(response)).toEqual({
+      error: { code: 'body_too_large', message: 'That is too large. The limit is 0.1 MB.' },
+    });
   });
 
   it.each([
