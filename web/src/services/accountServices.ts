@@ -8,6 +8,8 @@ import {
   createSyncClient,
   type SyncClient,
 } from '@sidehill/core/sync';
+import { createWeatherService, type WeatherService } from '@sidehill/core/weather';
+import { createWeatherStorage } from '../features/huntWind/weatherStorage';
 import { type AccountDatabase, openAccountDatabase } from '../storage/accountDatabase';
 import { createAttachmentStorage } from '../storage/attachmentStorage';
 import { createRecordCache, type RecordCache } from '../storage/recordCache';
@@ -32,6 +34,7 @@ export interface AccountServices {
   sync: SyncClient;
   profile: ProfileService;
   placeSearch: PlaceSearch;
+  weather: WeatherService;
   workspace: WorkspaceService;
   /** Removes the account's data from this browser, unless part of it exists nowhere else. */
   signOut(): Promise<void>;
@@ -95,6 +98,7 @@ export function createAccountServices(
     sync,
     profile,
     placeSearch: createPlaceSearch({ api, clock }),
+    weather: createWeatherService({ api, clock, storage: createWeatherStorage(database) }),
     workspace: createWorkspaceService(),
     close,
     async signOut() {

@@ -17,6 +17,7 @@ export interface AccountDatabase extends Dexie {
   trackPoints: Table<{ id: string; points: TrackPoint[] }, string>;
   trackGeometries: Table<TrackGeometry, string>;
   syncState: Table<{ key: SyncStateKey; value: string }, SyncStateKey>;
+  weatherCache: Table<{ key: string; value: string }, string>;
 }
 
 /** Opens the IndexedDB database that holds the data of `userId` and of no other account. */
@@ -28,6 +29,7 @@ export function openAccountDatabase(userId: string): AccountDatabase {
     trackPoints: 'id',
     trackGeometries: 'id',
     syncState: 'key',
+    weatherCache: 'key',
   });
   return database as AccountDatabase;
 }

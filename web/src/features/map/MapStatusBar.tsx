@@ -1,5 +1,5 @@
 import { formatCoordinates } from '@sidehill/core/coordinates';
-import { STYLE_TILESETS } from '@sidehill/core/tiles';
+import { formatMapCredits } from '@sidehill/core/mapStyle';
 import type { ReactNode } from 'react';
 import { usePreferences, useUser } from '../../services/hooks';
 import { useCursorPosition } from './useCursorPosition';
@@ -10,9 +10,8 @@ export function MapStatusBar(): ReactNode {
   const { styleName } = usePreferences();
   const { coordFormat } = useUser();
   const cursorPosition = useCursorPosition();
-  const attributions = useMapInfo().data?.attributions;
-  const credits = STYLE_TILESETS[styleName].flatMap((name) => attributions?.[name] ?? []);
-  const creditText = [...new Set(credits)].join(' · ');
+  const { data: mapInfo } = useMapInfo();
+  const creditText = mapInfo && formatMapCredits(mapInfo, styleName);
 
   return (
     <div className="absolute inset-x-0 bottom-0 flex h-6 items-center justify-between gap-6 border-t border-border bg-map-panel px-3 text-[11px] text-secondary-text">

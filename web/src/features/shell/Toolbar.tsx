@@ -8,13 +8,14 @@ import { MAP_TOOLS } from './mapTools';
 import { useOpenTool } from './useOpenTool';
 import { useShortcut } from './useShortcut';
 
+/** Centred on the map, unless that would put it below an open panel. */
 export function Toolbar(): ReactNode {
   return (
-    <div className="pointer-events-none absolute inset-x-3 bottom-9 flex justify-center @3xl:left-90 @6xl:left-3">
+    <div className="pointer-events-none absolute inset-x-3 bottom-9 grid grid-cols-[1fr_auto_1fr] @3xl:grid-cols-[minmax(348px,1fr)_auto_1fr]">
       <div
         role="group"
         aria-label="Map tools"
-        className="control-plate pointer-events-auto flex gap-0.5"
+        className="control-plate pointer-events-auto col-start-2 flex gap-0.5"
       >
         {MAP_TOOLS.map((tool) => (
           <ToolButton key={tool.id} tool={tool} />

@@ -1,7 +1,8 @@
 import { favoriteTool } from '../favorites/favoriteTool';
+import { huntWindTool } from '../huntWind/huntWindTool';
 import { markerTool } from '../markers/markerTool';
 import { measureTool } from '../shapes/measureTool';
 import type { MapTool } from './mapTool';
 
 /** In toolbar order. */
-export const MAP_TOOLS: MapTool[] = [markerTool, measureTool, favoriteTool];
+export const MAP_TOOLS: MapTool[] = [markerTool, measureTool, favoriteTool, huntWindTool];

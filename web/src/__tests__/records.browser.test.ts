@@ -1,0 +1,273 @@
+import type { Marker } from '@sidehill/core/records';
+import { type Change, downloadPhoto, uploadTrackPoints } from '@sidehill/core/sync';
+import {
+  buildFavorite,
+  buildMarker,
+  buildShape,
+  buildTrack,
+  buildTrackPoints,
+} from '@sidehill/dev/testing/recordFixtures';
+import sharp from 'sharp';
+import { describe, it } from 'vitest';
+import { expect, startHarness } from './harness';
+import {
+  chooseOption,
+  clickButton,
+  clickMap,
+  dragOnMap,
+  fillField,
+  getPanel,
+  getRows,
+  openTool,
+} from './pageActions';
+
+const { server, openApp, fetchRecords } = await startHarness();
+
+const RIDGE: Change = { type: 'marker', record: buildMarker({ name: 'Ridge' }) };
+/** 100 pixels east of -110° at zoom 14: 100 × 360° / (512 × 2^14). */
+const LON_AT_100_PX = -109.99571;
+
+describe('markers', () => {
+  it('saves a marker at a clicked spot', async () => {
+    const { page, account } = await openApp();
+
+    await clickMap(page, [100, 0]);
+    await clickButton(page, 'Add marker');
+    await fillField(page, 'Name', 'Wallow');
+    await chooseOption(page, 'Elk');
+    await chooseOption(page, 'Red');
+    await clickButton(page, 'Save');
+
+    await expect
+      .poll(() => fetchRecords(account))
+      .toMatchObject([
+        {
+          name: 'Wallow',
+          icon: 'elk',
+          color: 'red',
+          lat: expect.closeTo(45, 4),
+          lon: expect.closeTo(LON_AT_100_PX, 4),
+        },
+      ]);
+  });
+
+  it('shows the error beside each invalid field', async () => {
+    const { page } = await openApp();
+
+    await openTool(page, 'Marker');
+    await fillField(page, 'Coordinates', 'north of camp');
+    await clickButton(page, 'Save');
+
+    await expect(page.getByLabel('Name', { exact: true })).toHaveAccessibleDescription(
+      'Enter a name',
+    );
+    await expect(page.getByLabel('Coordinates')).toHaveAccessibleDescription(/^Enter coordinates/);
+  });
+
+  it('keeps typed text when the user declines to discard it', async () => {
+    const { page } = await openApp();
+    await openTool(page, 'Marker');
+    await fillField(page, 'Notes', 'Fresh rubs');
+
+    await page.keyboard.press('Escape');
+    await clickButton(page, 'Keep editing');
+
+    await expect(page.getByLabel('Notes')).toHaveValue('Fresh rubs');
+  });
+
+  it('moves a marker that is dragged', async () => {
+    const { page, account } = await openApp({ changes: [RIDGE] });
+    const pin = page.getByRole('button', { name: 'Move Ridge' });
+    // The map draws the marker some time after the list shows it.
+    await expect.poll(() => clickMap(page, [0, 0]).then(() => pin.isVisible())).toBe(true);
+
+    await dragOnMap(page, pin, [100, 0]);
+
+    await expect
+      .poll(() => fetchRecords(account))
+      .toMatchObject([{ lon: expect.closeTo(LON_AT_100_PX, 4) }]);
+  });
+
+  it('syncs a large PNG photo as a JPEG of 2,048 pixels', async () => {
+    const { page, account } = await openApp({ changes: [RIDGE] });
+    const buffer = await sharp({
+      create: { width: 4096, height: 512, channels: 3, background: 'olive' },
+    })
+      .png()
+      .toBuffer();
+    await getRows(page, 'Ridge').click();
+    await clickButton(page, 'Edit');
+
+    await page
+      .locator('input[type=file]')
+      .setInputFiles({ name: 'rub.png', mimeType: 'image/png', buffer });
+    await page.getByAltText('Marker photo').waitFor();
+    await clickButton(page, 'Save');
+
+    await expect(async () => {
+      const [{ photoId }] = (await fetchRecords(account)) as Marker[];
+      const bytes = await downloadPhoto(server.createApiClient(account.token), photoId!);
+      expect(await sharp(bytes).metadata()).toMatchObject({
+        format: 'jpeg',
+        width: 2048,
+        height: 256,
+      });
+    }).toPass({ timeout: 60_000 });
+  });
+
+  it('shows markup in a name and in notes as text', async () => {
+    const name = '<img src=x onerror="alert(1)">';
+    const notes = '<script>alert(2)</script> & <b>bold</b>';
+    const { page } = await openApp({
+      changes: [{ type: 'marker', record: buildMarker({ name, notes }) }],
+    });
+
+    await getRows(page, name).click();
+
+    await expect(getPanel(page, name)).toContainText(notes);
+    await expect(page.locator('img[src=x], b')).toHaveCount(0);
+  });
+
+  it('adds a marker with the keyboard alone', async () => {
+    const { page } = await openApp();
+
+    await page.keyboard.press('m');
+    await getPanel(page, 'New marker').waitFor();
+    await page.keyboard.type('Saddle');
+    await page.keyboard.press('Enter');
+
+    await expect(getRows(page)).toHaveText([/^Saddle/]);
+  });
+});
+
+describe('shapes', () => {
+  it('saves a square of 202.5 m as 10.1 acres', async () => {
+    const { page } = await openApp();
+    await openTool(page, 'Measure');
+    await chooseOption(page, 'Polygon');
+
+    await clickMap(page, [0, 0], [60, 0], [60, 60], [0, 60]);
+    await fillField(page, 'Name', 'Food plot');
+    await clickButton(page, 'Save');
+
+    await expect(getRows(page, 'Food plot')).toContainText('10.1 acres');
+  });
+
+  it('gives a warning and no area for a polygon that crosses itself', async () => {
+    const { page } = await openApp();
+    await openTool(page, 'Measure');
+    await chooseOption(page, 'Polygon');
+
+    await clickMap(page, [0, 0], [60, 60], [60, 0], [0, 60]);
+
+    await expect(getPanel(page, 'Measure')).toContainText('crosses itself');
+    await expect(getPanel(page, 'Measure')).not.toContainText('acres');
+  });
+
+  it('saves the new radius of a circle whose edge is dragged', async () => {
+    const circle = buildShape({ type: 'circle', coords: [[-110, 45]], radiusM: 150 });
+    const { page, account } = await openApp({ changes: [{ type: 'shape', record: circle }] });
+    await getRows(page).click();
+    await clickButton(page, 'Edit');
+
+    await dragOnMap(page, page.getByRole('button', { name: 'Move the whole shape' }), [0, 0]);
+    await dragOnMap(page, page.getByRole('button', { name: 'Point 2' }), [100, 0]);
+    await clickButton(page, 'Save');
+
+    await expect
+      .poll(() => fetchRecords(account))
+      .toMatchObject([{ radiusM: expect.closeTo(337.4, -1) }]);
+  });
+});
+
+describe('tracks', () => {
+  it('shows the elevation profile of a synced track', async () => {
+    const track = buildTrack();
+    const { page, account } = await openApp({
+      account: { units: 'metric' },
+      changes: [{ type: 'track', record: track }],
+    });
+    await uploadTrackPoints(server.createApiClient(account.token), track.id, buildTrackPoints(51));
+    await page.reload();
+
+    await getRows(page).click();
+
+    await expect(page.getByRole('figure')).toContainText('2,000 m to 2,050 m');
+  });
+});
+
+describe('favourites', () => {
+  it('saves the current view', async () => {
+    const { page, account } = await openApp({ path: '/#map=11/46/-111' });
+
+    await openTool(page, 'Favourite');
+    await fillField(page, 'Name', 'Home range');
+    await clickButton(page, 'Save');
+
+    await expect
+      .poll(() => fetchRecords(account))
+      .toMatchObject([{ name: 'Home range', lat: 46, lon: -111, zoom: 11 }]);
+  });
+
+  it('returns to a saved view, which the URL then holds', async () => {
+    const favorite = buildFavorite({ lat: 45.02, lon: -110.03, zoom: 13 });
+    const { page } = await openApp({ changes: [{ type: 'favorite', record: favorite }] });
+
+    await getRows(page).click();
+
+    await expect(page).toHaveURL('/#map=13/45.02/-110.03');
+  });
+});
+
+describe('the sidebar', () => {
+  const changes: Change[] = ['Stand 1', 'Stand 2', 'Stand 3'].map((name) => ({
+    type: 'marker',
+    record: buildMarker({ name, color: 'red' }),
+  }));
+
+  it('renders only the rows in view, and reaches the last one with the End key', async () => {
+    const manyChanges = Array.from({ length: 500 }, (_, index): Change => ({
+      type: 'marker',
+      record: buildMarker({ name: `Rub ${index + 1}` }),
+    }));
+    const { page } = await openApp({ changes: manyChanges });
+
+    await page.getByRole('listbox', { name: 'Saved items' }).press('End');
+
+    await expect(getRows(page, 'Rub 500')).toBeInViewport();
+    expect(await getRows(page).count()).toBeLessThan(30);
+  });
+
+  it('recolours only the selected records', async () => {
+    const { page } = await openApp({ changes });
+
+    await getRows(page, 'Stand 1').click();
+    await getRows(page, 'Stand 3').click({ modifiers: ['ControlOrMeta'] });
+    await chooseOption(getPanel(page, '2 items selected'), 'Blue');
+    await fillField(page, 'Filter saved items', 'blue');
+
+    await expect(getRows(page)).toHaveText([/Stand 1/, /Stand 3/]);
+  });
+
+  it('deletes a range that the keyboard selected', async () => {
+    const { page, account } = await openApp({ changes });
+    const list = page.getByRole('listbox', { name: 'Saved items' });
+
+    for (const key of ['ArrowDown', 'Shift+ArrowDown', 'Delete']) await list.press(key);
+
+    await expect.poll(() => fetchRecords(account)).toMatchObject([{ name: 'Stand 3' }]);
+  });
+
+  it('undoes a delete that has already synced', async () => {
+    const { page, account } = await openApp({ changes: [RIDGE] });
+    await getRows(page).click();
+    await clickButton(page, 'Delete');
+    // A toast stays while the mouse is over it.
+    await page.getByRole('button', { name: 'Undo' }).hover();
+    await expect.poll(() => fetchRecords(account)).toEqual([]);
+
+    await clickButton(page, 'Undo');
+
+    await expect.poll(() => fetchRecords(account)).toMatchObject([{ name: 'Ridge' }]);
+  });
+});
