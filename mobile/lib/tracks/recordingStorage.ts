@@ -4,7 +4,7 @@ import {
   getFirstRecentPointIndex,
   type Recording,
 } from '@sidehill/core/track';
-import { and, eq, getTableColumns, gte } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
 import type { AccountDatabase } from '@/lib/database/accountDatabase';
 import { trackPoints } from '@/lib/records/tables';
 import { deleteSummaryRow, readSummaryRow, writeSummaryRow } from './summaryRows';
@@ -24,6 +24,20 @@ export interface RecordingStorage {
 }
 
 export function createRecordingStorage(database: AccountDatabase): RecordingStorage {
+  const insertPoint = database
+    .insert(trackPoints)
+    .values({
+      trackId: sql.placeholder('trackId'),
+      pointIndex: sql.placeholder('pointIndex'),
+      segmentIndex: sql.placeholder('segmentIndex'),
+      t: sql.placeholder('t'),
+      lat: sql.placeholder('lat'),
+      lon: sql.placeholder('lon'),
+      altM: sql.placeholder('altM'),
+      accuracyM: sql.placeholder('accuracyM'),
+      speedMps: sql.placeholder('speedMps'),
+    })
+    .prepare();
   let storedSummary = EMPTY_TRACK_SUMMARY;
   let unwrittenPoints: TrackPoint[] = [];
 
@@ -55,10 +69,7 @@ export function createRecordingStorage(database: AccountDatabase): RecordingStor
       database.transaction(() => {
         unwrittenPoints.forEach((point, offset) => {
           const pointIndex = pointCount - unwrittenPoints.length + offset;
-          database
-            .insert(trackPoints)
-            .values({ ...point, trackId, pointIndex })
-            .run();
+          insertPoint.run({ ...point, trackId, pointIndex });
         });
         database
           .insert(recordings)
