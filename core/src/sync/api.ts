@@ -12,7 +12,7 @@ import {
   trackPointsBodySchema,
 } from './protocol';
 
-const RECORD_TIMEOUT_MS = 45_000;
+const RECORD_TIMEOUT_MS = 40_000;
 const ATTACHMENT_TIMEOUT_MS = 10 * millisecondsInMinute;
 
 /** The signature check keeps a captive portal's page from being stored as a photo. */

@@ -14,7 +14,10 @@ export async function enqueueUploads(
   missingAttachments: MissingAttachment[],
 ): Promise<void> {
   const isHeld = await Promise.all(missingAttachments.map((key) => attachments.hasAttachment(key)));
-  queue.addAbsentEntries(missingAttachments.filter((_, index) => isHeld[index]));
+  const heldAttachments = missingAttachments.filter((_, index) => isHeld[index]);
+  if (heldAttachments.length === 0) return;
+  queue.addAbsentEntries(heldAttachments);
+  await queue.saveEntries();
 }
 
 /** Makes the queued uploads match `missingAttachments`, which must cover the whole account. */

@@ -5,15 +5,16 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/confirmAction';
 import { Notice } from '@/components/ui/Notice';
-import { useAccount, useServices } from '@/lib/services/hooks';
+import { useAccount } from '@/lib/services/hooks';
+import { useSignOutAndErase } from './useSignOutAndErase';
 
 export function DeleteAccountButton(): ReactNode {
-  const { signOutAndEraseData } = useServices();
+  const signOutAndErase = useSignOutAndErase();
   const { api } = useAccount();
   const deletion = useMutation({
     async mutationFn() {
       await deleteAccount(api);
-      await signOutAndEraseData();
+      await signOutAndErase();
     },
   });
 

@@ -5,15 +5,16 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/confirmAction';
 import { Notice } from '@/components/ui/Notice';
-import { useAccount, useServices } from '@/lib/services/hooks';
+import { useAccount } from '@/lib/services/hooks';
+import { useSignOutAndErase } from './useSignOutAndErase';
 
 /** Erases the account's data from the phone, unless some of it exists nowhere else. */
 export function SignOutButton(): ReactNode {
-  const { signOutAndEraseData } = useServices();
+  const signOutAndErase = useSignOutAndErase();
   const { recorder, session, sync } = useAccount();
   const signOut = useMutation({
     mutationFn: (shouldKeepData: boolean) =>
-      shouldKeepData ? session.signOut() : signOutAndEraseData(),
+      shouldKeepData ? session.signOut() : signOutAndErase(),
   });
 
   function describeUnsyncedData(): string | null {
