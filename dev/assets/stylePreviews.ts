@@ -21,9 +21,15 @@ export async function renderStylePreviews(): Promise<NamedImage[]> {
     const previews: NamedImage[] = [];
     for (const styleName of MAP_STYLE_NAMES) {
       for (const themeName of Object.keys(THEME_COLORS) as ThemeName[]) {
+        const style = buildMapStyle({
+          styleName,
+          themeName,
+          apiUrl: server.url,
+          overlays: OVERLAYS,
+        });
         const { png } = await renderMap(browser, {
-          style: buildMapStyle({ styleName, themeName, apiUrl: server.url, overlays: OVERLAYS }),
-          camera: { center: MIRROR_LAKE, zoom: 12.6 },
+          style: { ...style, layers: style.layers.filter(({ type }) => type !== 'symbol') },
+          camera: { center: MIRROR_LAKE, zoom: 12.2 },
           size: { width: 180, height: 100 },
           pixelRatio: 2,
         });

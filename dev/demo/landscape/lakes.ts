@@ -1,10 +1,10 @@
 import { routeDrainage } from './drainage';
 import {
   createGrid,
+  getCellIndex,
   type Grid,
   interpolate,
   measureDistanceM,
-  sampleGrid,
   smoothStep,
 } from './grid';
 import { LAKE_NAMES } from './names';
@@ -19,6 +19,8 @@ const BASIN_RADIUS_RATIO = 3.2;
 const sampleShoreNoise = createFractalNoise(10, 520, 3);
 
 export interface Lake extends Site {
+  /** The exact value of the terrain's cells in the lake. */
+  levelM: number;
   polygons: Polygon[];
 }
 
@@ -34,7 +36,7 @@ export function carveLakes(terrain: Grid): Lake[] {
 }
 
 function carveLake(terrain: Grid, site: Site, radiusM: number): Lake {
-  const levelM = sampleGrid(terrain, ...site.point);
+  const levelM = terrain.values[getCellIndex(terrain.size, site.point)]!;
   // Positive in the lake and 0 at its shore. Rising ground narrows it, so it follows the valley.
   const wetness = createGrid(terrain.size, (point, index) => {
     const radiusRatio = measureDistanceM(point, site.point) / radiusM;
@@ -46,5 +48,5 @@ function carveLake(terrain: Grid, site: Site, radiusM: number): Lake {
     const blend = smoothStep(0, 1 - BASIN_RADIUS_RATIO, value);
     terrain.values[index] = interpolate(levelM, terrain.values[index]!, blend);
   });
-  return { ...site, polygons: tracePolygons(wetness, 0) };
+  return { ...site, levelM, polygons: tracePolygons(wetness, 0) };
 }

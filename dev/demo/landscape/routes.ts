@@ -1,6 +1,6 @@
 import type { RoadClass } from '@sidehill/core/tiles';
 import { getRiverY } from './drainage';
-import { calculateGradient, createGrid, type Grid, LANDSCAPE_WIDTH_M, type Point } from './grid';
+import { blurGrid, createGrid, type Grid, LANDSCAPE_WIDTH_M, type Point } from './grid';
 import type { Lake } from './lakes';
 import { createFractalNoise } from './noise';
 import { createRouteNetwork } from './pathfinding';
@@ -45,7 +45,7 @@ interface RouteInputs {
 export function layRoutes({ terrain, moisture, streams, lakes, peaks }: RouteInputs): Routes {
   const network = createRouteNetwork(
     terrain,
-    calculateResistance(terrain, moisture),
+    calculateResistance(terrain, moisture, lakes),
     locateHighway(0),
   );
   const highway = network.connectPoint(locateHighway(LANDSCAPE_WIDTH_M), PREFERRED_GRADES.major);
@@ -76,11 +76,16 @@ export function layRoutes({ terrain, moisture, streams, lakes, peaks }: RouteInp
   };
 }
 
-function calculateResistance(terrain: Grid, moisture: Grid): Grid {
+function calculateResistance(terrain: Grid, moisture: Grid, lakes: Lake[]): Grid {
+  const lakeLevelsM = new Set(lakes.map(({ levelM }) => levelM));
+  const isLake = createGrid(terrain.size, (_point, index) =>
+    Number(lakeLevelsM.has(terrain.values[index]!)),
+  );
+  const lakeShare = blurGrid(isLake, 1);
   return createGrid(terrain.size, (point, index) => {
-    const isLake = calculateGradient(terrain, point).every((rise) => Math.abs(rise) < 1e-4);
-    if (isLake) return LAKE_RESISTANCE;
-    return 1 + 0.4 * sampleGroundResistance(point) + 3 * moisture.values[index]! ** 3;
+    const waterResistance =
+      LAKE_RESISTANCE * lakeShare.values[index]! + 3 * moisture.values[index]! ** 3;
+    return 1 + 0.4 * sampleGroundResistance(point) + waterResistance;
   });
 }
 
