@@ -11,12 +11,17 @@ import {
 import { getCachedGeoTiff, loadBlockByteCounts } from '../raster/geoTiff';
 import type { RasterFile } from '../raster/rasterFile';
 
-/** Lower values are nodata markers, such as -9999, that the file does not declare. */
 const MIN_ELEVATION_M = -1000;
 const MAX_ELEVATION_M = 9000;
+const MAX_INT16 = 32_767;
 const FOOT_UNIT_NAME = /ft|foot|feet/i;
 
 const getCachedBlock = createBlockCache<Float32Array>();
+
+/** Recognizes -9999, the limits of 16-bit and floating-point samples, and the like. */
+function isUndeclaredNoData(value: number): boolean {
+  return value < MIN_ELEVATION_M || value >= MAX_INT16;
+}
 
 /** Returns the coefficients of `elevationM = sample * scale + offsetM`. */
 async function readSampleScale(
@@ -50,7 +55,7 @@ async function decodeBlock(
   for (let index = 0; index < samples.length; index++) {
     const sample = samples[index]!;
     const elevationM = sample * scale + offsetM;
-    if (Math.fround(sample) === noData || elevationM < MIN_ELEVATION_M) continue;
+    if (Math.fround(sample) === noData || isUndeclaredNoData(elevationM)) continue;
     if (elevationM > MAX_ELEVATION_M) {
       throw new RangeError(
         `elevation ${Math.round(elevationM)} m is above ${MAX_ELEVATION_M} m; if the file is in feet, set "elevationUnit": "feet"`,

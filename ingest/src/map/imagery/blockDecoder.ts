@@ -55,9 +55,6 @@ function isYCbCrJpeg({ fileDirectory }: GeoTIFFImage): boolean {
 
 /** Returns the indexes of the decoded bands that hold red, green and blue. */
 export function getColorBands(image: GeoTIFFImage): [red: number, green: number, blue: number] {
-  if (image.getBitsPerSample() !== 8) {
-    throw new Error(`imagery must have 8 bits per sample, not ${image.getBitsPerSample()}`);
-  }
   const interpretation = image.fileDirectory.getValue('PhotometricInterpretation');
   if (interpretation !== RGB && interpretation !== BlackIsZero && !isYCbCrJpeg(image)) {
     throw new Error(

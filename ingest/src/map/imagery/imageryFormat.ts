@@ -4,7 +4,8 @@ import type { PixelFormat } from '../raster/renderPyramidTile';
 import { NO_DATA, packPixel } from './rgba';
 import { warpImagery } from './warpImagery';
 
-const WEBP_OPTIONS = { quality: 75, effort: 2 };
+/** On NAIP, the default effort of 4 takes 2.6 times as long to save 5% of the bytes. */
+const WEBP_OPTIONS = { quality: 75, effort: 1 };
 
 function downsampleImagery(image: Int32Array, size: number): Int32Array {
   const half = size / 2;
@@ -42,7 +43,8 @@ export const IMAGERY_FORMAT: PixelFormat<Int32Array> = {
   downsample: downsampleImagery,
   encodeTile(image) {
     const raw = { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 } as const;
-    return sharp(new Uint8Array(image.buffer), { raw }).webp(WEBP_OPTIONS).toBuffer();
+    const rgba = sharp(new Uint8Array(image.buffer), { raw });
+    return (image.includes(NO_DATA) ? rgba : rgba.removeAlpha()).webp(WEBP_OPTIONS).toBuffer();
   },
   async decodeTile(data) {
     const rgba = await sharp(data).ensureAlpha().raw().toBuffer();

@@ -111,10 +111,20 @@ function measureFootprint(image: GeoTIFFImage, georeference: Georeference): Foot
   };
 }
 
+function assertSampleLayout({ type }: RasterSource, image: GeoTIFFImage): void {
+  if (type === 'imagery' && image.getBitsPerSample() !== 8) {
+    throw new Error(`imagery must have 8 bits per sample, not ${image.getBitsPerSample()}`);
+  }
+  if (type === 'elevation' && image.getSamplesPerPixel() !== 1) {
+    throw new Error(`elevation must have 1 band, not ${image.getSamplesPerPixel()}`);
+  }
+}
+
 async function inspectRasterFile(source: RasterSource): Promise<RasterFile> {
   const { image, close } = await openGeoTiff(source.path);
   try {
     const georeference = readGeoreference(image);
+    assertSampleLayout(source, image);
     return { ...source, ...georeference, ...measureFootprint(image, georeference) };
   } finally {
     await close();

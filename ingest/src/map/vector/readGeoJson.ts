@@ -5,6 +5,12 @@ import { convertGeoKeysToCrs, createProjection } from '../crs';
 import { reprojectFeature } from './reprojectFeature';
 
 const DEFAULT_CRS = 'WGS84';
+const MEMBER_PATHS = [
+  '$.crs',
+  '$.features.*',
+  '$.exceededTransferLimit',
+  '$.properties.exceededTransferLimit',
+];
 
 /** RFC 7946 removed this member, but ArcGIS and GDAL still write it for projected coordinates. */
 interface LegacyCrs {
@@ -20,10 +26,15 @@ function convertLegacyCrs(crs: LegacyCrs | null): string {
 export async function* readGeoJson(filePath: string): AsyncGenerator<Feature> {
   let projection = createProjection(DEFAULT_CRS);
   const features: Feature[] = [];
-  const parser = new JSONParser({ paths: ['$.crs', '$.features.*'], keepStack: false });
+  const parser = new JSONParser({ paths: MEMBER_PATHS, keepStack: false });
   parser.onValue = ({ key, value }) => {
-    if (key === 'crs') projection = createProjection(convertLegacyCrs(value as LegacyCrs | null));
-    else features.push(reprojectFeature(value as unknown as Feature, projection));
+    if (typeof key === 'number') {
+      features.push(reprojectFeature(value as unknown as Feature, projection));
+    } else if (key === 'crs') {
+      projection = createProjection(convertLegacyCrs(value as LegacyCrs | null));
+    } else if (value === true) {
+      throw new Error(`${key} is true: the ArcGIS query returned only some of the features`);
+    }
   };
 
   for await (const chunk of createReadStream(filePath)) {

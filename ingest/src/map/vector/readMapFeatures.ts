@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { flattenEach } from '@turf/meta';
+import { coordAll, flattenEach } from '@turf/meta';
 import type { Feature, Geometry } from 'geojson';
 import { readOsmFeatures } from '../osm/readOsmFeatures';
 import type { VectorSource } from '../sources';
@@ -12,11 +12,11 @@ import { readShapefile, readZippedShapefile } from './readShapefile';
 /** More than this many unmapped values means that the manifest names the wrong attribute. */
 const MAX_UNMAPPED_VALUE_COUNT = 50;
 
-/** Returns the points, lines and polygons of a feature, which may have no geometry. */
+/** Returns the points, lines and polygons of a feature, whose geometry may be null or empty. */
 function listParts(feature: Feature): Geometry[] {
   const parts: Geometry[] = [];
   if (feature.geometry) flattenEach(feature, (part) => void parts.push(part.geometry));
-  return parts;
+  return parts.filter((part) => coordAll(part).length > 0);
 }
 
 function assertFieldsExist(source: AttributeSource, attributeNames: Set<string>): void {
@@ -68,7 +68,8 @@ export function readMapFeatures(
 ): AsyncIterable<MapFeature> {
   if (source.type === 'osm') return readOsmFeatures(source.path, scratchDirectory);
   const extension = path.extname(source.path).toLowerCase();
-  if (source.type === 'places' && extension === '.txt') return readGnisPlaces(source.path);
+  const isGnisFile = extension === '.txt' || (extension === '.zip' && !('nameField' in source));
+  if (source.type === 'places' && isGnisFile) return readGnisPlaces(source.path);
   switch (extension) {
     case '.geojson':
     case '.json':

@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import type { Feature } from 'geojson';
 import StreamZip from 'node-stream-zip';
 import { open } from 'shapefile';
@@ -10,6 +11,7 @@ import { reprojectFeature } from './reprojectFeature';
 import { findSidecarFiles } from './sidecarFiles';
 
 const DEFAULT_CODE_PAGE = '1252';
+const HEADER_BYTES = 32;
 
 /** Converts ArcGIS's names, such as "ANSI 1252" and "88591", to encoding labels. */
 function toEncodingLabel(codePage: string): string {
@@ -19,10 +21,36 @@ function toEncodingLabel(codePage: string): string {
     .replace(/^8859-?/, 'iso-8859-');
 }
 
+function getDeclaredShpSize(header: Buffer): number {
+  const wordCount = header.readUInt32BE(24);
+  return 2 * wordCount;
+}
+
+function getDeclaredDbfSize(header: Buffer): number {
+  const recordCount = header.readUInt32LE(4);
+  const firstRecordOffset = header.readUInt16LE(8);
+  const recordSize = header.readUInt16LE(10);
+  return firstRecordOffset + recordCount * recordSize;
+}
+
+/** The parser takes the end of a truncated file for the end of its records. */
+async function assertComplete(
+  filePath: string,
+  getDeclaredSize: (header: Buffer) => number,
+): Promise<void> {
+  const { size } = await stat(filePath);
+  const header = await buffer(createReadStream(filePath, { end: HEADER_BYTES }));
+  if (size < HEADER_BYTES || size < getDeclaredSize(header)) {
+    throw new Error(`${path.basename(filePath)} is truncated or corrupt`);
+  }
+}
+
 export async function* readShapefile(filePath: string): AsyncGenerator<Feature> {
   const { dbf, prj, cpg } = findSidecarFiles(filePath);
   if (!prj) throw new Error('the shapefile is not georeferenced: its .prj file is missing');
   if (!dbf) throw new Error('the shapefile has no attributes: its .dbf file is missing');
+  await assertComplete(filePath, getDeclaredShpSize);
+  await assertComplete(dbf, getDeclaredDbfSize);
   const projection = createProjection((await readFile(prj, 'utf8')).trim());
   const encoding = toEncodingLabel(cpg ? await readFile(cpg, 'utf8') : DEFAULT_CODE_PAGE);
 

@@ -1,0 +1,75 @@
+import path from 'node:path';
+import { describe, expect, it } from 'vitest';
+import { createTestDirectory } from './__tests__/fixtures';
+import { loadSources } from './sources';
+
+const { writeFile, writeManifest } = createTestDirectory();
+
+describe('loadSources', () => {
+  it('expands a glob relative to the manifest, in name order', async () => {
+    ['naip_2.tif', 'naip_1.tif', 'other.tif'].forEach((name) => writeFile(name, ''));
+
+    const sources = await loadSources([writeManifest([{ type: 'imagery', path: 'naip_*.tif' }])]);
+
+    expect(sources.map((source) => path.basename(source.path))).toEqual([
+      'naip_1.tif',
+      'naip_2.tif',
+    ]);
+  });
+
+  it('finds a file whose name has glob characters', async () => {
+    const filePath = writeFile('units (1) [2026].zip', '');
+
+    const sources = await loadSources([
+      writeManifest([{ type: 'water', path: path.basename(filePath) }]),
+    ]);
+
+    expect(sources).toMatchObject([{ path: filePath }]);
+  });
+
+  it('lists an entry that two manifests share once', async () => {
+    const entry = { type: 'osm', path: writeFile('state.osm.pbf', '') } as const;
+
+    expect(await loadSources([writeManifest([entry]), writeManifest([entry])])).toHaveLength(1);
+  });
+
+  it('reads a manifest that starts with a byte-order mark', async () => {
+    const sources = [{ type: 'osm', path: writeFile('bom.osm.pbf', '') }];
+    const manifestPath = writeFile('bom.json', `\uFEFF${JSON.stringify({ sources })}`);
+
+    expect(await loadSources([manifestPath])).toMatchObject(sources);
+  });
+
+  it("changes the hash when only a shapefile's attributes change", async () => {
+    const manifestPath = writeManifest([{ type: 'water', path: writeFile('lakes.shp', '') }]);
+    writeFile('lakes.dbf', 'first');
+    const [before] = await loadSources([manifestPath]);
+
+    writeFile('lakes.dbf', 'second');
+    const [after] = await loadSources([manifestPath]);
+
+    expect(after!.hash).not.toBe(before!.hash);
+  });
+
+  it('names the manifest and the path that matches no file', async () => {
+    const manifestPath = writeManifest([{ type: 'elevation', path: 'missing.tif' }]);
+
+    await expect(loadSources([manifestPath])).rejects.toThrow(
+      `${manifestPath}: no file matches path "missing.tif"`,
+    );
+  });
+
+  it.each([
+    ['a misspelled field', { type: 'trails', path: 'a.shp', namefield: 'NAME' }, 'namefield'],
+    [
+      'an unknown class',
+      { type: 'roads', path: 'a.shp', classMapping: { A: 'highway' } },
+      'classMapping.A',
+    ],
+    ['land with no class', { type: 'land', path: 'a.shp' }, 'needs class or classField'],
+  ])('rejects %s', async (_, source, expectedMessage) => {
+    const manifestPath = writeFile('invalid.json', JSON.stringify({ sources: [source] }));
+
+    await expect(loadSources([manifestPath])).rejects.toThrow(expectedMessage);
+  });
+});
