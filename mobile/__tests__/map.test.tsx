@@ -185,14 +185,14 @@ describe('tilt and rotate', () => {
 });
 
 describe('the Map', () => {
-  // At zoom 13 and 45° N, one point is 3.38 m, so the bar's 100 points are 338 m or 369 yd.
+  // At zoom 14 and 45° N, one point is 3.38 m, so the bar's 100 points are 338 m or 369 yd.
   it.each([
     ['imperial', '200 yd'],
     ['metric', '200 m'],
   ])('labels its scale bar in %s units', async (units, expectedLabel) => {
     await launchPhone(server, { units });
 
-    await panMap({ center: [-110, 45], zoom: 13 });
+    await panMap({ center: [-110, 45], zoom: 14 });
 
     expect(screen.getByLabelText(`Map scale: ${expectedLabel}`)).toBeOnTheScreen();
   });

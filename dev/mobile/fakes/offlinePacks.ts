@@ -1,18 +1,11 @@
-import { getTileRange, iterateTiles } from '@sidehill/core/tiles';
 import type { Clock } from '@sidehill/core/clock';
 import axios from 'axios';
 import type { Network } from '@/lib/network/network';
 import type { OfflinePacks, PackDefinition, PackListeners } from '@/lib/offline/offlinePacks';
+import { listResourceUrls, type PackStyle } from '../../testing/packResources';
 
 const CONNECTION_COUNT = 8;
 const RETRY_DELAY_MS = 1000;
-const GLYPH_RANGE_SIZE = 256;
-
-interface Style {
-  glyphs: string;
-  sources: Record<string, { tiles: [string]; maxzoom: number }>;
-  layers: { layout?: { 'text-font'?: string[] } }[];
-}
 
 export interface FakeOfflinePacks extends OfflinePacks {
   /** MapLibre's database: each stored body by URL. A tile that does not exist is stored empty. */
@@ -77,7 +70,7 @@ export function createFakeOfflinePacks(network: Network, clock: Clock): FakeOffl
     await storeResource(definition.styleUrl);
     const styleJson = fake.resources.get(definition.styleUrl)?.toString();
     const pendingUrls = styleJson
-      ? listResourceUrls(JSON.parse(styleJson) as Style, definition).values()
+      ? listResourceUrls(JSON.parse(styleJson) as PackStyle, definition).values()
       : [];
     await Promise.all(
       Array.from({ length: CONNECTION_COUNT }, async () => {
@@ -110,31 +103,4 @@ export function createFakeOfflinePacks(network: Network, clock: Clock): FakeOffl
     listAreaIds: () => Promise.resolve([...urlsByAreaId.keys()]),
   };
   return fake;
-}
-
-function listResourceUrls(style: Style, { bbox, minZoom, maxZoom }: PackDefinition): string[] {
-  const urls: string[] = [];
-  for (const fontStack of new Set(
-    style.layers.flatMap(({ layout }) => layout?.['text-font']?.join(',') ?? []),
-  )) {
-    for (let start = 0; start <= 0xffff; start += GLYPH_RANGE_SIZE) {
-      urls.push(
-        fillTemplate(style.glyphs, {
-          fontstack: encodeURIComponent(fontStack),
-          range: `${start}-${start + GLYPH_RANGE_SIZE - 1}`,
-        }),
-      );
-    }
-  }
-  for (const { tiles, maxzoom } of Object.values(style.sources)) {
-    for (let zoom = minZoom; zoom <= Math.min(maxZoom, maxzoom); zoom++) {
-      for (const tile of iterateTiles(getTileRange(bbox, zoom)))
-        urls.push(fillTemplate(tiles[0], { ...tile }));
-    }
-  }
-  return urls;
-}
-
-function fillTemplate(template: string, values: Record<string, string | number>): string {
-  return template.replace(/\{(\w+)\}/g, (_match, name: string) => String(values[name]));
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CompassPill } from '@/components/compass/CompassPill';
+import { MapCredits } from '@/components/layers/MapCredits';
 import { NavigationIndicator } from '@/components/navigation/NavigationIndicator';
 import { SharingIndicator } from '@/components/share/SharingIndicator';
 import { RecordingIndicator } from '@/components/tracks/RecordingNotices';
@@ -49,6 +50,7 @@ export function MapOverlay(): ReactNode {
             {!isSheetOpen && <LocationNotice />}
             <View style={styles.spacer} />
             <ScaleBar />
+            <MapCredits />
           </View>
           <MapControls />
         </View>

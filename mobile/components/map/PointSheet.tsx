@@ -9,20 +9,23 @@ import { useAccount } from '@/lib/services/hooks';
 import { PositionSummary } from './PositionSummary';
 
 /** Describes a tapped or long-pressed point, and offers what can be done with it. */
-export function PointSheet({ mode: { position } }: ModeProps<'point'>): ReactNode {
+export function PointSheet({ mode: { position, placeName } }: ModeProps<'point'>): ReactNode {
   const { map } = useAccount();
   const footer = (
     <Row>
-      <NavigateButton variant="outlined" target={{ ...position, name: 'Dropped pin' }} />
+      <NavigateButton
+        variant="outlined"
+        target={{ ...position, name: placeName ?? 'Dropped pin' }}
+      />
       <Button
         icon="location-outline"
         label="Marker"
-        onPress={() => openNewMarkerEditor(position)}
+        onPress={() => openNewMarkerEditor(position, { name: placeName })}
       />
     </Row>
   );
   return (
-    <Sheet title="This spot" onClose={map.closeMode} footer={footer}>
+    <Sheet title={placeName ?? 'This spot'} onClose={map.closeMode} footer={footer}>
       <PositionSummary position={position} />
     </Sheet>
   );

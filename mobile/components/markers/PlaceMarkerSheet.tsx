@@ -31,7 +31,7 @@ export function PlaceMarkerSheet({ mode }: ModeProps<'placeMarker'>): ReactNode 
   }
 
   function confirmPosition(): void {
-    if (!movedMarkerId) openNewMarkerEditor(position, photoId);
+    if (!movedMarkerId) openNewMarkerEditor(position, { photoId });
     else if (save(() => records.updateRecord('marker', movedMarkerId, position), 'Marker moved'))
       map.closeMode();
   }

@@ -1,9 +1,9 @@
 import type { Position } from '@sidehill/core/geodesy';
 import { router } from 'expo-router';
+import type { NewMarkerOptions } from '@/lib/records/defaults';
 
-/** @param photoId makes the new marker a photo marker. */
-export function openNewMarkerEditor({ lat, lon }: Position, photoId?: string): void {
-  router.navigate({ pathname: '/marker/new', params: { lat, lon, photoId } });
+export function openNewMarkerEditor({ lat, lon }: Position, options: NewMarkerOptions): void {
+  router.navigate({ pathname: '/marker/new', params: { lat, lon, ...options } });
 }
 
 export function openMarkerEditor(id: string): void {

@@ -28,7 +28,7 @@ export function PhotoMarkerScreen(): ReactNode {
 
   function editMarker(position: Position, photoId: string): void {
     closeScreen();
-    openNewMarkerEditor(position, photoId);
+    openNewMarkerEditor(position, { photoId });
   }
 
   function placeOnMap(photoId: string): void {

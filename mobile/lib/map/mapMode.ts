@@ -5,7 +5,7 @@ import type { RemoteMarkerDraft } from '@/lib/remoteMarker/draft';
 
 /** A tool or detail sheet on the Map, with the state that its sheet and its layers share. */
 export type MapMode =
-  | { name: 'point'; position: Position }
+  | { name: 'point'; position: Position; placeName?: string }
   | { name: 'marker'; id: string }
   | { name: 'placeMarker'; position: Position; movedMarkerId?: string; photoId?: string }
   | { name: 'favorite'; id: string }

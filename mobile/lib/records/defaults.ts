@@ -11,25 +11,24 @@ export function generateRecordName(noun: string, timeMs: number): string {
   return `${noun} ${format(timeMs, 'MMM d, p')}`;
 }
 
-/** @param photoId makes the marker a photo marker. */
+export interface NewMarkerOptions {
+  name?: string;
+  /** Makes the marker a photo marker. */
+  photoId?: string;
+}
+
 export function createMarkerFields(
   { lat, lon }: Position,
   nowMs: number,
-  photoId?: string,
+  { name, photoId }: NewMarkerOptions = {},
 ): NewRecordByType['marker'] {
-  const common = { lat, lon, color: DEFAULT_RECORD_COLOR };
+  const common = {
+    lat,
+    lon,
+    name: name ?? generateRecordName(photoId ? 'Photo' : 'Marker', nowMs),
+    color: DEFAULT_RECORD_COLOR,
+  };
   return photoId
-    ? {
-        ...common,
-        kind: 'photo',
-        name: generateRecordName('Photo', nowMs),
-        icon: 'camera',
-        photoId,
-      }
-    : {
-        ...common,
-        kind: 'manual',
-        name: generateRecordName('Marker', nowMs),
-        icon: DEFAULT_MARKER_ICON,
-      };
+    ? { ...common, kind: 'photo', icon: 'camera', photoId }
+    : { ...common, kind: 'manual', icon: DEFAULT_MARKER_ICON };
 }

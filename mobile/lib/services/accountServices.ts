@@ -1,6 +1,7 @@
 import type { SyncClient } from '@sidehill/core/sync';
 import { createWeatherService, type WeatherService } from '@sidehill/core/weather';
 import { loadMapService, type MapService } from '@/lib/map/mapService';
+import { loadMapInfoService, type MapInfoService } from '@/lib/mapInfo/mapInfoService';
 import { createMeasureService, type MeasureService } from '@/lib/measure/measureService';
 import {
   createNavigationService,
@@ -51,6 +52,7 @@ export interface AccountServices extends AccountContext {
   rangefinders: RangefinderService;
   weather: WeatherService;
   areaForecasts: AreaForecastService;
+  mapInfo: MapInfoService;
   /** Runs the registered cleanups, newest first. */
   closeAccount(): Promise<void>;
 }
@@ -90,6 +92,7 @@ export async function openAccountServices(
     storage: context.keyValueStorage,
   });
   const areaForecasts = createAreaForecastService(context, offlineAreas, profile);
+  const mapInfo = await loadMapInfoService(context);
 
   async function closeAccount(): Promise<void> {
     for (const cleanup of cleanups) await cleanup();
@@ -100,6 +103,7 @@ export async function openAccountServices(
     closeAccount,
     areaForecasts,
     map,
+    mapInfo,
     measure,
     navigation,
     offlineAreas,

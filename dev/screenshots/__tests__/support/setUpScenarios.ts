@@ -1,3 +1,5 @@
+// Loaded before any test, because it registers an afterEach hook.
+import '@/__tests__/support/phone';
 import { Dimensions } from 'react-native';
 
 const mockSettings = JSON.parse(process.env.SCREENSHOT_SETTINGS);
