@@ -24,8 +24,7 @@ export function formatFavoriteExtension(favorite: Favorite): string {
   return formatExtension('favorite', favorite, [favorite], { zoom: favorite.zoom });
 }
 
-/** @param formatFields The fields that only the caller's format cannot express. */
-export function formatShapeExtension(shape: Shape, formatFields: Partial<Shape> = {}): string {
+export function formatShapeExtension(shape: Shape): string {
   const { type, coords, radiusM, lengthM, areaM2, color } = shape;
   const outline = createExportOutline(shape);
   const vertices = type === 'line' ? outline : outline.slice(0, -1);
@@ -34,7 +33,6 @@ export function formatShapeExtension(shape: Shape, formatFields: Partial<Shape> 
     areaM2,
     color,
     ...(type === 'circle' && { type, coords, radiusM }),
-    ...formatFields,
   });
 }
 

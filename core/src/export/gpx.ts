@@ -1,5 +1,5 @@
 import { SIDEHILL_XML_NAMESPACE } from '../exchange';
-import type { Position } from '../geodesy';
+import type { LonLat, Position } from '../geodesy';
 import {
   type Favorite,
   type Marker,
@@ -66,10 +66,18 @@ function formatShape(shape: Shape): string {
     formatTextElement('type', shape.type === 'line' ? 'Line' : 'Area'),
     formatElement('extensions', [
       shape.color === null ? '' : formatLineStyle(shape.color),
-      formatShapeExtension(shape, { holes: shape.holes }),
+      formatShapeExtension(shape),
+      ...(shape.holes ?? []).flatMap(formatHole),
     ]),
     ...createExportOutline(shape).map(([lon, lat]) => formatPoint('rtept', { lat, lon }, [])),
   ]);
+}
+
+/** The vertices have no common parent, because GDAL refuses an extension of over 100 kB. */
+function formatHole(ring: LonLat[], holeIndex: number): string[] {
+  return ring.map(([lon, lat]) =>
+    formatElement('sidehill:holeVertex', [], { holeIndex, lat, lon }),
+  );
 }
 
 function formatTrack(track: TrackWithPoints): string {

@@ -1,7 +1,13 @@
 import type { FormatReader, SourceFeature, SourceGeometry, SourcePoint } from './features';
 import { extractOnxNotes } from './notes';
 import { parseDecimal, parseMagnitude, parseTimestamp } from './values';
-import { findChild, getChildText, getDescendantText, type XmlElement } from './xml';
+import {
+  findChild,
+  findDescendants,
+  getChildText,
+  getDescendantText,
+  type XmlElement,
+} from './xml';
 
 /** Reads GPX 1.0 and 1.1. Points are converted as they arrive, so no tree of them is built. */
 export function createGpxReader(): FormatReader {
@@ -10,7 +16,7 @@ export function createGpxReader(): FormatReader {
   let segmentIndex = 0;
 
   function addFeature(element: XmlElement, type: SourceGeometry['type']): void {
-    features.push(readFeature(element, { type, points }));
+    features.push(readFeature(element, { type, points, holes: readHoles(element) }));
     points = [];
     segmentIndex = 0;
   }
@@ -56,6 +62,17 @@ function readPoint(element: XmlElement, segmentIndex: number): SourcePoint {
       getChildText(element, 'speed') || getDescendantText(extensions, 'speed'),
     ),
   };
+}
+
+/** Only Sidehill's own exports have holes. */
+function readHoles(element: XmlElement): SourcePoint[][] {
+  const ringsByIndex = new Map<string | undefined, SourcePoint[]>();
+  for (const vertex of findDescendants(element, 'holeVertex')) {
+    const ring = ringsByIndex.get(vertex.attributes.holeIndex) ?? [];
+    ring.push(readPoint(vertex, 0));
+    ringsByIndex.set(vertex.attributes.holeIndex, ring);
+  }
+  return [...ringsByIndex.values()];
 }
 
 function readFeature(element: XmlElement, geometry: SourceGeometry): SourceFeature {
