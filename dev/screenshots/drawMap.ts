@@ -25,6 +25,7 @@ interface Size {
 }
 
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
+const pngsBySceneKey = new Map<string, Buffer>();
 
 /** Fills `element` with the map that `mapNode` describes, drawn by MapLibre GL JS from `serverUrl`. */
 export async function drawMap(
@@ -42,12 +43,16 @@ export async function drawMap(
     /http:\/\/[\d.:]+/g,
     serverUrl,
   );
-  const { png } = await renderMap(browser, {
-    style: JSON.parse(styleJson) as StyleSpecification,
-    camera: { center: [unprojectLongitude(worldX), unprojectLatitude(worldY)], zoom },
-    size,
-    images: listMapImages(),
-  });
+  const style = JSON.parse(styleJson) as StyleSpecification;
+  const camera = {
+    center: [unprojectLongitude(worldX), unprojectLatitude(worldY)] as LonLat,
+    zoom,
+  };
+  const sceneKey = JSON.stringify({ style, camera, size });
+  const png =
+    pngsBySceneKey.get(sceneKey) ??
+    (await renderMap(browser, { style, camera, size, images: listMapImages() })).png;
+  pngsBySceneKey.set(sceneKey, png);
 
   const annotationOffsets = (mapNode.children as ViewNode[]).map(({ props }) => {
     const [lon, lat] = props.lngLat as LonLat;

@@ -59,6 +59,7 @@ svg {
   z-index: 1;
 }
 .Map {
+  flex: 1;
   background: #d9d6c8 center / cover;
 }
 .Map > * {

@@ -1,5 +1,5 @@
 import { findStyleProblems } from '@sidehill/dev/testing/nativeStyleSupport';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   getComposedMapStyle,
   getLastCameraStop,
@@ -242,6 +242,14 @@ describe('the Map', () => {
     await phone.setNetwork('online');
 
     await waitFor(() => expect(screen.queryByText("You're offline")).toBeNull());
+  });
+
+  it('stays mounted when the theme changes', async () => {
+    const phone = await launchPhone(server);
+
+    await act(async () => phone.services.preferences.updatePreferences({ appearance: 'dark' }));
+
+    expect(getNativeMap()).toBeOnTheScreen();
   });
 
   it("closes the open sheet on Android's back button", async () => {

@@ -5,6 +5,11 @@ import { SignInScreen } from '@/components/signIn/SignInScreen';
 
 /** The magic link opens this route as `sidehill://sign-in?email=…&code=…`. */
 export default function SignInRoute(): ReactNode {
-  const magicLink = verifyCodeRequestSchema.safeParse(useLocalSearchParams()).data;
+  const { email, code } = useLocalSearchParams<{ email?: string; code?: string }>();
+  // expo-router decodes a deep link twice, which turns a plus sign in the address into a space.
+  const magicLink = verifyCodeRequestSchema.safeParse({
+    email: email?.replaceAll(' ', '+'),
+    code,
+  }).data;
   return <SignInScreen key={magicLink?.code} magicLink={magicLink} />;
 }

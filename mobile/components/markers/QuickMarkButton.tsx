@@ -18,6 +18,10 @@ export function QuickMarkButton(): ReactNode {
   }
 
   return (
-    <MapButton icon="pin-outline" label="Mark my position" onPress={() => requireFix(saveMarker)} />
+    <MapButton
+      icon="flag-outline"
+      label="Mark my position"
+      onPress={() => requireFix(saveMarker)}
+    />
   );
 }

@@ -2,7 +2,7 @@ import { ExpoRoot } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { type ComponentProps, type ReactNode, useEffect } from 'react';
+import { type ComponentProps, memo, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -12,6 +12,9 @@ import { ServicesContext } from '@/lib/services/hooks';
 import { FONT_FILES } from '@/lib/theme/typography';
 import { ThemeContext } from '@/lib/theme/useTheme';
 import { FailureScreen } from './FailureScreen';
+
+// ExpoRoot remounts every screen when it renders again, as it would on a change of theme.
+const Router = memo(ExpoRoot);
 
 interface AppProps {
   services: Services;
@@ -39,7 +42,7 @@ export function App({ services, routes }: AppProps): ReactNode {
         <GestureHandlerRootView>
           <KeyboardProvider>
             {status === 'ready' ? (
-              <ExpoRoot context={routes} />
+              <Router context={routes} />
             ) : (
               <FailureScreen
                 message="Sidehill couldn't open your data. If the phone is full, free some storage."
