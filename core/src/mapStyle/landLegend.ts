@@ -22,7 +22,7 @@ export const LAND_ACCESS_LABELS: Record<LandAccess, string> = {
 
 export const UNKNOWN_OWNER_LABEL = 'Owner unknown';
 
-export type LimitedAccess = Exclude<LandAccess, 'open'>;
+type LimitedAccess = Exclude<LandAccess, 'open'>;
 
 /** The colour of the hatched band inside the boundary of land with limited access. */
 export const LIMITED_ACCESS_COLORS: Record<ThemeName, Record<LimitedAccess, string>> = {

@@ -65,7 +65,7 @@ export function buildHuntingUnitLabelLayers({ palette }: StyleContext): LayerSpe
     {
       id: 'hunting-unit-label',
       ...label,
-      maxzoom: 13,
+      maxzoom: 14,
       layout: { 'text-field': text, 'text-font': [MAP_FONT], ...lettering },
     },
     {

@@ -117,7 +117,7 @@ function buildRoadLayer(
     type: 'line',
     ...selectVectorLayer('road'),
     filter,
-    layout: { 'line-join': 'round' },
+    layout: { 'line-join': 'round', 'line-sort-key': ['case', IS_MAJOR, 1, 0] },
     paint,
   };
 }
