@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { HuntWindButton } from '@/components/huntWind/HuntWindButton';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,7 @@ export function WeatherScreen(): ReactNode {
   const gpsCell = useGpsCell();
   const mapCenterCell = useMapCenterCell();
   return (
-    <Screen isTab title="Weather">
+    <Screen isTab title="Weather" headerAction={<HuntWindButton />}>
       {gpsCell ? (
         <SegmentedControl
           label="Weather at"
