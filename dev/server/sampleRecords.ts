@@ -15,22 +15,22 @@ import { calculateTrackStatistics } from '@sidehill/core/track';
 import { millisecondsInDay } from 'date-fns/constants';
 
 const MARKERS: Omit<NewRecordByType['marker'], 'kind'>[] = [
-  { name: 'Truck', icon: 'truck', color: 'blue', lat: 44.988, lon: -110.018 },
-  { name: 'Spike camp', icon: 'camp', color: 'green', lat: 44.997, lon: -110.006 },
+  { name: 'Truck', icon: 'truck', color: 'blue', lat: 45.0098, lon: -110.0227 },
+  { name: 'Spike camp', icon: 'camp', color: 'green', lat: 45.0192, lon: -110.0047 },
   {
     name: 'Wallow',
     icon: 'water',
     color: 'blue',
-    lat: 45.004,
-    lon: -109.993,
+    lat: 45.0079,
+    lon: -109.9971,
     notes: 'Fresh mud on the uphill side.',
   },
   {
-    name: 'Saddle stand',
+    name: 'Ridge stand',
     icon: 'stand',
     color: 'orange',
-    lat: 45.01,
-    lon: -110.001,
+    lat: 45.015,
+    lon: -109.9961,
     approachBearingDeg: 90,
   },
   {
@@ -52,11 +52,15 @@ const BEDDING_AREA: LonLat[] = [
 ];
 
 const TRACK_WAYPOINTS: [lon: number, lat: number, altM: number][] = [
-  [-110.018, 44.988, 2400],
-  [-110.011, 44.991, 2440],
-  [-110.006, 44.997, 2510],
-  [-110.007, 45.003, 2580],
-  [-110.001, 45.01, 2690],
+  [-110.0227, 45.0098, 2141],
+  [-110.0206, 45.0087, 2114],
+  [-110.0171, 45.0101, 2171],
+  [-110.0146, 45.012, 2251],
+  [-110.0111, 45.0124, 2321],
+  [-110.0081, 45.014, 2456],
+  [-110.0038, 45.0136, 2552],
+  [-110, 45.0146, 2573],
+  [-109.9961, 45.015, 2691],
 ];
 
 const WALKING_SPEED_MPS = 0.9;
@@ -80,7 +84,7 @@ export function createSampleRecords(nowMs: number): SampleRecords {
     addCommonFields({ name: 'Bedding timber', ...geometry, ...measureShape(geometry) }),
   );
   const favorite = favoriteSchema.parse(
-    addCommonFields({ name: 'Opening morning', lat: 45.005, lon: -109.998, zoom: 13 }),
+    addCommonFields({ name: 'Opening morning', lat: 45.0101, lon: -110.0038, zoom: 13 }),
   );
   const trackPoints = createTrackPoints(nowMs - millisecondsInDay);
   const track = trackSchema.parse(
