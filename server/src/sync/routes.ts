@@ -38,7 +38,6 @@ const pullRoute = createRoute({
   method: 'get',
   path: '/sync/pull',
   summary: 'Read the records that changed after a cursor',
-  middleware: compress(),
   request: {
     query: z.object({ since: z.string().optional().describe('The `cursor` of the previous page') }),
   },
@@ -52,6 +51,7 @@ export function createSyncRoutes(dependencies: AppDependencies): Router {
   const { clock, database } = dependencies;
   const router = createRouter();
   router.use('/sync/*', requireSession(dependencies));
+  router.use('/sync/pull', compress());
 
   function getServerTime(): string {
     return new Date(clock.getNowMs()).toISOString();

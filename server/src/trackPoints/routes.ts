@@ -41,7 +41,6 @@ const getPointsRoute = createRoute({
   method: 'get',
   path: '/tracks/{id}/points',
   summary: "Download a track's points",
-  middleware: compress(),
   request: { params: paramsSchema },
   responses: {
     200: describeJsonResponse('The points in order', trackPointsBodySchema),
@@ -53,7 +52,7 @@ const getPointsRoute = createRoute({
 export function createTrackPointRoutes(dependencies: AppDependencies): Router {
   const { database } = dependencies;
   const router = createRouter();
-  router.use('/tracks/*', requireSession(dependencies));
+  router.use('/tracks/*', requireSession(dependencies), compress());
 
   router.openapi(putPointsRoute, async (context) => {
     const { points } = context.req.valid('json');
