@@ -1,6 +1,8 @@
+import { calculateDistanceM, toPosition } from '@sidehill/core/geodesy';
 import { createFakePeripheral } from '@sidehill/dev/mobile/fakes/peripheral';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { getSourceData } from './support/map';
 import { HOME, launchPhone } from './support/phone';
 import {
   createSigBdx,
@@ -182,6 +184,17 @@ describe('a reading in Remote Marker', () => {
     await sendSentence(peripheral, SIG_READING);
 
     expect(getFieldValues()).toEqual(['457.2', '', '10']);
+  });
+
+  it.each(['Yards', 'True'])('keeps its target when the user chooses %s', async (option) => {
+    const { peripheral } = await openRemoteMarkerWith(createTruPulse());
+    await sendSentence(peripheral, '$PLTIT,HV,98.50,Y,10.00,D,10.00,D,100.00,Y*52');
+    const getTarget = () => toPosition(getSourceData('preview-target').coordinates);
+    const initialTarget = getTarget();
+
+    await chooseOption(option);
+
+    expect(calculateDistanceM(initialTarget, getTarget())).toBeLessThan(0.2);
   });
 
   it('keeps the position from which it was taken', async () => {

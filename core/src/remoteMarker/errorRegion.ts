@@ -1,9 +1,10 @@
 import {
   calculateDestination,
-  calculateTurnDeg,
   type LonLat,
   type Position,
+  toLonLat,
   toRadians,
+  unwrapPath,
 } from '../geodesy';
 import { calculateHorizontalDistanceM, calculateTargetPosition, type Sighting } from './sighting';
 
@@ -47,13 +48,14 @@ export function createErrorRing(source: SightingSource, sighting: Sighting): Lon
     ...createArc(source, distanceM + radialM, leftDeg, rightDeg),
     ...createArc(rightEnd, radialM, rightDeg, reverseDeg),
     ...createArc(leftEnd, radialM, reverseDeg, leftDeg + 360),
-  ].map((vertex) => toContinuousLonLat(source, vertex));
-  return [...vertices, vertices[0]!];
+  ];
+  // Unwrapping from `source` keeps the ring on the sight line's side of the antimeridian.
+  return unwrapPath([source, ...vertices, vertices[0]!].map(toLonLat)).slice(1);
 }
 
 export function createSightLine(source: Position, sighting: Sighting): LonLat[] {
   const target = calculateTargetPosition(source, sighting);
-  return [source, target].map((end) => toContinuousLonLat(source, end));
+  return unwrapPath([source, target].map(toLonLat));
 }
 
 function createArc(center: Position, radiusM: number, fromDeg: number, toDeg: number): Position[] {
@@ -61,9 +63,4 @@ function createArc(center: Position, radiusM: number, fromDeg: number, toDeg: nu
   return Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index) =>
     calculateDestination(center, radiusM, fromDeg + index * stepDeg),
   );
-}
-
-/** Lets the longitude pass ±180°, so that a line from `source` does not circle the globe. */
-function toContinuousLonLat(source: Position, { lat, lon }: Position): LonLat {
-  return [source.lon + calculateTurnDeg(source.lon, lon), lat];
 }

@@ -36,7 +36,7 @@ describe('Live sharing', () => {
       await typeText("Partner's e-mail", phoneB.login.email);
       await pressButton('Invite');
       await pressButton('Start sharing');
-      await screen.findByText(/^Sharing with 1 person/);
+      await screen.findByText('Sharing with 1 person');
       await acceptFirstInvitation(phoneB);
       await phoneA.moveTo(HOME);
       await waitForPeers([HOME]);

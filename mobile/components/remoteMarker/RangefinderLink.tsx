@@ -1,5 +1,4 @@
 import { DRIVERS } from '@sidehill/core/rangefinder';
-import type { SightingForm } from '@sidehill/core/remoteMarker';
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useToast } from 'react-native-toast-notifications';
@@ -12,12 +11,12 @@ import { applyReading, type RemoteMarkerDraft } from '@/lib/remoteMarker/draft';
 import { useAccount } from '@/lib/services/hooks';
 
 interface RangefinderLinkProps {
-  form: SightingForm;
+  draft: RemoteMarkerDraft;
   onReading: (draft: RemoteMarkerDraft) => void;
 }
 
-/** Connects the paired rangefinders, shows their state and fills `form` from their readings. */
-export function RangefinderLink({ form, onReading }: RangefinderLinkProps): ReactNode {
+/** Connects the paired rangefinders, shows their state and fills `draft` from their readings. */
+export function RangefinderLink({ draft, onReading }: RangefinderLinkProps): ReactNode {
   const { adapters, heading, location, rangefinders } = useAccount();
   const { devices } = useStore(rangefinders.store);
   const bluetoothState = useStore(rangefinders.access.store).state;
@@ -30,18 +29,18 @@ export function RangefinderLink({ form, onReading }: RangefinderLinkProps): Reac
       toast.show('No target. Range again.', { type: 'danger' });
       return;
     }
-    const newForm = applyReading(
-      form,
-      measurement.reading,
-      device.northReference,
-      heading.store.getState(),
-    );
-    onReading({ form: newForm, readingFix: location.store.getState().currentFix });
+    const newDraft = applyReading(draft, measurement.reading, {
+      azimuthReference: device.northReference,
+      fix: location.store.getState().currentFix,
+      heading: heading.store.getState(),
+    });
+    onReading(newDraft);
     adapters.haptics.signalSelection();
-    if (newForm.bearing === '')
+    if (!newDraft.isBearingMeasured) {
       toast.show('No compass reading. Type the bearing.', { type: 'danger' });
-    else if (measurement.reading.azimuthDeg === null)
+    } else if (measurement.reading.azimuthDeg === null) {
       toast.show('Bearing taken from where the phone points');
+    }
   });
 
   useEffect(

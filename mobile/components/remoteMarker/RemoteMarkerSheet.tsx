@@ -55,17 +55,14 @@ export function RemoteMarkerSheet({ mode: { draft } }: ModeProps<'remoteMarker'>
     map.setMode({ name: 'remoteMarker', draft: newDraft });
   }
 
-  function setForm(form: RemoteMarkerDraft['form']): void {
-    setDraft({ form, readingFix: form.range === draft.form.range ? draft.readingFix : null });
-  }
-
   function saveMarker(): void {
     setHasTriedToSave(true);
     if (!source || !sighting) return;
     const fields = createRemoteMarkerFields(source, sighting, adapters.clock.getNowMs());
     const id = adapters.createId();
-    if (save(() => records.createRecord('marker', fields, id), 'Marker saved'))
-      map.setMode({ name: 'marker', id });
+    if (!save(() => records.createRecord('marker', fields, id), 'Marker saved')) return;
+    map.setMode({ name: 'marker', id });
+    map.showBounds(calculatePathBounds(createErrorRing(source, sighting)));
   }
 
   return (
@@ -75,9 +72,7 @@ export function RemoteMarkerSheet({ mode: { draft } }: ModeProps<'remoteMarker'>
       onClose={map.closeMode}
       footer={
         <Row>
-          <CompassBearingButton
-            onHeading={(heading) => setForm(applyHeading(draft.form, heading))}
-          />
+          <CompassBearingButton onHeading={(heading) => setDraft(applyHeading(draft, heading))} />
           <Button
             label="Save"
             isDisabled={!source}
@@ -93,8 +88,8 @@ export function RemoteMarkerSheet({ mode: { draft } }: ModeProps<'remoteMarker'>
         />
       )}
       <CompassWarning />
-      <SightingFields form={draft.form} areEmptyFieldsInvalid={hasTriedToSave} onChange={setForm} />
-      <RangefinderLink form={draft.form} onReading={setDraft} />
+      <SightingFields draft={draft} areEmptyFieldsInvalid={hasTriedToSave} onChange={setDraft} />
+      <RangefinderLink draft={draft} onReading={setDraft} />
     </Sheet>
   );
 }

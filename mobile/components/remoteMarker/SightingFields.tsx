@@ -1,34 +1,48 @@
-import { type SightingForm, sightingFormSchema } from '@sidehill/core/remoteMarker';
+import { type NorthReference, sightingFormSchema } from '@sidehill/core/remoteMarker';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import {
+  applyNorthReference,
+  applyRangeUnit,
+  applyText,
+  type RemoteMarkerDraft,
+  type TypedFieldName,
+} from '@/lib/remoteMarker/draft';
+import { useServices } from '@/lib/services/hooks';
 
 /** The iOS number pads have no minus key. */
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface SightingFieldsProps {
-  form: SightingForm;
+  draft: RemoteMarkerDraft;
   areEmptyFieldsInvalid: boolean;
-  onChange: (form: SightingForm) => void;
+  onChange: (draft: RemoteMarkerDraft) => void;
 }
 
 export function SightingFields({
-  form,
+  draft,
   areEmptyFieldsInvalid,
   onChange,
 }: SightingFieldsProps): ReactNode {
+  const { heading } = useServices();
+  const { form } = draft;
   const issues = sightingFormSchema.safeParse(form).error?.issues ?? [];
 
-  function bindField(name: 'range' | 'bearing' | 'inclination'): Partial<TextFieldProps> {
+  function bindField(name: TypedFieldName): Partial<TextFieldProps> {
     const issue = issues.find(({ path }) => path[0] === name);
     return {
       value: form[name],
       error: form[name] !== '' || areEmptyFieldsInvalid ? issue?.message : undefined,
       selectTextOnFocus: true,
-      onChangeText: (text) => onChange({ ...form, [name]: text }),
+      onChangeText: (text) => onChange(applyText(draft, name, text)),
     };
+  }
+
+  function changeNorthReference(northReference: NorthReference): void {
+    onChange(applyNorthReference(draft, northReference, heading.store.getState().declinationDeg));
   }
 
   return (
@@ -59,13 +73,13 @@ export function SightingFields({
           label="Range unit"
           options={{ yd: 'Yards', m: 'Meters' }}
           value={form.rangeUnit}
-          onChange={(rangeUnit) => onChange({ ...form, rangeUnit })}
+          onChange={(rangeUnit) => onChange(applyRangeUnit(draft, rangeUnit))}
         />
         <SegmentedControl
           label="North reference"
           options={{ true: 'True', magnetic: 'Magnetic' }}
           value={form.northReference}
-          onChange={(northReference) => onChange({ ...form, northReference })}
+          onChange={changeNorthReference}
         />
       </Row>
     </>

@@ -5,7 +5,6 @@ import { Notice } from '@/components/ui/Notice';
 import { useIsOnline } from '@/lib/network/useIsOnline';
 import { useServices } from '@/lib/services/hooks';
 import { useShareState } from '@/lib/share/hooks';
-import { END_MESSAGES } from '@/lib/share/statusText';
 
 const DELIVERY_WARNINGS = {
   stopped: null,
@@ -15,7 +14,7 @@ const DELIVERY_WARNINGS = {
 };
 
 export function ShareWarnings(): ReactNode {
-  const { session, endReason, pendingCommands } = useShareState();
+  const { session, pendingCommands } = useShareState();
   const { delivery } = useStore(useServices().backgroundLocation.store);
   const isOnline = useIsOnline();
   const deliveryWarning = session && DELIVERY_WARNINGS[delivery];
@@ -26,7 +25,6 @@ export function ShareWarnings(): ReactNode {
 
   return (
     <>
-      {endReason && <Notice tone="warning" message={END_MESSAGES[endReason]} />}
       {!isOnline && <Notice icon="cloud-offline-outline" message={offlineMessage} />}
       {!!deliveryWarning && (
         <Notice

@@ -16,9 +16,9 @@ export interface RemoteTarget {
   sighting: Sighting | null;
 }
 
-export function useRemoteTarget({ form, readingFix }: RemoteMarkerDraft): RemoteTarget {
+export function useRemoteTarget({ form, measuredRange }: RemoteMarkerDraft): RemoteTarget {
   const currentFix = useCurrentFix();
-  const source = readingFix ?? currentFix;
+  const source = measuredRange?.fix ?? currentFix;
   return useMemo(() => {
     const { data } = sightingFormSchema.safeParse(form);
     if (!data || !source) return { source, sighting: null };
