@@ -70,6 +70,15 @@ describe('recording in the background', () => {
     expect(readStoredPoints(phone)[0]).toMatchObject({ lat: expect.closeTo(HOME.lat, 7) });
   });
 
+  it('is paused when a closed account is opened again', async () => {
+    const phone = await startRecordingPhone();
+
+    await phone.account.closeAccount();
+    await restartServices(phone);
+
+    expect(phone.account.recorder.store.getState().recording.state).toBe('paused');
+  });
+
   it('saves the track and continues as a new one at 500,000 points', async () => {
     const phone = await startRecordingPhone();
     const start = await walkRoute(phone, 500);

@@ -135,6 +135,16 @@ describe('heading lock', () => {
     expect(screen.getByText('Turn 25° left')).toBeOnTheScreen();
   });
 
+  it('shows the deviation on the Compass too', async () => {
+    const phone = await navigateEast();
+    await pressButton('Lock heading');
+
+    await pressButton('Compass');
+    await faceTrueHeading(phone, 85);
+
+    expect(screen.getByText('Locked on Camp · Turn 5° right')).toBeOnTheScreen();
+  });
+
   it.each([
     { deviationDeg: 10, color: 'text' },
     { deviationDeg: 11, color: 'warningBorder' },

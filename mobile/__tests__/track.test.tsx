@@ -38,7 +38,7 @@ describe('while recording', () => {
       'Distance: 0.50 km',
       'Gain: 0 m',
       'Loss: 0 m',
-      'Time: 6:40',
+      'Elapsed: 6:40',
       'Speed: 4.5 km/h',
       'Avg speed: 4.5 km/h',
     ]) {

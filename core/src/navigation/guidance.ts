@@ -44,7 +44,14 @@ export function calculateGuidance(
   };
 }
 
+/** Compares whole degrees, so that `isOffCourse` agrees with the figures on screen. */
 export function calculateDeviation(bearingDeg: number, headingDeg: number): Deviation {
-  const deviationDeg = calculateTurnDeg(bearingDeg, headingDeg);
+  const deviationDeg = calculateTurnDeg(Math.round(bearingDeg), Math.round(headingDeg));
   return { deviationDeg, isOffCourse: Math.abs(deviationDeg) > MAX_DEVIATION_DEG };
+}
+
+/** Returns the turn that corrects the deviation, such as "Turn 12° left". */
+export function describeDeviation({ deviationDeg }: Deviation): string {
+  if (deviationDeg === 0) return 'On course';
+  return `Turn ${Math.abs(deviationDeg)}° ${deviationDeg > 0 ? 'left' : 'right'}`;
 }

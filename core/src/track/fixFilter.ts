@@ -3,7 +3,7 @@ import { calculateDistanceM, type Position } from '../geodesy';
 import type { TrackPoint } from '../records';
 import { MIN_MOVING_SPEED_MPS } from './statistics';
 
-export const MAX_TRACK_ACCURACY_M = 30;
+const MAX_ACCURACY_M = 30;
 /** A fix that implies more than this, and more than twice its reported speed, is an outlier. */
 const MAX_UNREPORTED_SPEED_MPS = 30;
 /** After this many consecutive outliers, the earlier position is the one that was wrong. */
@@ -89,7 +89,7 @@ function acceptFix(filter: FixFilter, fix: GpsFix): FixFilterResult {
 
 function isUsable({ lat, lon, accuracyM }: GpsFix): boolean {
   // Some receivers report 0, 0 with a good accuracy when they have no position.
-  return accuracyM <= MAX_TRACK_ACCURACY_M && !(lat === 0 && lon === 0);
+  return accuracyM <= MAX_ACCURACY_M && !(lat === 0 && lon === 0);
 }
 
 function isReachable(from: GpsFix, to: GpsFix): boolean {

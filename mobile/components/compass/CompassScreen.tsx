@@ -7,6 +7,7 @@ import { useDisplayedHeading } from '@/lib/heading/useDisplayedHeading';
 import { usePreference } from '@/lib/preferences/usePreference';
 import { CompassDial } from './CompassDial';
 import { CompassNotice } from './CompassNotice';
+import { HeadingLockNotice } from './HeadingLockNotice';
 import { PositionPanel } from './PositionPanel';
 
 const NORTH_LABELS = { true: 'True', magnetic: 'Magnetic' };
@@ -36,6 +37,7 @@ function HeadingPanel(): ReactNode {
         </Text>
       </CompassDial>
       <CompassNotice status={status} />
+      <HeadingLockNotice />
       <SwitchRow
         label="Correct for declination"
         description={describeDeclination(declinationDeg)}

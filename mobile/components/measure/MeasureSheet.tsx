@@ -1,4 +1,4 @@
-import { type Position, toLonLat } from '@sidehill/core/geodesy';
+import { toLonLat } from '@sidehill/core/geodesy';
 import {
   addHandle,
   changeDrawingType,
@@ -29,15 +29,15 @@ export function MeasureSheet(): ReactNode {
   const geometry = getDrawingGeometry(drawing);
   const hasChanges = drawing.undoSteps.length > 0;
 
-  useMapPress((position: Position) => {
+  useMapPress((position) => {
     adapters.haptics.signalSelection();
     measure.updateDrawing((current) => addHandle(current, toLonLat(position)));
   });
 
   function closeSheet(): void {
-    // Two taps are quicker to repeat than a question is to answer.
-    const isWorthKeeping = hasChanges && (drawing.handles.length > 2 || editedShapeId !== null);
-    if (!isWorthKeeping) return measure.closeDrawing();
+    // A quick two-point measurement closes without a confirmation.
+    const needsConfirmation = hasChanges && (drawing.handles.length > 2 || editedShapeId !== null);
+    if (!needsConfirmation) return measure.closeDrawing();
     confirmAction({
       title: 'Discard this drawing?',
       confirmLabel: 'Discard',
@@ -65,7 +65,12 @@ export function MeasureSheet(): ReactNode {
     </Row>
   );
   return (
-    <Sheet title="Measure" subtitle={getInstruction(drawing)} onClose={closeSheet} footer={footer}>
+    <Sheet
+      title={editedShapeId === null ? 'Measure' : 'Reshape'}
+      subtitle={getInstruction(drawing)}
+      onClose={closeSheet}
+      footer={footer}
+    >
       <ShapeFigures geometry={geometry} />
       <SegmentedControl
         label="Shape"

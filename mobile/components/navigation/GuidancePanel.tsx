@@ -1,4 +1,4 @@
-import { calculateDeviation, type Guidance } from '@sidehill/core/navigation';
+import { calculateDeviation, describeDeviation, type Guidance } from '@sidehill/core/navigation';
 import { SPACING } from '@sidehill/core/theme';
 import { MIN_MOVING_SPEED_MPS } from '@sidehill/core/track';
 import { formatBearing, formatCardinalPoint, formatDistance } from '@sidehill/core/units';
@@ -30,11 +30,8 @@ export function GuidancePanel({ guidance, isLocked }: GuidancePanelProps): React
   // Without a compass, the direction of travel stands in for the heading.
   const courseDeg = fix && (fix.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS ? fix.courseDeg : null;
   const headingDeg = trueDeg ?? courseDeg;
-  // Whole degrees, so that the arrow's colour agrees with the figure beside it.
   const deviation =
-    headingDeg === null
-      ? null
-      : calculateDeviation(Math.round(guidance.bearingDeg), Math.round(headingDeg));
+    headingDeg === null ? null : calculateDeviation(guidance.bearingDeg, headingDeg);
   const isOffCourse = isLocked && deviation !== null && deviation.isOffCourse;
 
   return (
@@ -50,7 +47,7 @@ export function GuidancePanel({ guidance, isLocked }: GuidancePanelProps): React
           </Text>
           {isLocked && deviation && (
             <Text variant="strong" color={isOffCourse ? 'warningText' : 'text'}>
-              {describeDeviation(deviation.deviationDeg)}
+              {describeDeviation(deviation)}
             </Text>
           )}
         </View>
@@ -75,11 +72,6 @@ export function ArrivalPanel({ guidance }: { guidance: Guidance }): ReactNode {
 
 function describeBearing(bearingDeg: number, northReference: string): string {
   return `${formatBearing(bearingDeg)} ${formatCardinalPoint(bearingDeg)} ${northReference}`;
-}
-
-function describeDeviation(deviationDeg: number): string {
-  if (deviationDeg === 0) return 'On course';
-  return `Turn ${Math.abs(deviationDeg)}° ${deviationDeg > 0 ? 'left' : 'right'}`;
 }
 
 const styles = StyleSheet.create({

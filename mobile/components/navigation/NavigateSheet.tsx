@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { HeadingLockNotice } from '@/components/compass/HeadingLockNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -69,7 +70,10 @@ export function NavigateSheet(): ReactNode {
       {guidance ? (
         <GuidancePanel guidance={guidance} isLocked={lockedLine !== null} />
       ) : (
-        <Notice icon="locate-outline" message="Waiting for GPS. Move into the open." />
+        <>
+          <Notice icon="locate-outline" message="Waiting for GPS. Move into the open." />
+          <HeadingLockNotice />
+        </>
       )}
     </Sheet>
   );

@@ -3,13 +3,15 @@ import type { ElevationSample } from '@sidehill/core/track';
 import { formatElevation, formatLength } from '@sidehill/core/units';
 import { memo, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { G } from 'react-native-svg';
 import { VictoryArea, VictoryAxis, VictoryChart } from 'victory-native';
 import { Text } from '@/components/ui/Text';
 import { useUnits } from '@/lib/profile/hooks';
+import { TEXT_STYLES } from '@/lib/theme/typography';
 import { createStylesHook, useColors } from '@/lib/theme/useTheme';
 
 const HEIGHT = 112;
-const PADDING = { top: 10, right: 28, bottom: 24, left: 60 };
+const PADDING = { top: 10, right: 24, bottom: 24, left: 54 };
 /** A smaller range would draw GPS noise on flat ground as hills. */
 const MIN_ALTITUDE_RANGE_M = 30;
 
@@ -50,8 +52,8 @@ function ProfilePlot({ profile, width }: { profile: ElevationSample[]; width: nu
   const lengthM = Math.max(1, profile.at(-1)!.distanceM);
   const tickLabels = {
     fill: colors.secondaryText,
-    fontFamily: 'System',
-    fontSize: TYPE_SCALE.caption.fontSize,
+    fontFamily: TEXT_STYLES.heading.fontFamily,
+    fontSize: TYPE_SCALE.secondary.fontSize,
     padding: 6,
   };
   const label = `Elevation profile from ${formatElevation(lowestM, units)} to ${formatElevation(highestM, units)}`;
@@ -79,6 +81,8 @@ function ProfilePlot({ profile, width }: { profile: ElevationSample[]; width: nu
           style={{ axis: { stroke: 'none' }, grid: { stroke: colors.border }, tickLabels }}
         />
         <VictoryArea
+          // The default group clips the stroke at the highest point.
+          groupComponent={<G />}
           data={profile}
           x="distanceM"
           y="altM"

@@ -43,7 +43,7 @@ export function RecordingFigures({ recording }: { recording: Recording }): React
         <MetricTile label="Loss" value={formatElevation(statistics.lossM, units)} />
       </Row>
       <Row>
-        <MetricTile label="Time" value={formatDuration(elapsedSec)} />
+        <MetricTile label="Elapsed" value={formatDuration(elapsedSec)} />
         <MetricTile label="Speed" value={speedMps === null ? '–' : formatSpeed(speedMps, units)} />
         <MetricTile
           label="Avg speed"

@@ -63,7 +63,7 @@ export function TrackSheet({ mode: { id } }: ModeProps<'track'>): ReactNode {
         <MetricTile label="Loss" value={formatElevation(track.lossM, units)} />
       </Row>
       <Row>
-        <MetricTile label="Time" value={formatDuration(calculateTrackDurationSec(track))} />
+        <MetricTile label="Elapsed" value={formatDuration(calculateTrackDurationSec(track))} />
         <MetricTile label="Moving time" value={formatDuration(track.movingSec)} />
         <MetricTile label="Avg speed" value={formatSpeed(calculateAverageSpeedMps(track), units)} />
       </Row>

@@ -35,7 +35,7 @@ export interface NavigationService {
 
 export function createNavigationService(
   { adapters, location, addCleanup }: Pick<AccountContext, 'adapters' | 'location' | 'addCleanup'>,
-  map: Pick<MapService, 'store' | 'setMode' | 'closeMode'>,
+  map: Pick<MapService, 'store' | 'setMode' | 'closeMode' | 'followPosition'>,
 ): NavigationService {
   const store = createStore<NavigationState>(() => ({ target: null, lockedLine: null }));
   let isArrivalSignalled = false;
@@ -65,6 +65,8 @@ export function createNavigationService(
       isArrivalSignalled = false;
       store.setState({ target: { id, name, lat, lon }, lockedLine: null });
       map.setMode({ name: 'navigate' });
+      const { currentFix } = location.store.getState();
+      if (currentFix) map.followPosition(currentFix);
     },
     stop,
     moveTarget(id, { lat, lon }) {

@@ -88,6 +88,11 @@ export function createRecorderService(dependencies: RecorderDependencies): Recor
     else updateState({ recording });
   }
 
+  function pauseRecording(): void {
+    if (!state.recording) return;
+    commitRecording(changeRecordingState(state.recording, 'paused', clock.getNowMs()));
+  }
+
   function saveRecording(details: TrackDetails): Track {
     const { recording } = state;
     if (!recording) throw new Error('saveRecording was called without a recording');
@@ -106,6 +111,8 @@ export function createRecorderService(dependencies: RecorderDependencies): Recor
 
   subscription.setIsActive(state.recording?.state === 'recording');
   addCleanup(appActivity.subscribe(() => store.setState(state)));
+  // Otherwise the next sign-in would resume recording without the user asking.
+  addCleanup(pauseRecording);
 
   return {
     store,
@@ -113,10 +120,7 @@ export function createRecorderService(dependencies: RecorderDependencies): Recor
       const recording = state.recording ?? createRecording(createId(), clock.getNowMs());
       commitRecording(changeRecordingState(recording, 'recording', clock.getNowMs()));
     },
-    pauseRecording() {
-      if (!state.recording) return;
-      commitRecording(changeRecordingState(state.recording, 'paused', clock.getNowMs()));
-    },
+    pauseRecording,
     saveRecording,
     discardRecording() {
       if (state.recording) storage.discardRecording(state.recording.trackId);
