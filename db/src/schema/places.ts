@@ -1,4 +1,12 @@
-import { customType, doublePrecision, index, pgTable, point, text } from 'drizzle-orm/pg-core';
+import {
+  customType,
+  doublePrecision,
+  index,
+  pgTable,
+  point,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
@@ -26,7 +34,8 @@ export const places = pgTable(
   ],
 );
 
-/** Every word that occurs in a place name. Search looks up the corrections of a typo here. */
-export const placeWords = pgTable('place_words', {
-  word: text().primaryKey(),
-});
+/** Every word that occurs in a place name. Search completes and corrects words from it. */
+export const placeWords = pgTable('place_words', { word: text().notNull() }, (table) => [
+  // This operator class supports prefix searches in any collation.
+  uniqueIndex('place_words_word_index').on(table.word.op('text_pattern_ops')),
+]);

@@ -39,6 +39,14 @@ export async function* readRows(
   }
 }
 
+/** Returns the first non-blank line, which identifies the layout and the delimiter. */
+export async function readFirstLine(filePath: string): Promise<string> {
+  for await (const { fields } of readRows(filePath, { delimiter: '|', quote: false })) {
+    return fields.join('|');
+  }
+  throw new Error('the file is empty');
+}
+
 /** Opens the largest text file, because the publishers' archives also hold a readme. */
 async function openDataEntry(archive: StreamZip.StreamZipAsync): Promise<Readable> {
   const [entry] = Object.values(await archive.entries())

@@ -37,7 +37,8 @@ export function parseRow<Result>(
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => {
     const columnName = String(path[0]);
-    return `${columnName} "${values[columnName] ?? ''}" is invalid. ${message}`;
+    const value = values[columnName];
+    return value ? `${columnName} "${value}" is invalid. ${message}` : `${columnName} is empty`;
   });
   throw new Error(`line ${lineNumber}: ${problems.join('; ')}`);
 }

@@ -2,7 +2,7 @@ import { defaultToNull } from '@sidehill/core/fields';
 import type { Place } from '@sidehill/core/search';
 import { z } from 'zod';
 import { createFileError } from '../fileErrors';
-import { readRows } from './delimitedFile';
+import { readFirstLine, readRows } from './delimitedFile';
 import {
   featureIdFieldSchema,
   latitudeFieldSchema,
@@ -53,10 +53,7 @@ const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 /** Returns whether the file's first row starts as in GeoNames: with an integer and a tab. */
 export async function isGeoNamesFile(filePath: string): Promise<boolean> {
   try {
-    for await (const { fields } of readRows(filePath, DIALECT)) {
-      return featureIdFieldSchema.safeParse(fields[0]).success;
-    }
-    return false;
+    return /^\d+ *\t/.test(await readFirstLine(filePath));
   } catch (error) {
     throw createFileError(filePath, error);
   }

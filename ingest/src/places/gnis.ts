@@ -3,7 +3,7 @@ import { defaultToNull } from '@sidehill/core/fields';
 import type { Position } from '@sidehill/core/geodesy';
 import { z } from 'zod';
 import { createFileError } from '../fileErrors';
-import { readRows, type Row } from './delimitedFile';
+import { readFirstLine, readRows, type Row } from './delimitedFile';
 import {
   featureIdFieldSchema,
   latitudeFieldSchema,
@@ -53,7 +53,9 @@ const rowSchema = z.object({
 export async function* readGnisFeatures(filePath: string): AsyncGenerator<GnisFeature> {
   let columnNames: string[] | undefined;
   try {
-    for await (const row of readRows(filePath, { delimiter: '|' })) {
+    // USGS publishes "|", and a spreadsheet saves one of the others.
+    const delimiter = /[|\t;,]/.exec(await readFirstLine(filePath))?.[0];
+    for await (const row of readRows(filePath, { delimiter })) {
       if (columnNames) {
         const feature = toFeature(parseRow(row, columnNames, rowSchema));
         if (feature.lat !== 0 && feature.lon !== 0) yield feature;
@@ -61,7 +63,6 @@ export async function* readGnisFeatures(filePath: string): AsyncGenerator<GnisFe
         columnNames = parseHeader(row);
       }
     }
-    if (!columnNames) throw new Error('the file is empty');
   } catch (error) {
     throw createFileError(filePath, error);
   }
@@ -71,9 +72,7 @@ function parseHeader({ fields, lineNumber }: Row): string[] {
   const columnNames = fields.map((field) => field.toLowerCase());
   const missingNames = REQUIRED_COLUMNS.filter((name) => !columnNames.includes(name));
   if (missingNames.length > 0) {
-    throw new Error(
-      `line ${lineNumber} is not a "|"-delimited GNIS header: it lacks ${missingNames.join(', ')}`,
-    );
+    throw new Error(`line ${lineNumber} is not a GNIS header: it lacks ${missingNames.join(', ')}`);
   }
   return columnNames;
 }

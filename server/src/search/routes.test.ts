@@ -59,6 +59,13 @@ it('finds the place in a named state beyond 200 nearer equal names', async () =>
   expect(first).toEqual(IDAHO_BEAR_CREEK);
 });
 
+it('returns the nearest places for a prefix of 100 different words', async () => {
+  const camps = Array.from({ length: 100 }, (_, index) => buildPlace(`Camp${index}`, 100 - index));
+  await server.importPlaces(camps);
+
+  expect(await fetchPlaces(api, 'cam', SEARCH_ORIGIN)).toEqual(camps.toReversed().slice(0, 20));
+});
+
 it('searches without an origin', async () => {
   expect(await fetchPlaces(api, 'cooke', null)).toEqual([COOKE_CITY]);
 });

@@ -3,15 +3,17 @@ import {
   createPlaceIndex,
   parseQuery,
   type Place,
-  type QueryTerm,
   splitNameWords,
   splitPlaceQuery,
 } from '@sidehill/core/search';
 import { projectLatitude, projectLongitude } from '@sidehill/core/tiles';
 import type { Database } from '@sidehill/db/connection';
-import { places, placeWords } from '@sidehill/db/schema/places';
+import { places } from '@sidehill/db/schema/places';
 import { eq, type SQL, sql } from 'drizzle-orm';
+import { buildTextQuery } from './textQuery';
 
+/** 140 km at 45° latitude. */
+const NEARBY_WORLD_RADIUS = 0.005;
 const CANDIDATE_COUNT = 50;
 /** Exceeds the count of the commonest US name, so that a typed county or state finds its own. */
 const NAMED_AREA_CANDIDATE_COUNT = 3000;
@@ -56,30 +58,32 @@ export async function searchPlaces(
   return matches.map(({ item }) => item);
 }
 
-/** Returns, for example, `('baer':* | 'bear') & ('creek':*)`. Words hold only letters and digits. */
-async function buildTextQuery(database: Database, terms: QueryTerm[]): Promise<string> {
-  const corrections = terms.flatMap((term) => [...term.corrections]);
-  const knownCorrections = await database
-    .select()
-    .from(placeWords)
-    .where(sql`${placeWords.word} = any(${sql.param(corrections)})`);
-  const clauses = terms.map((term) => [
-    ...term.spellings.map((spelling) => `'${spelling}':*`),
-    ...knownCorrections
-      .filter(({ word }) => term.corrections.has(word))
-      .map(({ word }) => `'${word}'`),
-  ]);
-  return clauses.map((alternatives) => `(${alternatives.join(' | ')})`).join(' & ');
-}
-
-function selectNearestPlaces(
+/**
+ * A common word has enough matches near `origin`, where the position index finds them at once. A
+ * rarer one has few enough in all that the word index can fetch them for sorting.
+ */
+async function selectNearestPlaces(
   database: Database,
   condition: SQL,
   origin: Position | null,
   maxCount: number,
 ): Promise<Place[]> {
-  const selection = database.select(PLACE_COLUMNS).from(places).where(condition).limit(maxCount);
-  if (!origin) return selection;
-  const originPoint = sql`point(${projectLongitude(origin.lon)}, ${projectLatitude(origin.lat)})`;
-  return selection.orderBy(sql`${places.worldPoint} <-> ${originPoint}`);
+  const selectPlaces = (filter: SQL, ...order: SQL[]): Promise<Place[]> =>
+    database
+      .select(PLACE_COLUMNS)
+      .from(places)
+      .where(filter)
+      .orderBy(...order)
+      .limit(maxCount);
+  if (!origin) return selectPlaces(condition);
+
+  const center = sql`point(${projectLongitude(origin.lon)}, ${projectLatitude(origin.lat)})`;
+  const isNearby = sql`${places.worldPoint} <@ circle(${center}, ${NEARBY_WORLD_RADIUS})`;
+  const nearbyPlaces = await selectPlaces(
+    sql`${condition} and ${isNearby}`,
+    sql`${places.worldPoint} <-> ${center}`,
+  );
+  if (nearbyPlaces.length === maxCount) return nearbyPlaces;
+  // With `<->` here, PostgreSQL would scan the whole position index when it overestimates matches.
+  return selectPlaces(condition, sql`point_distance(${places.worldPoint}, ${center})`);
 }
