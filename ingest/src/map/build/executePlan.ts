@@ -44,14 +44,15 @@ export async function executePlan(
 ): Promise<void> {
   const totalCount = store.retainTiles(iterateAllZooms(plan));
   if (totalCount === 0) return;
-  const batchSize = Math.min(
-    MAX_BATCH_TILE_COUNT,
-    Math.ceil(totalCount / (pool.threadCount * MIN_BATCHES_PER_THREAD)),
-  );
 
   let completedCount = 0;
   onProgress?.({ stage, completedCount, totalCount });
   for (let zoom = plan.maxZoom; zoom >= 0; zoom--) {
+    // Batches shrink toward the low zooms, so that their few tiles still occupy every thread.
+    const batchSize = Math.min(
+      MAX_BATCH_TILE_COUNT,
+      Math.ceil((totalCount - completedCount) / (pool.threadCount * MIN_BATCHES_PER_THREAD)),
+    );
     const batches = iterateMissingBatches(plan.iterateTiles(zoom), store, batchSize);
     await pool.forEachConcurrently(batches, async (batch) => {
       const results = await pool.renderTiles(batch.map((planned) => planned.createTask(store)));

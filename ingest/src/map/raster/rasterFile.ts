@@ -11,6 +11,7 @@ import { convertGeoKeysToCrs, createProjection } from '../crs';
 import { nameFileInErrors } from '../../fileErrors';
 import type { RasterSource } from '../sources';
 import { openGeoTiff } from './geoTiff';
+import { groupIntoMosaics } from './mosaic';
 import { calculateZoomForResolution, getGridBounds, padGrid, type PixelGrid } from './pixelGrid';
 
 /** A file affects the map this far beyond its edge, in its own pixels, through interpolation. */
@@ -137,7 +138,9 @@ export async function inspectRasterFiles(sources: RasterSource[]): Promise<Raste
   for (const source of sources) {
     files.push(await nameFileInErrors(source.path, () => inspectRasterFile(source)));
   }
-  return files.toSorted((first, second) => first.resolutionM - second.resolutionM);
+  files.sort((first, second) => first.resolutionM - second.resolutionM);
+  // With each mosaic's files together, two mosaics overlap in the same order in every tile.
+  return groupIntoMosaics(files).flat();
 }
 
 /** Returns those of `files` that can affect a pixel of `grid`. */

@@ -12,6 +12,8 @@ import type { Classification } from '../topo/mapFeature';
 
 /** How Motor Vehicle Use Maps describe a road that is always open. */
 const YEAR_ROUND_SEASON = /^(01\/01-12\/31|yearlong)$/i;
+/** Includes the NUL characters with which some programs pad dBASE fields. */
+const BLANK_CHARACTERS = /[\s\p{Cc}]+/gu;
 
 export type AttributeSource = Exclude<VectorSource, Source<'osm'>>;
 
@@ -34,7 +36,7 @@ function createAttributeReader(
     const value = field === undefined ? undefined : attributes[field];
     const isScalar =
       typeof value === 'string' || typeof value === 'number' || typeof value === 'boolean';
-    return (isScalar && String(value).trim()) || undefined;
+    return (isScalar && String(value).replace(BLANK_CHARACTERS, ' ').trim()) || undefined;
   };
   return {
     readText,

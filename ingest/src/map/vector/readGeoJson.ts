@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { JSONParser } from '@streamparser/json';
+import { JSONParser, TokenizerError, TokenParserError } from '@streamparser/json';
 import type { Feature } from 'geojson';
 import { convertGeoKeysToCrs, createProjection } from '../crs';
 import { reprojectFeature } from './reprojectFeature';
@@ -35,6 +35,10 @@ export async function* readGeoJson(filePath: string): AsyncGenerator<Feature> {
     } else if (value === true) {
       throw new Error(`${key} is true: the ArcGIS query returned only some of the features`);
     }
+  };
+  parser.onError = (error) => {
+    const isSyntaxError = error instanceof TokenizerError || error instanceof TokenParserError;
+    throw isSyntaxError ? new Error(`not valid JSON: ${error.message}`, { cause: error }) : error;
   };
 
   for await (const chunk of createReadStream(filePath)) {

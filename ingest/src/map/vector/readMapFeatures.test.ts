@@ -42,7 +42,7 @@ describe('attributes', () => {
   });
 
   it("shows a parcel's owner under a constant class", async () => {
-    const path = writeAreas({ OWNER: ' Peña Ranch ' });
+    const path = writeAreas({ OWNER: 'Peña Ranch' });
 
     const properties = await readProperties({
       type: 'land',
@@ -52,6 +52,14 @@ describe('attributes', () => {
     });
 
     expect(properties).toMatchObject([{ class: 'private', name: 'Peña Ranch' }]);
+  });
+
+  it('removes padding and line breaks from text', async () => {
+    const path = writeLines({ NAME: ' Cross\r\nCreek\0\0' });
+
+    expect(await readProperties({ type: 'trails', path, nameField: 'NAME' })).toEqual([
+      { name: 'Cross Creek' },
+    ]);
   });
 
   it('names every value that classMapping does not cover', async () => {
@@ -206,6 +214,12 @@ describe('GeoJSON', () => {
     await expect(result).rejects.toThrow(
       "(500000, 4982950.4) are outside the file's coordinate system",
     );
+  });
+
+  it('rejects an error page that was saved as GeoJSON', async () => {
+    const path = writeFile('page.geojson', '<html>Access denied</html>');
+
+    await expect(readVectorSource({ type: 'trails', path })).rejects.toThrow('not valid JSON');
   });
 
   it('rejects a truncated file', async () => {
