@@ -44,12 +44,13 @@ module.exports = {
   plugins: [
     '@maplibre/maplibre-react-native',
     require.resolve('./plugins/withLocationService'),
+    require.resolve('./plugins/withoutMlKitTelemetry'),
     // Expo's Gradle setup misses the Maven repository that notifee ships in its package.
     ['expo-build-properties', { android: { extraMavenRepos: [notifeeRepositoryPath] } }],
     'expo-font',
     'expo-sqlite',
     ['expo-router', { sitemap: false }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { List } from '@/components/ui/List';
 import { getLastCameraStop, getSourceFeatures, panMap, pressFeature } from './support/map';
 import { HOME, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
@@ -8,7 +9,9 @@ const FAVORITE = { name: 'Spot C', lat: 45.2, lon: -110, zoom: 11 };
 
 const server = setUpServer();
 
-const getListedNames = () => screen.queryAllByText(/^Spot /).map(({ props }) => props.children);
+// FlashList recycles rows, so their order in the tree is not their order on screen.
+const getListedNames = () =>
+  screen.UNSAFE_getByType(List).props.items.map(({ record }) => record.name);
 
 /** Saves two markers and a favourite, each farther from HOME and newer than the one before. */
 async function openFilledList() {

@@ -1,3 +1,4 @@
+import { deflateSync } from 'node:zlib';
 import type { Clock } from '@sidehill/core/clock';
 import axios from 'axios';
 import type { Network } from '@/lib/network/network';
@@ -62,7 +63,7 @@ export function createFakeOfflinePacks(network: Network, clock: Clock): FakeOffl
       urlsByAreaId.get(definition.areaId)?.add(url);
       status.resourceCount += 1;
       status.tileCount += url.includes('/tiles/') ? 1 : 0;
-      status.byteCount += fake.resources.get(url)?.length ?? 0;
+      status.byteCount += measureStoredSize(fake.resources.get(url)!);
       // The native module throttles its events too.
       if (status.resourceCount % 64 === 0) onProgress({ ...status });
     }
@@ -103,4 +104,9 @@ export function createFakeOfflinePacks(network: Network, clock: Clock): FakeOffl
     listAreaIds: () => Promise.resolve([...urlsByAreaId.keys()]),
   };
   return fake;
+}
+
+/** MapLibre stores a body deflated if that is smaller. */
+function measureStoredSize(body: Buffer): number {
+  return Math.min(body.length, deflateSync(body).length);
 }

@@ -1,5 +1,6 @@
 import { MARKER_ICON_LABELS } from '@sidehill/core/records';
 import { format } from 'date-fns/format';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PositionSummary } from '@/components/map/PositionSummary';
 import { NavigateButton } from '@/components/navigation/NavigateButton';
@@ -50,6 +51,11 @@ export function MarkerSheet({ mode: { id } }: ModeProps<'marker'>): ReactNode {
           variant="outlined"
           label="HuntWind"
           onPress={() => requirePro('huntWind', () => openHuntWind(account, id))}
+        />
+        <Button
+          variant="outlined"
+          label="Hand off"
+          onPress={() => router.navigate({ pathname: '/hand-off/[id]', params: { id } })}
         />
         <Button
           variant="outlined"

@@ -1,4 +1,5 @@
 import type { Position } from '@sidehill/core/geodesy';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PositionSummary } from '@/components/map/PositionSummary';
 import { Button } from '@/components/ui/Button';
@@ -49,6 +50,14 @@ export function PlaceMarkerSheet({ mode }: ModeProps<'placeMarker'>): ReactNode 
       }
     >
       <PositionSummary position={position} />
+      {!movedMarkerId && !photoId && (
+        <Button
+          variant="text"
+          icon="qr-code-outline"
+          label="Scan a code"
+          onPress={() => router.navigate('/hand-off/scan')}
+        />
+      )}
     </Sheet>
   );
 }
