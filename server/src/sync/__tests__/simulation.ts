@@ -115,7 +115,7 @@ export async function runSimulation(
           devices.map((device, index) => syncWithFault(device, step.faults[index]!)),
         );
       case 'deliverDelayedRequests':
-        return Promise.all(delayedRequests.splice(0).map((sendRequest) => sendRequest()));
+        return Promise.allSettled(delayedRequests.splice(0).map((sendRequest) => sendRequest()));
       case 'changeClock':
         return deviceClocks[step.deviceIndex]!.shiftTime(step.shiftMs);
     }
