@@ -31,16 +31,23 @@ export async function createDesktopPage(
   serverUrl: string,
   { session, ...contextOptions }: DesktopPageOptions = {},
 ): Promise<Page> {
-  const state = { session: session ? { token: session.token, user: session.user } : null };
-  const sessionItem = { name: 'sidehill.session', value: JSON.stringify({ state, version: 0 }) };
   const context = await browser.newContext({
     baseURL: serverUrl,
     // Software WebGL is slow, so the window is small and the camera does not animate.
     viewport: { width: 1120, height: 600 },
     reducedMotion: 'reduce',
-    storageState: { cookies: [], origins: [{ origin: serverUrl, localStorage: [sessionItem] }] },
+    storageState: {
+      cookies: [],
+      origins: [{ origin: serverUrl, localStorage: [buildSessionItem(session)] }],
+    },
     ...contextOptions,
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   return context.newPage();
+}
+
+/** Returns the localStorage item in which the app keeps `session`. */
+export function buildSessionItem(session?: Session): { name: string; value: string } {
+  const state = { session: session ? { token: session.token, user: session.user } : null };
+  return { name: 'sidehill.session', value: JSON.stringify({ state, version: 0 }) };
 }

@@ -2,15 +2,12 @@ import { expect as playwrightExpect } from '@playwright/test';
 import type { Session } from '@sidehill/core/account';
 import { type Change, pullChanges, pushChanges } from '@sidehill/core/sync';
 import { launchBrowser } from '@sidehill/dev/testing/browser';
-import {
-  buildDesktopApp,
-  createDesktopPage,
-  type DesktopPageOptions,
-} from '@sidehill/dev/testing/desktopApp';
+import { buildDesktopApp, type DesktopPageOptions } from '@sidehill/dev/testing/desktopApp';
 import type { TestAccount, TestAccountOptions } from '@sidehill/dev/testing/testControls';
 import { startTestServer, type TestServerOptions } from '@sidehill/dev/testing/testServer';
 import type { Page } from 'playwright-core';
-import { afterAll, onTestFinished } from 'vitest';
+import { afterAll } from 'vitest';
+import { createPageFactory } from './pages';
 
 /** Playwright's assertions, which retry until the page agrees. */
 export const expect = playwrightExpect.configure({ timeout: 60_000 });
@@ -25,25 +22,13 @@ interface OpenAppOptions extends DesktopPageOptions {
   path?: string;
 }
 
-/**
- * Starts the real server with the production build, and Chromium, for one test file. A test fails
- * if its page throws, breaks the Content-Security-Policy or sends a request to another host.
- */
+/** Starts the real server with the production build, and Chromium, for one test file. */
 export async function startHarness(serverOptions: TestServerOptions = {}) {
   const server = await startTestServer({ ...serverOptions, webDirectory: await buildDesktopApp() });
   afterAll(server.stop);
   const browser = await launchBrowser();
   afterAll(() => browser.close());
-
-  async function createPage(options?: DesktopPageOptions): Promise<Page> {
-    const page = await createDesktopPage(browser, server.url, options);
-    const problems = await collectProblems(page, server.url);
-    onTestFinished(async () => {
-      await page.context().close();
-      expect(problems).toEqual([]);
-    });
-    return page;
-  }
+  const createPage = createPageFactory(browser, server.url);
 
   /** Opens the map, signed in to a new account, and waits for the first sync. */
   async function openApp({
@@ -68,19 +53,4 @@ export async function startHarness(serverOptions: TestServerOptions = {}) {
   }
 
   return { server, createPage, openApp, fetchRecords };
-}
-
-async function collectProblems(page: Page, serverUrl: string): Promise<string[]> {
-  const problems: string[] = [];
-  const context = page.context();
-  context.on('weberror', (webError) => problems.push(String(webError.error())));
-  await context.addInitScript(() => {
-    document.addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI }) => {
-      throw new Error(`${violatedDirective} blocked ${blockedURI}`);
-    });
-  });
-  context.on('request', (request) => {
-    if (new URL(request.url()).origin !== serverUrl) problems.push(`Request to ${request.url()}`);
-  });
-  return problems;
 }

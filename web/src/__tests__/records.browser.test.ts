@@ -75,6 +75,22 @@ describe('markers', () => {
     await expect(page.getByLabel('Notes')).toHaveValue('Fresh rubs');
   });
 
+  it('reports a failed save and keeps the input', async () => {
+    const { page } = await openApp();
+    await page.evaluate(() => {
+      IDBObjectStore.prototype.put = () => {
+        throw new DOMException('The disk is full', 'QuotaExceededError');
+      };
+    });
+
+    await openTool(page, 'Marker');
+    await fillField(page, 'Name', 'Wallow');
+    await clickButton(page, 'Save');
+
+    await expect(page.getByRole('alert')).toContainText("Can't save on this computer");
+    await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Wallow');
+  });
+
   it('moves a marker that is dragged', async () => {
     const { page, account } = await openApp({ changes: [RIDGE] });
     const pin = page.getByRole('button', { name: 'Move Ridge' });
@@ -162,6 +178,18 @@ describe('shapes', () => {
 
     await expect(getPanel(page, 'Measure')).toContainText('crosses itself');
     await expect(getPanel(page, 'Measure')).not.toContainText('acres');
+  });
+
+  it('draws a line with the arrow keys and Enter', async () => {
+    const { page } = await openApp({ account: { units: 'metric' } });
+    await openTool(page, 'Measure');
+
+    // An arrow key pans the map by 100 pixels.
+    for (const key of ['g', 'Enter', 'ArrowRight']) await page.keyboard.press(key);
+    await page.waitForURL(`/#map=14/45/${LON_AT_100_PX}`);
+    await page.keyboard.press('Enter');
+
+    await expect(getPanel(page, 'Measure')).toContainText('337 m');
   });
 
   it('saves the new radius of a circle whose edge is dragged', async () => {

@@ -105,8 +105,8 @@ export function createAccountServices(
       if (await isFullySynced()) await deleteLocalData();
       else await close();
       // The browser forgets the token even if the server cannot be told to revoke it.
-      await Promise.allSettled([signOut(api)]);
       session.endSession();
+      await Promise.allSettled([signOut(api)]);
     },
     async deleteAccount() {
       await deleteAccount(api);

@@ -2,7 +2,7 @@ import type { Session, User } from '@sidehill/core/account';
 import { createStore, type StoreApi } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-export const SESSION_STORAGE_KEY = 'sidehill.session';
+const SESSION_STORAGE_KEY = 'sidehill.session';
 
 interface SessionState {
   session: Session | null;

@@ -1,7 +1,7 @@
 import type { Position } from '@sidehill/core/geodesy';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
-import { Coordinates } from '../map/Coordinates';
+import { PositionSummary } from './PositionSummary';
 import { PositionDot } from '../map/PositionDot';
 import { MAP_TOOLS } from '../shell/mapTools';
 import { Panel } from '../shell/Panel';
@@ -38,7 +38,7 @@ export function PointPanel({ position, name = 'This spot' }: PointPanelProps): R
       }
     >
       <PositionDot position={position} />
-      <Coordinates position={position} />
+      <PositionSummary position={position} />
       <LandFacts position={position} />
     </Panel>
   );

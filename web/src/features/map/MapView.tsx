@@ -52,8 +52,9 @@ export function MapView({ children }: { children: ReactNode }): ReactNode {
         fitBoundsOptions: recordBounds ? FIT_OPTIONS : undefined,
       }}
       maxZoom={MAX_ZOOM}
-      maxPitch={isPro ? MAX_PITCH_DEG : 0}
+      maxPitch={MAX_PITCH_DEG}
       dragRotate={isPro}
+      touchPitch={isPro}
       terrain={isPro && isTilted ? TERRAIN : null}
       attributionControl={false}
       onLoad={({ target }) => setIsTilted(target.getPitch() > 0)}

@@ -23,9 +23,13 @@ export function TerrainControls(): ReactNode {
     if (isPro) return;
     const rotatingHandlers = [map.keyboard, map.touchZoomRotate];
     rotatingHandlers.forEach((handler) => handler.disableRotation());
-    map.setBearing(0);
     return () => rotatingHandlers.forEach((handler) => handler.enableRotation());
   }, [map, isPro]);
+
+  // A link can hold a 3D view, and a plan can expire in one.
+  useEffect(() => {
+    if (!isPro && (isTilted || bearingDeg !== 0)) map.jumpTo({ pitch: 0, bearing: 0 });
+  }, [map, isPro, isTilted, bearingDeg]);
 
   function toggleTerrain(): void {
     requirePro('terrain3d', () => map.easeTo({ pitch: isTilted ? 0 : TERRAIN_PITCH_DEG }));

@@ -3,8 +3,9 @@ import type { LngLat, Map as MapLibreMap } from 'maplibre-gl';
 
 /** The width of the map that an open panel covers, from the left edge. */
 const PANEL_INSET_PX = 348;
-const BOUNDS_PADDING_PX = 64;
-const TOOLBAR_INSET_PX = 56;
+const BOUNDS_PADDING_PX = 56;
+/** The extent of the buttons along the right and bottom edges. */
+const CONTROLS_INSET_PX = 56;
 const DETAIL_ZOOM = 14;
 const MIN_DETAIL_ZOOM = 12;
 
@@ -41,8 +42,8 @@ export function showBounds(map: MapLibreMap, bounds: BoundingBox): void {
   map.fitBounds(bounds, {
     padding: {
       top: BOUNDS_PADDING_PX,
-      right: BOUNDS_PADDING_PX,
-      bottom: BOUNDS_PADDING_PX + TOOLBAR_INSET_PX,
+      right: BOUNDS_PADDING_PX + CONTROLS_INSET_PX,
+      bottom: BOUNDS_PADDING_PX + CONTROLS_INSET_PX,
       left: BOUNDS_PADDING_PX + getPanelInsetPx(map),
     },
     maxZoom: Math.max(DETAIL_ZOOM, map.getZoom()),

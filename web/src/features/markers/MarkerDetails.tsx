@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { useUnits } from '../../services/hooks';
 import { StatGrid } from '../../ui/StatGrid';
 import { LandFacts } from '../land/LandFacts';
-import { Coordinates } from '../map/Coordinates';
+import { PositionSummary } from '../land/PositionSummary';
 import { StoredPhoto } from '../photos/Photo';
 
 export function MarkerDetails({ marker }: { marker: Marker }): ReactNode {
   const units = useUnits();
   const { lat, lon, photoId, altM, rangeM, bearingDeg } = marker;
   const stats = [
-    altM !== null && { label: 'Elevation', value: formatElevation(altM, units) },
+    altM !== null && { label: 'Recorded elevation', value: formatElevation(altM, units) },
     rangeM !== null && { label: 'Ranged at', value: formatRange(rangeM, units) },
     bearingDeg !== null && { label: 'True bearing', value: formatBearing(bearingDeg) },
   ];
@@ -20,7 +20,7 @@ export function MarkerDetails({ marker }: { marker: Marker }): ReactNode {
     <>
       {photoId && <StoredPhoto photoId={photoId} />}
       <StatGrid stats={stats} />
-      <Coordinates position={marker} />
+      <PositionSummary position={marker} />
       <LandFacts key={`${lat},${lon}`} position={marker} />
     </>
   );

@@ -1,6 +1,6 @@
 import type { RecordType } from '@sidehill/core/records';
 import { formatKey } from '@sidehill/core/sync';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { type ReactNode, useId } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAccount } from '../../services/context';
@@ -37,6 +37,8 @@ export function EditorPanel<Values extends FieldValues, Type extends RecordType>
   const { saveRecords, workspace } = useAccount();
   const formId = useId();
   useUnsavedChanges(hasUnsavedChanges);
+  // Also counts a photo that is still being encoded.
+  const isBusy = useIsMutating() > 0;
   const save = useMutation({
     async mutationFn(values: Values) {
       const edit = await buildEdit(values);
@@ -59,7 +61,7 @@ export function EditorPanel<Values extends FieldValues, Type extends RecordType>
               form={formId}
               variant="filled"
               disabled={!canSave}
-              isBusy={save.isPending}
+              isBusy={isBusy}
             >
               Save
             </Button>

@@ -46,6 +46,9 @@ export function SearchBox({ leadingButton }: { leadingButton: ReactNode }): Reac
       selectedItem: null,
       defaultHighlightedIndex: 0,
       itemToString: (result) => result?.title ?? '',
+      onStateChange({ type }) {
+        if (type === useCombobox.stateChangeTypes.InputKeyDownEscape) searchFor('');
+      },
       onSelectedItemChange({ selectedItem, type }) {
         // Downshift also selects the highlighted row when the field loses focus.
         if (selectedItem && type !== useCombobox.stateChangeTypes.InputBlur)

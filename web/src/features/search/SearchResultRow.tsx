@@ -1,5 +1,5 @@
 import { formatDistance } from '@sidehill/core/units';
-import { Crosshair, Mountain } from 'lucide-react';
+import { Crosshair, Signpost } from 'lucide-react';
 import type { ComponentProps, ReactNode } from 'react';
 import { useUnits } from '../../services/hooks';
 import { RowText } from '../../ui/RowText';
@@ -21,7 +21,7 @@ export function SearchResultRow({
         <RecordBadge savedRecord={result.savedRecord} />
       ) : (
         <span className="rounded-sm bg-subdued p-2 text-secondary-text">
-          {result.placeName ? <Mountain /> : <Crosshair />}
+          {result.placeName ? <Signpost /> : <Crosshair />}
         </span>
       )}
       <RowText title={result.title} subtitle={result.subtitle} />

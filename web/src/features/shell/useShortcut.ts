@@ -3,7 +3,7 @@ import { useAccount } from '../../services/context';
 
 /**
  * Calls `handler` for `keys`, in the syntax of react-hotkeys-hook. A dialog suspends every
- * shortcut, and a text field every shortcut but Escape.
+ * shortcut, and a form field every shortcut but Escape.
  */
 export function useShortcut(keys: string | string[], handler: () => unknown): void {
   const { workspace } = useAccount();
@@ -11,7 +11,8 @@ export function useShortcut(keys: string | string[], handler: () => unknown): vo
   useHotkeys(
     keys,
     (event) => {
-      const isTyping = event.target instanceof Element && event.target.matches('input, textarea');
+      const isTyping =
+        event.target instanceof Element && event.target.matches('input, select, textarea');
       if (event.defaultPrevented || workspace.store.getState().dialog) return;
       if (isTyping && event.key !== 'Escape') return;
       event.preventDefault();

@@ -37,12 +37,17 @@ export function useListSelection(rows: SavedRecord[]): ListSelection {
     }
   }
 
+  // When the active row is deleted, the row that takes its index becomes active.
+  const [activeIndex, setActiveIndex] = useState(-1);
+  const foundIndex = findIndex(activeKey);
+  if (foundIndex >= 0 && foundIndex !== activeIndex) setActiveIndex(foundIndex);
+
   function selectKeys(keys: string[]): boolean {
     return workspace.requestPanel(createSelectionPanel(keys));
   }
 
   return {
-    activeIndex: findIndex(activeKey),
+    activeIndex: Math.min(activeIndex, rows.length - 1),
     activateRow: (index) => setActiveKey(rows[index]?.key),
     selectAll: () => selectKeys(rows.map(({ key }) => key)),
     selectRow(index, mode) {

@@ -1,7 +1,7 @@
 import { excludeExistingRecords, type ImportResult } from '@sidehill/core/import';
 import { formatKey } from '@sidehill/core/sync';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { toast } from 'sonner';
 import { useAccount } from '../../services/context';
 import { useSyncStatus } from '../../services/hooks';
@@ -25,12 +25,13 @@ export function ImportPreview({ fileName, parsed }: ImportPreviewProps): ReactNo
   const { attachments, recordCache, saveRecords, sync, workspace } = useAccount();
   const savedRecords = useSavedRecords();
   const showRecords = useShowRecords();
-  const { isSyncing, failure } = useSyncStatus();
+  const { lastSyncedAtMs, failure } = useSyncStatus();
 
   // Until a pull has finished, a record that was imported and edited elsewhere looks new here, and
   // importing it would overwrite that edit.
   useEffect(() => void sync.syncNow(), [sync]);
-  const isUpToDate = !isSyncing && failure === null;
+  const [initialSyncedAtMs] = useState(lastSyncedAtMs);
+  const isUpToDate = lastSyncedAtMs !== initialSyncedAtMs;
 
   const result = useMemo(
     () => excludeExistingRecords(parsed, (key) => savedRecords.has(formatKey(key))),
@@ -75,7 +76,9 @@ export function ImportPreview({ fileName, parsed }: ImportPreviewProps): ReactNo
         </>
       }
     >
-      {failure && <Notice tone="warning">Waiting for sync, to check what you already have.</Notice>}
+      {!isUpToDate && failure && (
+        <Notice tone="warning">Waiting for sync, to check what you already have.</Notice>
+      )}
       {save.isError && <Notice tone="error">{SAVE_FAILURE_MESSAGE}</Notice>}
       <RecordCounts items={edits} />
       <ImportDetails edits={edits} warnings={result.warnings} />

@@ -1,0 +1,138 @@
+import { signIn as signInThroughApi } from '@sidehill/core/account';
+import { buildMarker, buildTrack } from '@sidehill/dev/testing/recordFixtures';
+import type { Page } from 'playwright-core';
+import { describe, it } from 'vitest';
+import { DEFAULT_PATH, expect, startHarness } from './harness';
+import {
+  addMarker,
+  blockApi,
+  chooseOption,
+  clickButton,
+  fillField,
+  getRows,
+  signIn,
+} from './pageActions';
+
+const { server, openApp, fetchRecords } = await startHarness();
+
+/** Opens the app with a marker named "Wallow" that has not reached the server. */
+async function openAppWithUnsyncedMarker() {
+  const { page, account } = await openApp();
+  const unblockApi = await blockApi(page);
+  await addMarker(page, 'Wallow');
+  return { page, account, unblockApi };
+}
+
+async function openSignOutDialog(page: Page): Promise<void> {
+  await clickButton(page, /^Account/);
+  await clickButton(page, 'Sign out');
+}
+
+async function signOut(page: Page): Promise<void> {
+  await openSignOutDialog(page);
+  await clickButton(page.getByRole('dialog', { name: 'Sign out?' }), 'Sign out');
+  await page.getByRole('heading', { name: 'Sign in' }).waitFor();
+}
+
+describe('an edit made while the server is unreachable', () => {
+  it('survives a reload', async () => {
+    const { page } = await openAppWithUnsyncedMarker();
+
+    await page.reload();
+
+    await expect(getRows(page)).toHaveText([/Wallow/]);
+    await expect(page.getByText('1 change waiting to sync')).toBeVisible();
+  });
+
+  it('syncs when the connection returns', async () => {
+    const { page, account } = await openApp();
+    await page.context().setOffline(true);
+    await addMarker(page, 'Wallow');
+
+    await page.context().setOffline(false);
+
+    await expect.poll(() => fetchRecords(account)).toMatchObject([{ name: 'Wallow' }]);
+  });
+
+  it('syncs after a 401 response and a new sign-in', async () => {
+    const { page, account, unblockApi } = await openAppWithUnsyncedMarker();
+    await server.revokeSessions(account.user.id);
+    await unblockApi();
+    await page.reload();
+
+    await signIn(page, account);
+
+    const newSession = await signInThroughApi(server.createApiClient(), account);
+    await expect.poll(() => fetchRecords(newSession)).toMatchObject([{ name: 'Wallow' }]);
+  });
+
+  it('causes a warning before sign-out', async () => {
+    const { page } = await openAppWithUnsyncedMarker();
+
+    await openSignOutDialog(page);
+
+    await expect(page.getByRole('dialog')).toContainText(
+      "1 change made here can't reach your phone",
+    );
+  });
+
+  it('does not reach the next account in the same browser', async () => {
+    const { page, unblockApi } = await openAppWithUnsyncedMarker();
+    const nextAccount = await server.createAccount();
+    await signOut(page);
+    await unblockApi();
+
+    await signIn(page, nextAccount);
+
+    await expect(page.getByText('Nothing saved yet')).toBeVisible();
+    expect(await fetchRecords(nextAccount)).toEqual([]);
+  });
+
+  it('appears in a second tab', async () => {
+    const { page } = await openApp();
+    const secondTab = await page.context().newPage();
+    await secondTab.goto(DEFAULT_PATH);
+    await secondTab.getByText('Nothing saved yet').waitFor();
+    await Promise.all([blockApi(page), blockApi(secondTab)]);
+
+    await addMarker(page, 'Wallow');
+
+    await expect(getRows(secondTab)).toHaveText([/Wallow/]);
+  });
+});
+
+describe('the account dialog', () => {
+  it('switches to metric units', async () => {
+    const { page } = await openApp({
+      changes: [{ type: 'track', record: buildTrack({ distanceM: 1000 }) }],
+    });
+
+    await clickButton(page, /^Account/);
+    await chooseOption(page, 'Metric');
+    await page.keyboard.press('Escape');
+
+    await expect(getRows(page)).toContainText('1.00 km');
+  });
+
+  it('removes synced records from the browser on sign-out', async () => {
+    const { page } = await openApp({ changes: [{ type: 'marker', record: buildMarker() }] });
+
+    await signOut(page);
+
+    expect(await page.evaluate(() => indexedDB.databases())).toEqual([]);
+  });
+
+  it('deletes the account after its address is typed', async () => {
+    const { page, account } = await openApp();
+
+    await clickButton(page, /^Account/);
+    await clickButton(page, 'Delete account');
+    await fillField(page, `Type ${account.email} to confirm`, account.email);
+    await clickButton(page, 'Delete everything');
+    await page.getByRole('heading', { name: 'Sign in' }).waitFor();
+
+    await expect(signInThroughApi(server.createApiClient(), account)).rejects.toMatchObject({
+      status: 401,
+    });
+  });
+});

@@ -1,0 +1,150 @@
+import { text as readText } from 'node:stream/consumers';
+import type { Change } from '@sidehill/core/sync';
+import { buildMarker } from '@sidehill/dev/testing/recordFixtures';
+import type { TestAccountOptions } from '@sidehill/dev/testing/testControls';
+import type { Page } from 'playwright-core';
+import { describe, it } from 'vitest';
+import { expect, startHarness } from './harness';
+import { chooseImportFile, chooseOption, clickButton, fillField, getRows } from './pageActions';
+import { SAMPLE_GPX } from './sampleGpx';
+
+const { openApp, fetchRecords } = await startHarness();
+
+const PRO: TestAccountOptions = { plan: 'pro' };
+const PRO_BUTTON_NAMES = ['3D terrain', 'HuntWind', 'Import', 'Export'];
+
+async function dropFile(page: Page, text: string): Promise<void> {
+  const dataTransfer = await page.evaluateHandle((content) => {
+    const transfer = new DataTransfer();
+    transfer.items.add(new File([content], 'season.gpx'));
+    return transfer;
+  }, text);
+  await page.getByRole('main').dispatchEvent('drop', { dataTransfer });
+}
+
+async function importSample(page: Page): Promise<void> {
+  await chooseImportFile(page, SAMPLE_GPX);
+  await clickButton(page, 'Import 2 items');
+}
+
+async function downloadExport(page: Page): Promise<string> {
+  const download = page.waitForEvent('download');
+  await clickButton(page, /^Export \d/);
+  return readText(await (await download).createReadStream());
+}
+
+describe('import', () => {
+  it('creates and syncs the records of a chosen file', async () => {
+    const { page, account } = await openApp({ account: PRO });
+
+    await importSample(page);
+
+    await expect(getRows(page)).toHaveCount(2);
+    await expect
+      .poll(async () => (await fetchRecords(account)).map(({ name }) => name).sort())
+      .toEqual(['Pack out', 'Peña & spring']);
+  });
+
+  it('previews what it skips in a dropped file', async () => {
+    const { page } = await openApp({ account: PRO });
+
+    await dropFile(page, SAMPLE_GPX);
+    await chooseOption(page, 'Skipped (1)');
+
+    await expect(page.getByRole('list', { name: 'Items in the file' })).toContainText(
+      'Off the globe',
+    );
+  });
+
+  it('finds nothing new in a file whose records were imported and then edited', async () => {
+    const { page } = await openApp({ account: PRO });
+    await importSample(page);
+    await getRows(page, 'Pack out').click();
+    await clickButton(page, 'Edit');
+    await fillField(page, 'Name', 'Pack out, day 2');
+    await clickButton(page, 'Save');
+
+    await chooseImportFile(page, SAMPLE_GPX);
+
+    await expect(page.getByRole('dialog', { name: 'Nothing new to import' })).toBeVisible();
+  });
+
+  it('says why a file cannot be imported', async () => {
+    const { page } = await openApp({ account: PRO });
+
+    await chooseImportFile(page, 'name,lat,lon');
+
+    await expect(page.getByRole('alert')).toContainText('GPX');
+  });
+});
+
+describe('export', () => {
+  it('writes all records to GPX, with the points of tracks', async () => {
+    const { page } = await openApp({ account: PRO });
+    await importSample(page);
+
+    await clickButton(page, 'Export');
+    const gpx = await downloadExport(page);
+
+    expect(gpx).toContain('<name>Peña &amp; spring</name>');
+    expect(gpx.match(/<trkpt /g)).toHaveLength(2);
+  });
+
+  it('writes only the selected records to KML', async () => {
+    const changes = ['Truck', 'Secret wallow'].map((name): Change => ({
+      type: 'marker',
+      record: buildMarker({ name }),
+    }));
+    const { page } = await openApp({ account: PRO, changes });
+
+    await getRows(page, 'Truck').click();
+    await clickButton(page, 'Export selected');
+    await chooseOption(page, 'KML');
+    const kml = await downloadExport(page);
+
+    expect(kml).toMatch(/<Placemark.*<name>Truck<\/name>/s);
+    expect(kml).not.toContain('Secret wallow');
+  });
+});
+
+describe.each<[string, TestAccountOptions]>([
+  ['a free account', { plan: 'free' }],
+  ['an expired Pro account', { plan: 'pro', proExpiresAt: '2020-01-01T00:00:00.000Z' }],
+])('%s', (_label, account) => {
+  it('gets the upgrade dialog for each Pro feature', async () => {
+    const { page } = await openApp({ account });
+
+    for (const buttonName of PRO_BUTTON_NAMES) {
+      await clickButton(page, buttonName);
+      await expect(page.getByRole('dialog'), buttonName).toHaveAccessibleName('Upgrade to Pro');
+      await clickButton(page, 'Not now');
+    }
+  });
+});
+
+describe('without Pro', () => {
+  it('answers a dropped file with the upgrade dialog', async () => {
+    const { page } = await openApp();
+
+    await dropFile(page, SAMPLE_GPX);
+
+    await expect(page.getByRole('dialog')).toHaveAccessibleName('Upgrade to Pro');
+  });
+
+  it('opens the link to a 3D view flat and north-up', async () => {
+    const { page } = await openApp({ path: '/#map=14/45/-110/90/60' });
+
+    await clickButton(page, 'Zoom in');
+
+    await expect(page).toHaveURL('/#map=15/45/-110');
+  });
+
+  it('says that purchases are not available yet', async () => {
+    const { page } = await openApp();
+
+    await clickButton(page, '3D terrain');
+    await clickButton(page, 'Get Pro for a year');
+
+    await expect(page.getByRole('dialog')).toContainText('Purchases are not available yet.');
+  });
+});
