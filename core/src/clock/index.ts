@@ -27,3 +27,8 @@ export function startInterval(clock: Clock, callback: () => void, intervalMs: nu
 
   return () => cancelTimer();
 }
+
+/** Resolves in a later task, so that input and rendering run between the slices of a long job. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

@@ -30,6 +30,9 @@ export interface ThemeColors {
   /** The GPS dot and its accuracy ring. */
   position: string;
   positionOutline: string;
+  /** What a viewshed shows as visible. No base map or land class uses this hue. */
+  analysis: string;
+  unknownArea: string;
   backdrop: string;
 }
 
@@ -62,6 +65,8 @@ const light: ThemeColors = {
   onMapControl: '#FFFFFF',
   position: '#1A73E8',
   positionOutline: '#FFFFFF',
+  analysis: '#E6199B',
+  unknownArea: '#4F5752',
   backdrop: '#11141275',
 };
 
@@ -120,6 +125,8 @@ const night: ThemeColors = {
   onMapControl: '#FF4A3D',
   position: '#FF4A3D',
   positionOutline: '#000000',
+  analysis: '#FF4A3D',
+  unknownArea: '#450807',
   backdrop: '#000000CC',
 };
 

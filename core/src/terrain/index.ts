@@ -1,0 +1,4 @@
+export * from './elevationSource';
+export * from './grid';
+export * from './pointTerrain';
+export * from './profile';

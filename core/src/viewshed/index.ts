@@ -1,0 +1,4 @@
+export * from './format';
+export * from './lineOfSight';
+export * from './overlay';
+export * from './viewshed';
