@@ -4,10 +4,11 @@ import {
   type AreaDefinition,
   type AreaEstimate,
   countAreaTiles,
+  getBundleTileRange,
   listAreaTileRanges,
   MAX_AREA_TILE_COUNT,
 } from '@sidehill/core/offline';
-import { getTileRange, STYLE_TILESETS } from '@sidehill/core/tiles';
+import { getTileRange, STYLE_TILESETS, type TileRange } from '@sidehill/core/tiles';
 import { GLYPH_BYTE_COUNT } from '../glyphs/glyphRanges';
 import { HttpError } from '../http/errors';
 import type { Tileset } from './tileset';
@@ -21,17 +22,14 @@ export async function estimateArea(
   catalog: TilesetCatalog,
   area: AreaDefinition,
 ): Promise<AreaEstimate> {
-  const tileCount = countAreaTiles(area);
-  if (tileCount > MAX_AREA_TILE_COUNT) {
-    const message =
-      `This area has ${tileCount.toLocaleString('en-US')} tiles, and the limit is ` +
-      `${MAX_AREA_TILE_COUNT.toLocaleString('en-US')}. Choose a smaller area or less detail.`;
-    throw new HttpError(422, 'too_many_tiles', message);
-  }
+  assertTileLimit(area);
   assertCoverage(catalog, area);
 
   let byteCount = GLYPH_BYTE_COUNT;
-  for (const { tilesetName, range } of listAreaTileRanges(area)) {
+  for (const { tilesetName, range } of [
+    ...listAreaTileRanges(area),
+    ...listBundleTileRanges(area),
+  ]) {
     for (let x = range.minX; x <= range.maxX; x++) {
       const column = { ...range, minX: x, maxX: x };
       byteCount += catalog.findTileset(tilesetName)?.measureByteCount(column) ?? 0;
@@ -39,7 +37,27 @@ export async function estimateArea(
       await setImmediate();
     }
   }
-  return { byteCount, tileCount };
+  return { byteCount, tileCount: countAreaTiles(area) };
+}
+
+export function assertTileLimit(area: AreaDefinition): void {
+  const tileCount = countAreaTiles(area);
+  if (tileCount > MAX_AREA_TILE_COUNT) {
+    const message =
+      `This area has ${tileCount.toLocaleString('en-US')} tiles, and the limit is ` +
+      `${MAX_AREA_TILE_COUNT.toLocaleString('en-US')}. Choose a smaller area or less detail.`;
+    throw new HttpError(422, 'too_many_tiles', message);
+  }
+}
+
+/** The bundle's land and place files are left out: they are slow to make and small. */
+function listBundleTileRanges({
+  bbox,
+}: AreaDefinition): { tilesetName: 'terrain'; range: TileRange }[] {
+  return (['fineElevation', 'coarseElevation'] as const).map((layer) => ({
+    tilesetName: 'terrain',
+    range: getBundleTileRange(bbox, layer),
+  }));
 }
 
 function assertCoverage(catalog: TilesetCatalog, { bbox, style }: AreaDefinition): void {

@@ -1,3 +1,4 @@
+import { createBundleRoutes } from '../bundles/routes';
 import type { AppDependencies } from '../dependencies';
 import { createGlyphRoutes } from '../glyphs/routes';
 import { createRouter, type Router } from '../http/router';
@@ -8,6 +9,7 @@ import { createTilesetCatalog } from './tilesetCatalog';
 
 /** Returns the map resources. They hold only public data and take no token, so a CDN can cache them. */
 export function createMapRoutes({
+  database,
   mapDataDirectory,
   publicUrl,
   shutdownHooks,
@@ -20,5 +22,6 @@ export function createMapRoutes({
   router.route('/', createGlyphRoutes());
   router.route('/', createStyleRoutes(catalog, publicUrl));
   router.route('/', createEstimateRoutes(catalog));
+  router.route('/', createBundleRoutes(catalog, database));
   return router;
 }
