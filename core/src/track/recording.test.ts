@@ -1,5 +1,7 @@
 import { simulateRoute } from '@sidehill/dev/testing/gpsSimulation';
+import { buildTrack } from '@sidehill/dev/testing/recordFixtures';
 import { describe, expect, it } from 'vitest';
+import { createGpx } from '../export';
 import {
   changeRecordingState,
   createRecording,
@@ -25,6 +27,22 @@ describe('recording', () => {
     const resumed = changeRecordingState(paused, 'recording', ROUTE[900]!.timeMs);
 
     expect(recordFixes(resumed, ROUTE.slice(81, 880)).points).toEqual([]);
+  });
+
+  it('exports a pause as the gap between two GPX segments', () => {
+    const before = recordFixes(NEW_RECORDING, ROUTE.slice(0, 81));
+    const paused = changeRecordingState(before.recording, 'paused', ROUTE[80]!.timeMs);
+    const resumed = changeRecordingState(paused, 'recording', ROUTE[880]!.timeMs);
+    const points = [...before.points, ...recordFixes(resumed, ROUTE.slice(880)).points];
+
+    const gpx = createGpx({
+      markers: [],
+      favorites: [],
+      shapes: [],
+      tracks: [{ ...buildTrack(), points }],
+    });
+
+    expect(gpx.match(/<trkseg>/g)).toHaveLength(2);
   });
 
   it('ends a paused track at the pause', () => {
