@@ -4,7 +4,7 @@ import { createFakeLocationUpdates } from '@sidehill/dev/mobile/fakes/locationUp
 import { createFakeOfflinePacks } from '@sidehill/dev/mobile/fakes/offlinePacks';
 import { createFakePhotoDevice } from '@sidehill/dev/mobile/fakes/photoDevice';
 import { createFakeServiceNotification } from '@sidehill/dev/mobile/fakes/serviceNotification';
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { createFakeAppActivity } from '@sidehill/dev/mobile/fakes/appActivity';
 import { createFakeBilling } from '@sidehill/dev/mobile/fakes/fakeBilling';
 import { createFakeFileStorage } from '@sidehill/dev/mobile/fakes/fileStorage';
@@ -24,6 +24,7 @@ export function createFakeDevice(billingSettings) {
   const adapters = {
     appActivity: createFakeAppActivity(),
     bluetooth: createFakeBluetooth(),
+    calculateSha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
     clipboard: { copyText: jest.fn(() => Promise.resolve()) },
     clock,
     compassSensors: createFakeCompassSensors(),

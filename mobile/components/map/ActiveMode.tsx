@@ -16,6 +16,8 @@ import { RemoteMarkerLayers } from '@/components/remoteMarker/RemoteMarkerLayers
 import { RemoteMarkerSheet } from '@/components/remoteMarker/RemoteMarkerSheet';
 import { PeerSheet } from '@/components/share/PeerSheet';
 import { ShareSheet } from '@/components/share/ShareSheet';
+import { ViewshedLayers } from '@/components/terrain/ViewshedLayers';
+import { ViewshedSheet } from '@/components/terrain/ViewshedSheet';
 import { RecorderSheet } from '@/components/tracks/RecorderSheet';
 import { TrackSheet } from '@/components/tracks/TrackSheet';
 import { useMapState } from '@/lib/map/hooks';
@@ -27,8 +29,6 @@ interface ModeViews<Name extends MapMode['name']> {
   sheet: ComponentType<ModeProps<Name>>;
   /** Rendered inside the native map. */
   layers?: ComponentType<ModeProps<Name>>;
-  /** Rendered over the whole map, below its controls. */
-  overlay?: ComponentType<ModeProps<Name>>;
 }
 
 const MODE_VIEWS: { [Name in MapMode['name']]: ModeViews<Name> } = {
@@ -47,6 +47,7 @@ const MODE_VIEWS: { [Name in MapMode['name']]: ModeViews<Name> } = {
   share: { sheet: ShareSheet },
   peer: { sheet: PeerSheet },
   huntWind: { sheet: HuntWindSheet, layers: HuntWindLayers },
+  viewshed: { sheet: ViewshedSheet, layers: ViewshedLayers },
 };
 
 /** Renders one `part` of the open map mode. */

@@ -8,6 +8,7 @@ import { CompassPill } from '@/components/compass/CompassPill';
 import { MapCredits } from '@/components/layers/MapCredits';
 import { NavigationIndicator } from '@/components/navigation/NavigationIndicator';
 import { SharingIndicator } from '@/components/share/SharingIndicator';
+import { CurrentLandChip } from '@/components/terrain/CurrentLandChip';
 import { RecordingIndicator } from '@/components/tracks/RecordingNotices';
 import { Text } from '@/components/ui/Text';
 import { WindChip } from '@/components/weather/WindChip';
@@ -49,6 +50,7 @@ export function MapOverlay(): ReactNode {
             {!isSheetOpen && <SignInNotice />}
             {!isSheetOpen && <LocationNotice />}
             <View style={styles.spacer} />
+            {!isSheetOpen && <CurrentLandChip />}
             <ScaleBar />
             <MapCredits />
           </View>

@@ -33,7 +33,6 @@ export function MapScreen(): ReactNode {
         <PeerLayers />
         <PositionLayers />
       </MapCanvas>
-      <ActiveMode part="overlay" />
       <MapOverlay />
     </View>
   );

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { openNewMarkerEditor } from '@/components/markers/openMarkerEditor';
 import { NavigateButton } from '@/components/navigation/NavigateButton';
+import { PointFacts } from '@/components/terrain/PointFacts';
+import { ViewshedButton } from '@/components/terrain/ViewshedButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -27,6 +29,8 @@ export function PointSheet({ mode: { position, placeName } }: ModeProps<'point'>
   return (
     <Sheet title={placeName ?? 'This spot'} onClose={map.closeMode} footer={footer}>
       <PositionSummary position={position} />
+      <PointFacts position={position} />
+      <ViewshedButton position={position} />
     </Sheet>
   );
 }

@@ -6,6 +6,8 @@ import { PositionSummary } from '@/components/map/PositionSummary';
 import { NavigateButton } from '@/components/navigation/NavigateButton';
 import { PhotoPreview } from '@/components/photos/PhotoPreview';
 import { useSheetRecord } from '@/components/records/useSheetRecord';
+import { PointFacts } from '@/components/terrain/PointFacts';
+import { ViewshedButton } from '@/components/terrain/ViewshedButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -46,19 +48,26 @@ export function MarkerSheet({ mode: { id } }: ModeProps<'marker'>): ReactNode {
       <PositionSummary position={position} />
       {!!marker.notes && <Text selectable>{marker.notes}</Text>}
       {marker.photoId !== null && <PhotoPreview photoId={marker.photoId} />}
+      <PointFacts position={position} />
       <Row>
         <Button
           variant="outlined"
+          icon="leaf-outline"
           label="HuntWind"
           onPress={() => requirePro('huntWind', () => openHuntWind(account, id))}
         />
+        <ViewshedButton position={position} />
+      </Row>
+      <Row>
         <Button
           variant="outlined"
+          icon="qr-code-outline"
           label="Hand off"
           onPress={() => router.navigate({ pathname: '/hand-off/[id]', params: { id } })}
         />
         <Button
           variant="outlined"
+          icon="move-outline"
           label="Move"
           onPress={() => map.setMode({ name: 'placeMarker', position, movedMarkerId: id })}
         />

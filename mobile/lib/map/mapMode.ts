@@ -2,6 +2,7 @@ import type { Position } from '@sidehill/core/geodesy';
 import type { Favorite } from '@sidehill/core/records';
 import type { AreaCorners } from '@/lib/offline/areaRectangle';
 import type { RemoteMarkerDraft } from '@/lib/remoteMarker/draft';
+import type { ViewshedRequest } from '@/lib/terrain/hooks';
 
 /** A tool or detail sheet on the Map, with the state that its sheet and its layers share. */
 export type MapMode =
@@ -19,7 +20,8 @@ export type MapMode =
   | { name: 'remoteMarker'; draft: RemoteMarkerDraft }
   | { name: 'share' }
   | { name: 'peer'; userId: string }
-  | { name: 'huntWind'; standId?: string; hourOffset: number };
+  | { name: 'huntWind'; standId?: string; hourOffset: number }
+  | ({ name: 'viewshed' } & ViewshedRequest);
 
 /** The props of a mode's sheet and layers. */
 export interface ModeProps<Name extends MapMode['name']> {

@@ -2,6 +2,8 @@ import { buildGlyphUrlTemplate, buildTileUrlTemplate } from '@sidehill/core/mapS
 import { type MapStyleName, STYLE_TILESETS } from '@sidehill/core/tiles';
 import { z } from 'zod';
 import type { AccountContext } from '@/lib/services/context';
+import { createBundleStorage } from './bundleStorage';
+import { downloadBundle } from './downloadBundle';
 import { DownloadError } from './downloadError';
 import { type DownloadOptions, downloadPack } from './downloadPack';
 import { hasSpaceFor } from './limits';
@@ -28,11 +30,19 @@ export async function downloadArea(
     );
   }
   await assertMatchingUrlTemplates(context, area.style, options.signal);
-  await downloadPack(context, area, options);
+  const bundleByteCount = await downloadBundle(context, area, options);
+  await downloadPack(context, area, {
+    ...options,
+    onProgress: (packByteCount) => options.onProgress(bundleByteCount + packByteCount),
+  });
 }
 
 /** Deletes everything that `downloadArea` stored. */
-export async function deleteAreaData({ adapters }: DownloadContext, areaId: string): Promise<void> {
+export async function deleteAreaData(
+  { adapters, files }: DownloadContext,
+  areaId: string,
+): Promise<void> {
+  createBundleStorage(files, areaId).deleteBundle();
   await adapters.offlinePacks.deletePack(areaId);
 }
 

@@ -6,7 +6,8 @@ import {
   type Place,
   type PlaceSearchState,
 } from '@sidehill/core/search';
-import { useEffect, useMemo, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useSavedItems } from '@/lib/saved/hooks';
 import type { SavedItem } from '@/lib/saved/savedItems';
@@ -21,7 +22,7 @@ export type SearchResult =
   | { type: 'place'; key: string; place: Place };
 
 export interface Search extends Pick<PlaceSearchState, 'status' | 'errorMessage'> {
-  /** Typed coordinates, then the user's records, then places. Only places need the server. */
+  /** Typed coordinates, then the user's records, then places. */
   results: SearchResult[];
   retry(): void;
 }
@@ -56,8 +57,21 @@ function useMatchingSavedItems(query: string, origin: Position): SavedItem[] {
 }
 
 function usePlaceSearch(query: string, origin: Position): PlaceSearchState & { retry(): void } {
-  const { api, adapters } = useAccount();
-  const [placeSearch] = useState(() => createPlaceSearch({ api, clock: adapters.clock }));
+  const { api, adapters, terrain } = useAccount();
+  const { data: storedPlaces } = useQuery({
+    queryKey: ['storedPlaces'],
+    queryFn: terrain.loadStoredPlaceIndex,
+  });
+  const placeSearch = useMemo(
+    () =>
+      createPlaceSearch({
+        api,
+        clock: adapters.clock,
+        searchOfflinePlaces: (...args) =>
+          storedPlaces?.search(...args).map(({ item }) => item) ?? [],
+      }),
+    [api, adapters, storedPlaces],
+  );
   useEffect(() => {
     placeSearch.search(query, origin);
     return placeSearch.cancel;

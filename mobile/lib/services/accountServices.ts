@@ -24,6 +24,7 @@ import { loadPeerService, type PeerService } from '@/lib/share/peerService';
 import { loadShareService, type ShareService } from '@/lib/share/shareService';
 import { openAccountStorage } from '@/lib/storage/accountStorage';
 import { createSyncService } from '@/lib/sync/syncService';
+import { createTerrainService, type TerrainService } from '@/lib/terrain/terrainService';
 import { createRecorderService, type RecorderService } from '@/lib/tracks/recorderService';
 import {
   createTrackSummaryService,
@@ -53,6 +54,7 @@ export interface AccountServices extends AccountContext {
   weather: WeatherService;
   areaForecasts: AreaForecastService;
   mapInfo: MapInfoService;
+  terrain: TerrainService;
   /** Runs the registered cleanups, newest first. */
   closeAccount(): Promise<void>;
 }
@@ -93,6 +95,7 @@ export async function openAccountServices(
   });
   const areaForecasts = createAreaForecastService(context, offlineAreas, profile);
   const mapInfo = await loadMapInfoService(context);
+  const terrain = createTerrainService(context, offlineAreas, profile);
 
   async function closeAccount(): Promise<void> {
     for (const cleanup of cleanups) await cleanup();
@@ -115,6 +118,7 @@ export async function openAccountServices(
     records,
     share,
     sync,
+    terrain,
     trackSummaries,
     weather,
   };

@@ -7,6 +7,7 @@ import type { Sqlite } from '@/lib/database/sqlite';
 import type { AppActivity } from '@/lib/device/appActivity';
 import type { Clipboard } from '@/lib/device/clipboard';
 import type { Haptics } from '@/lib/device/haptics';
+import type { Sha256Function } from '@/lib/device/sha256';
 import type { CompassSensors } from '@/lib/heading/compassSensors';
 import type { LocationProvider } from '@/lib/location/locationProvider';
 import type { Network } from '@/lib/network/network';
@@ -20,6 +21,7 @@ import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 export interface Adapters {
   appActivity: AppActivity;
   bluetooth: Bluetooth;
+  calculateSha256: Sha256Function;
   clipboard: Clipboard;
   clock: Clock;
   compassSensors: CompassSensors;

@@ -8,6 +8,7 @@ import { createNativeSqlite } from '@/lib/database/sqlite';
 import { nativeAppActivity } from '@/lib/device/appActivity';
 import { nativeClipboard } from '@/lib/device/clipboard';
 import { nativeHaptics } from '@/lib/device/haptics';
+import { calculateNativeSha256 } from '@/lib/device/sha256';
 import { nativeCompassSensors } from '@/lib/heading/compassSensors';
 import { nativeLocationProvider } from '@/lib/location/locationProvider';
 import { nativeNetwork } from '@/lib/network/network';
@@ -22,6 +23,7 @@ export function createNativeAdapters(): Adapters {
   return {
     appActivity: nativeAppActivity,
     bluetooth: createBlePlxBluetooth(),
+    calculateSha256: calculateNativeSha256,
     clipboard: nativeClipboard,
     clock: systemClock,
     compassSensors: nativeCompassSensors,
