@@ -88,6 +88,7 @@ function toModelGrid(info: DatasetInfo, isProjected: boolean): ModelGrid {
 
 async function readTiffBands(bytes: Uint8Array): Promise<Float32Array[]> {
   const tiff = await fromArrayBuffer(bytes.buffer as ArrayBuffer);
-  const bands = (await tiff.readRasters()) as Float32Array[];
+  const image = await tiff.getImage();
+  const bands = (await image.readRasters()) as Float32Array[];
   return bands.map((band) => band.map((value) => (value === GDAL_MISSING_VALUE ? NaN : value)));
 }
