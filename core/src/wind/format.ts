@@ -49,9 +49,11 @@ export function formatStandHour(hour: StandHour, units: UnitSystem): string {
   ]);
 }
 
-/** Returns the speed for a cell of the stand-by-hour grid, marked if the wind is light. */
-export function formatCellSpeed({ windKph, isLightWind }: StandHour, units: UnitSystem): string {
-  return `${isLightWind ? LIGHT_WIND_SYMBOL : ''}${formatWindSpeedValue(windKph, units)}`;
+/** Returns the speed for a cell of the stand-by-hour grid, marked if the wind is good or light. */
+export function formatCellSpeed(hour: StandHour, units: UnitSystem): string {
+  const goodMark = hour.rating === 'good' ? '✓ ' : '';
+  const lightMark = hour.isLightWind ? LIGHT_WIND_SYMBOL : '';
+  return goodMark + lightMark + formatWindSpeedValue(hour.windKph, units);
 }
 
 /** Returns text such as "Today 6 AM – 10 AM". The end names its day only if that differs. */
@@ -81,9 +83,12 @@ export function formatSitScore({ stand, hours, nextSits }: StandPlan, sitName: S
   return hours.length > 0 && hours.every(({ isDark }) => isDark) ? DARK_LABEL : 'No forecast';
 }
 
-/** Returns the age of the oldest forecast in `plans`, or undefined if none has a forecast. */
-export function formatForecastAge(plans: StandPlan[], nowMs: number): string | undefined {
-  const [oldestFetchedAt] = plans.flatMap(({ fetchedAt }) => fetchedAt ?? []).sort();
+/** Returns the age of the oldest of `forecasts`, or undefined if none was fetched. */
+export function formatForecastAge(
+  forecasts: Pick<StandPlan, 'fetchedAt'>[],
+  nowMs: number,
+): string | undefined {
+  const [oldestFetchedAt] = forecasts.flatMap(({ fetchedAt }) => fetchedAt ?? []).sort();
   return oldestFetchedAt && `Forecast updated ${formatAge(oldestFetchedAt, nowMs)}`;
 }
 

@@ -23,7 +23,7 @@ import {
 import { canRequestViewportGrid, findStoredForecast, type StoredWeather } from '../weather';
 import { MAX_GOOD_WIND_KPH, reverseBearingDeg, type StandHour } from './goodHours';
 
-const TARGET_ARROW_COUNT = 70;
+const TARGET_ARROW_COUNT = 45;
 /** Arrow length as a share of the arrow spacing: in a calm, and from 25 km/h up. */
 const MIN_ARROW_SCALE = 0.2;
 const MAX_ARROW_SCALE = 0.55;

@@ -1,5 +1,10 @@
 import { calculateDistanceM, type Position } from '@sidehill/core/geodesy';
-import { canRequestViewportGrid, getHourOffset } from '@sidehill/core/weather';
+import {
+  canRequestViewportGrid,
+  findStoredForecast,
+  getHourOffset,
+  VIEWPORT_GRID_KEY,
+} from '@sidehill/core/weather';
 import { formatForecastAge, sortByDistance } from '@sidehill/core/wind';
 import { type ReactNode, useEffect } from 'react';
 import { Notice } from '@/components/ui/Notice';
@@ -11,7 +16,10 @@ import { calculateMetersPerPoint } from '@/lib/map/scale';
 import { useIsPro } from '@/lib/profile/hooks';
 import { useRecords } from '@/lib/records/hooks';
 import { useAccount } from '@/lib/services/hooks';
+import { useMapCenterCell } from '@/lib/weather/hooks';
+import { useStoredWeather } from '@/lib/weather/useStoredWeather';
 import { HourSlider } from './HourSlider';
+import { MissingForecast } from './MissingForecast';
 import { StandDetails } from './StandDetails';
 import { StandPicker } from './StandPicker';
 
@@ -26,6 +34,9 @@ export function HuntWindSheet({ mode }: ModeProps<'huntWind'>): ReactNode {
   );
   const selection = useHuntWindSelection(mode);
   const { plan, nowMs } = selection;
+  const centerCell = useMapCenterCell();
+  const { stored } = useStoredWeather([centerCell]);
+  const forecast = plan ?? findStoredForecast(stored, centerCell, nowMs, 1);
 
   const selectStand = (standId?: string): void => map.setMode({ ...mode, standId });
   const selectHourOffset = (hourOffset: number): void => map.setMode({ ...mode, hourOffset });
@@ -45,7 +56,7 @@ export function HuntWindSheet({ mode }: ModeProps<'huntWind'>): ReactNode {
   return (
     <Sheet
       title="HuntWind"
-      subtitle={plan && formatForecastAge([plan], nowMs)}
+      subtitle={forecast ? formatForecastAge([forecast], nowMs) : undefined}
       onClose={map.closeMode}
       footer={
         <HourSlider
@@ -56,6 +67,7 @@ export function HuntWindSheet({ mode }: ModeProps<'huntWind'>): ReactNode {
       }
     >
       {!canShowArrows && <Notice message="Zoom in to see the wind arrows." />}
+      {canShowArrows && !forecast && <MissingForecast gridKey={VIEWPORT_GRID_KEY} />}
       {plan ? (
         <StandDetails
           key={plan.stand.id}

@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/Text';
 import { useSave } from '@/components/ui/useSave';
 import { useAccount } from '@/lib/services/hooks';
 import { createStylesHook } from '@/lib/theme/useTheme';
-import { CompareStandsButton } from './CompareStandsButton';
 import { GameDirectionPicker } from './GameDirectionPicker';
 import { GoodHours } from './GoodHours';
 
@@ -50,10 +49,7 @@ export function StandDetails({
       {direction === null || isChangingDirection ? (
         <GameDirectionPicker selectedLabel={direction} onSelect={saveDirection} />
       ) : (
-        <>
-          <GoodHours plan={plan} nowMs={nowMs} onSelectHour={onSelectHour} />
-          <CompareStandsButton />
-        </>
+        <GoodHours plan={plan} nowMs={nowMs} onSelectHour={onSelectHour} />
       )}
     </>
   );
@@ -93,7 +89,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: TOUCH_TARGETS.field,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACING.md,
+    padding: SPACING.sm,
     borderRadius: RADII.md,
     backgroundColor: colors.subdued,
   },

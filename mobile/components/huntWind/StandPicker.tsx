@@ -1,15 +1,14 @@
 import { toPosition } from '@sidehill/core/geodesy';
 import type { Marker } from '@sidehill/core/records';
-import { formatGameDirection, isStand, listStandChoices } from '@sidehill/core/wind';
+import { formatGameDirection, listStandChoices } from '@sidehill/core/wind';
 import { type ReactNode, useMemo } from 'react';
 import { MarkerBadge } from '@/components/markers/MarkerBadge';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useMapState } from '@/lib/map/hooks';
 import { useAccount } from '@/lib/services/hooks';
-import { CompareStandsButton } from './CompareStandsButton';
+import { CompareStandsHeader } from './CompareStandsHeader';
 
 /** The comparison lists every stand. */
 const MAX_CHOICE_COUNT = 20;
@@ -45,22 +44,21 @@ export function StandPicker({ markers, onSelect }: StandPickerProps): ReactNode 
   }
   return (
     <>
-      {choices.some(isStand) && <CompareStandsButton />}
-      <Section title="Choose a stand, or tap a marker on the map">
-        {choices.map((marker) => (
-          <ListRow
-            key={marker.id}
-            title={marker.name}
-            subtitle={
-              marker.approachBearingDeg === null
-                ? undefined
-                : `Game comes from ${formatGameDirection(marker.approachBearingDeg)}`
-            }
-            leading={<MarkerBadge icon={marker.icon} color={marker.color} />}
-            onPress={() => selectMarker(marker)}
-          />
-        ))}
-      </Section>
+      <CompareStandsHeader title="Choose a stand" />
+
+      {choices.map((marker) => (
+        <ListRow
+          key={marker.id}
+          title={marker.name}
+          subtitle={
+            marker.approachBearingDeg === null
+              ? undefined
+              : `Game comes from ${formatGameDirection(marker.approachBearingDeg)}`
+          }
+          leading={<MarkerBadge icon={marker.icon} color={marker.color} />}
+          onPress={() => selectMarker(marker)}
+        />
+      ))}
     </>
   );
 }

@@ -7,8 +7,11 @@ export function openHuntWind(
   { map, records }: Pick<AccountServices, 'map' | 'records'>,
   markerId?: string,
 ): void {
-  const { bounds, center } = map.store.getState().view;
-  const markers = [...records.store.getState().marker.values()];
-  const standId = markerId ?? findVisibleStand(markers, bounds, toPosition(center))?.id;
-  map.setMode({ name: 'huntWind', standId, hourOffset: 0 });
+  const { bounds, center, zoom } = map.store.getState().view;
+  const markers = records.store.getState().marker;
+  const stand = markerId
+    ? markers.get(markerId)
+    : findVisibleStand([...markers.values()], bounds, toPosition(center));
+  map.setMode({ name: 'huntWind', standId: stand?.id, hourOffset: 0 });
+  if (stand) map.showPosition(stand, zoom);
 }

@@ -46,7 +46,7 @@ function ComparisonCard({ plans, ...gridProps }: StandComparisonProps): ReactNod
   return (
     <section
       aria-label="Compare stands"
-      className="surface absolute right-18 bottom-26 left-90 z-10 flex max-h-[42%] flex-col overflow-hidden"
+      className="surface absolute right-18 bottom-26 left-90 z-10 flex max-h-[42%] min-w-80 flex-col overflow-hidden"
     >
       <header className="flex flex-wrap items-center gap-x-4 gap-y-1 p-2 text-xs text-secondary-text">
         <SegmentedControl
