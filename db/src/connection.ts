@@ -3,6 +3,8 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** The operating system's default would leave a query to a vanished host waiting for two hours. */
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -22,6 +24,7 @@ export function connectDatabase(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // An 'error' event with no listener ends the process. The pool listens only to idle clients.
   const handleError = (error: Error): void => onConnectionError?.(error);

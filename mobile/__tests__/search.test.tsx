@@ -50,6 +50,15 @@ it('flies the map to a tapped place', async () => {
   );
 });
 
+it('names a tapped place in the sheet on the map', async () => {
+  const phone = await openSearch();
+  await typeQuery(phone, 'abundance');
+
+  await pressButton(/Mount Abundance/);
+
+  expect(await screen.findByRole('heading', { name: 'Mount Abundance' })).toBeOnTheScreen();
+});
+
 it("finds the user's own marker with no signal", async () => {
   const phone = await openSearch();
   await phone.setNetwork('offline');

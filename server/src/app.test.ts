@@ -5,7 +5,7 @@ import { requestMagicLink, verifyCode } from '@sidehill/core/account';
 import { users } from '@sidehill/db/schema/accounts';
 import { startTestServer, type TestServer } from '@sidehill/dev/testing/testServer';
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
-import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { sendRequest } from './__tests__/http';
 import { createApp } from './app';
 import { createSignInCode } from './auth/signInCodes';
@@ -157,6 +157,22 @@ describe('log', () => {
     expect(log).toContain('"route":"/search","status":200');
     const secrets = [token, code, email, 'wallow', '45.12345', '110.54321', '3185/5893'];
     expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
+  });
+
+  it('reports no error for an upload that the client aborts', async () => {
+    logLines.length = 0;
+    const headers = {
+      'Content-Type': 'application/json',
+      'Content-Length': 100,
+      Expect: '100-continue',
+    };
+    const upload = request(`${server.url}/auth/sign-in`, { method: 'POST', headers });
+    await once(upload, 'continue');
+
+    await once(upload.destroy(), 'error');
+
+    await vi.waitUntil(() => logLines.join('').includes('/auth/sign-in'), { timeout: 60_000 });
+    expect(logLines.join('')).not.toContain('Request failed');
   });
 
   it('holds the cause of a failed query without its parameters', async () => {

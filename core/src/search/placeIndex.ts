@@ -1,4 +1,4 @@
-import { calculateDistanceM, type Position } from '../geodesy';
+import { calculateDistanceM } from '../geodesy';
 import { createNameIndex, type NameIndex, type SearchMatch } from './nameIndex';
 import { splitPlaceQuery } from './query';
 import { MAX_SEARCH_RESULT_COUNT, type Place } from './schemas';

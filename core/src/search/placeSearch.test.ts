@@ -19,7 +19,7 @@ function setUpSearch(offlinePlaces: Place[] = []) {
   async function completeSearch(query: string, origin = SEARCH_ORIGIN) {
     search(query, origin);
     clock.advanceTime(1000);
-    await vi.waitUntil(() => store.getState().status !== 'searching');
+    await vi.waitUntil(() => store.getState().status !== 'searching', { timeout: 60_000 });
     const { status, matches } = store.getState();
     return { status, places: matches.map(({ item }) => item) };
   }

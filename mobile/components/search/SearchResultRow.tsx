@@ -38,8 +38,8 @@ export function SearchResultRow({
   const formatDistanceTo = (position: Position): string =>
     formatDistance(calculateDistanceM(origin, position), units);
 
-  function showOnMap({ lat, lon }: Position): void {
-    map.setMode({ name: 'point', position: { lat, lon } });
+  function showOnMap({ lat, lon }: Position, placeName?: string): void {
+    map.setMode({ name: 'point', position: { lat, lon }, placeName });
     map.showPosition({ lat, lon });
     navigateToMap();
   }
@@ -52,7 +52,7 @@ export function SearchResultRow({
       leading={
         <IconTile name={PLACE_KIND_ICONS.get(result.place.kind) ?? 'location-outline'} size={40} />
       }
-      onPress={() => showOnMap(result.place)}
+      onPress={() => showOnMap(result.place, result.place.name)}
     />
   ) : (
     <ListRow

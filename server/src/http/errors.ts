@@ -3,6 +3,7 @@ import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { Logger } from '../logger';
+import type { AppEnv } from './router';
 
 /** Thrown to answer with an error response. Clients show `message` to the user. */
 export class HttpError extends Error {
@@ -18,10 +19,12 @@ export class HttpError extends Error {
 }
 
 /** Returns the handler that turns every error into `{ error: { code, message } }`. */
-export function createErrorHandler(logger: Logger): ErrorHandler {
+export function createErrorHandler(logger: Logger): ErrorHandler<AppEnv> {
   return (error, context) => {
     const { status, code, message, cause } = toHttpError(error);
-    if (status >= 500) logger.error({ code, err: cause }, 'Request failed');
+    // A phone that loses its signal during an upload is no server fault.
+    const isAbortedUpload = error === context.env.incoming.errored;
+    if (status >= 500 && !isAbortedUpload) logger.error({ code, err: cause }, 'Request failed');
     return context.json({ error: { code, message } }, status);
   };
 }
