@@ -27,7 +27,7 @@ test('an expiring plan with pending and rejected changes', async () => {
 
   await phone.setNetwork('offline');
   await phone.createMarker();
-  await pressButton('Sync now');
+  await phone.advanceTime(1000);
   await screen.findByText(/Your changes are safe/);
   await captureScreen(phone, 'account-unsynced');
 });

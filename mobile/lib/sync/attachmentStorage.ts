@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@sidehill/core/clock';
 import type { TrackPoint } from '@sidehill/core/records';
 import type { AttachmentStorage } from '@sidehill/core/sync';
 import { createTrackSummary } from '@sidehill/core/track';
@@ -51,8 +52,4 @@ function readTrackPoints(database: AccountDatabase, id: string): TrackPoint[] {
     .where(eq(trackId, id))
     .orderBy(pointIndex)
     .all();
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
