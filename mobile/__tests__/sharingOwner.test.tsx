@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { HOME, launchPhone } from './support/phone';
+import { launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import {
   fetchLatitudes,

@@ -1,3 +1,4 @@
+import { calculateDeclinationDeg } from '@sidehill/core/compass';
 import { type NorthReference, sightingFormSchema } from '@sidehill/core/remoteMarker';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -27,7 +28,7 @@ export function SightingFields({
   areEmptyFieldsInvalid,
   onChange,
 }: SightingFieldsProps): ReactNode {
-  const { heading } = useServices();
+  const { location } = useServices();
   const { form } = draft;
   const issues = sightingFormSchema.safeParse(form).error?.issues ?? [];
 
@@ -42,7 +43,9 @@ export function SightingFields({
   }
 
   function changeNorthReference(northReference: NorthReference): void {
-    onChange(applyNorthReference(draft, northReference, heading.store.getState().declinationDeg));
+    const { lastFix } = location.store.getState();
+    const declinationDeg = lastFix && calculateDeclinationDeg(lastFix, lastFix.timeMs);
+    onChange(applyNorthReference(draft, northReference, declinationDeg));
   }
 
   return (
