@@ -7,7 +7,12 @@ import { TILE_SIZE_PX } from '@sidehill/core/tiles';
 import { coordAll } from '@turf/meta';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { createFeature, createRectangle, createTestDirectory } from './__tests__/fixtures';
+import {
+  BUILD_TIMEOUT_MS,
+  createFeature,
+  createRectangle,
+  createTestDirectory,
+} from './__tests__/fixtures';
 import {
   hashTiles,
   queryPolygons,
@@ -240,7 +245,7 @@ describe('the topo tileset', () => {
   });
 });
 
-describe('buildMap', () => {
+describe('buildMap', { timeout: BUILD_TIMEOUT_MS }, () => {
   it('gives the same tiles for a source that is cut into four files', async () => {
     const [west, south, east, north] = BOUNDS;
     const [cutLon, cutLat] = [-109.9993, 44.9971];
@@ -346,7 +351,7 @@ describe('a build that is killed and resumed', () => {
       expect(signal).toBe('SIGKILL');
     }
     resumedCounts = await countBuildWork([manifestPath], outputDirectory);
-  });
+  }, BUILD_TIMEOUT_MS);
 
   it('gives the same tiles as one that is not', () => {
     expect(hashTiles(outputDirectory)).toEqual(hashTiles(mapDirectory));

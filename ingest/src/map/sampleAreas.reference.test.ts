@@ -7,7 +7,7 @@ import { coordAll } from '@turf/meta';
 import type { Feature, Polygon } from 'geojson';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createTestDirectory } from './__tests__/fixtures';
+import { BUILD_TIMEOUT_MS, createTestDirectory } from './__tests__/fixtures';
 import {
   createPositionGrid,
   readGdalValues,
@@ -71,7 +71,7 @@ describe.skipIf(!hasReferenceData)('both sample areas in one build', () => {
       manifestPaths: [`${COLORADO}/sources.json`, `${MINNESOTA}/sources.json`],
       outputDirectory,
     });
-  }, 900_000);
+  }, BUILD_TIMEOUT_MS);
 
   it.each([
     ['Colorado', `${COLORADO}/elevation.tif`, COLORADO_BOUNDS],

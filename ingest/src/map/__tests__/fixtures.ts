@@ -14,6 +14,9 @@ import { inspectRasterFiles } from '../raster/rasterFile';
 import { loadSources, type RasterSource, type VectorSource } from '../sources';
 import { readMapFeatures } from '../vector/readMapFeatures';
 
+/** For a test or hook that runs several builds, or a large one. */
+export const BUILD_TIMEOUT_MS = 900_000;
+
 export interface TestRaster {
   type: 'elevation' | 'imagery';
   bounds: BoundingBox;

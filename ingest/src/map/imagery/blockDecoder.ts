@@ -39,7 +39,7 @@ export async function createBlockDecoder(image: GeoTIFFImage): Promise<BaseDecod
     bitsPerSample: (await fileDirectory.loadValue('BitsPerSample')) ?? 1,
     predictor: (await fileDirectory.loadValue('Predictor')) ?? 1,
     JPEGTables: await fileDirectory.loadValue('JPEGTables'),
-    LercParameters: await fileDirectory.loadValue('LercParameters'),
+    LercParameters: (await fileDirectory.loadValue('LercParameters')) as unknown,
   };
   return isYCbCrJpeg(image) || compression === WEBP_COMPRESSION
     ? new NativeImageDecoder(parameters)

@@ -1,6 +1,6 @@
 import { getReferencePath, hasReferenceData } from '@sidehill/dev/testing/referenceData';
 import { describe, expect, it } from 'vitest';
-import { createTestDirectory } from '../__tests__/fixtures';
+import { BUILD_TIMEOUT_MS, createTestDirectory } from '../__tests__/fixtures';
 import { runProgram } from '../__tests__/gdal';
 import { hashTiles } from '../__tests__/readTilesets';
 
@@ -32,7 +32,7 @@ describe.skipIf(!hasReferenceData)('UTM files that gdal_translate cuts into four
     });
   }
 
-  it('give the same tiles as the whole', async () => {
+  it('give the same tiles as the whole', { timeout: BUILD_TIMEOUT_MS }, async () => {
     const wholeDirectory = await buildSources(FILES.map(getEntry));
 
     const cutDirectory = await buildSources(FILES.flatMap(cutIntoQuarters));
