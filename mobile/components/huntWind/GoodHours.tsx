@@ -7,6 +7,7 @@ import {
   type StandPlan,
 } from '@sidehill/core/wind';
 import type { ReactNode } from 'react';
+import { ScentRiskWarning } from '@/components/terrain/Thermals';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -39,7 +40,9 @@ export function GoodHours({ plan, nowMs, onSelectHour }: GoodHoursProps): ReactN
           subtitle={formatPeriodWind(period, units)}
           leading={<IconTile name={period.isDark ? 'moon-outline' : 'sunny-outline'} />}
           onPress={() => onSelectHour(period.startMs)}
-        />
+        >
+          <ScentRiskWarning stand={plan.stand} startMs={period.startMs} endMs={period.endMs} />
+        </ListRow>
       ))}
     </>
   );

@@ -7,6 +7,7 @@ import {
 } from '@sidehill/core/weather';
 import { formatForecastAge, sortByDistance } from '@sidehill/core/wind';
 import { type ReactNode, useEffect } from 'react';
+import { ThermalSummary } from '@/components/terrain/Thermals';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useHuntWindSelection } from '@/lib/huntWind/hooks';
@@ -79,6 +80,7 @@ export function HuntWindSheet({ mode }: ModeProps<'huntWind'>): ReactNode {
       ) : (
         <StandPicker markers={markers} onSelect={selectStand} />
       )}
+      {plan && <ThermalSummary stand={plan.stand} hourStartMs={selection.hourStartMs} />}
     </Sheet>
   );
 }
