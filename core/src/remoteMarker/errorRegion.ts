@@ -9,7 +9,7 @@ import {
 import { calculateHorizontalDistanceM, calculateTargetPosition, type Sighting } from './sighting';
 
 /** The assumed error of a handheld compass, to either side of the bearing. */
-export const COMPASS_ERROR_DEG = 5;
+const COMPASS_ERROR_DEG = 5;
 const RANGE_ERROR_M = 1;
 const ARC_SEGMENT_COUNT = 12;
 

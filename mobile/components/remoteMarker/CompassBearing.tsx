@@ -18,7 +18,6 @@ export function CompassBearingButton({
   return (
     <Button
       variant="outlined"
-      icon="compass-outline"
       label="Use compass"
       isDisabled={!hasHeading}
       onPress={() => onHeading(heading.store.getState())}

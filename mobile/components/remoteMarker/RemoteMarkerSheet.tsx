@@ -96,7 +96,7 @@ export function RemoteMarkerSheet({ mode: { draft } }: ModeProps<'remoteMarker'>
 
 function describeTarget({ source, sighting }: RemoteTarget, units: UnitSystem): string {
   if (!source) return 'Waiting for your GPS position…';
-  if (!sighting) return 'Enter the range and bearing of the spot.';
+  if (!sighting) return 'Enter the range and bearing.';
   const distance = formatRange(
     calculateHorizontalDistanceM(sighting.rangeM, sighting.inclinationDeg),
     units,
