@@ -164,10 +164,20 @@ describe('size estimate', () => {
   it("adds the glyphs to the stored sizes of the style's tiles", async () => {
     publishTileset({ name: 'topo', createTile: () => Buffer.alloc(100) });
     publishTileset({ name: 'satellite', createTile: () => Buffer.alloc(9000) });
+    publishTileset({ name: 'terrain', createTile: () => undefined });
 
     const { byteCount } = await fetchEstimate({ style: 'satellite', minZoom: 10 });
 
     expect(byteCount).toBe(3 * (100 + 9000) + GLYPH_BYTE_COUNT);
+  });
+
+  it("includes the bundle's elevation for a style that draws no terrain", async () => {
+    const withElevation = await fetchEstimate({ style: 'satellite' });
+    publishTileset({ name: 'terrain', createTile: () => undefined });
+
+    const withoutElevation = await fetchEstimate({ style: 'satellite' });
+
+    expect(withElevation.byteCount).toBeGreaterThan(withoutElevation.byteCount);
   });
 
   it('refuses an area over 100,000 tiles and names the limit', async () => {
