@@ -2,11 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import decodeQrCode from 'jsqr';
 import { pressFeature } from './support/map';
+import { restartInTheField } from './support/offlineAreas';
 import { launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import { pressButton } from './support/user';
 
-const FIVE_DAYS_MS = 5 * 24 * 60 * 60 * 1000;
 const MODULE_SIZE_PX = 4;
 const MARKER = { name: 'Peña (6+6) 100%', lat: 45.00412, lon: -110.00345 };
 
@@ -14,10 +14,7 @@ const server = setUpServer();
 
 async function launchPhoneInTheField() {
   const phone = await launchPhone(server);
-  phone.terminateApp();
-  await phone.setNetwork('offline');
-  await phone.advanceTime(FIVE_DAYS_MS);
-  await phone.launchApp();
+  await restartInTheField(phone);
   return phone;
 }
 

@@ -38,3 +38,14 @@ export async function downloadTestArea(phone) {
   await addArea(phone);
   await waitForAreaState(phone, 'ready');
 }
+
+/**
+ * Restarts the app five days later on a link over which no request ever completes, so a feature
+ * that waited for the server would hang.
+ */
+export async function restartInTheField(phone) {
+  phone.terminateApp();
+  await phone.setNetwork('stalled');
+  await phone.advanceTime(5 * 24 * 60 * 60 * 1000);
+  await phone.launchApp();
+}
