@@ -1,6 +1,7 @@
 import { toLonLat } from '@sidehill/core/geodesy';
 import {
   addHandle,
+  calculatePathLengthM,
   changeDrawingType,
   type Drawing,
   getDrawingGeometry,
@@ -12,6 +13,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { LineProfile } from '@/components/terrain/LineProfile';
 import { Button } from '@/components/ui/Button';
 import { confirmAction } from '@/components/ui/confirmAction';
 import { Row } from '@/components/ui/Row';
@@ -78,6 +80,9 @@ export function MeasureSheet(): ReactNode {
         value={drawing.type}
         onChange={(type) => measure.updateDrawing((current) => changeDrawingType(current, type))}
       />
+      {geometry.type === 'line' && (
+        <LineProfile coords={geometry.coords} lengthM={calculatePathLengthM(geometry.coords)} />
+      )}
     </Sheet>
   );
 }

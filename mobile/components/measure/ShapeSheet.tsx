@@ -1,8 +1,9 @@
-import { SHAPE_TYPE_LABELS } from '@sidehill/core/measure';
+import { calculatePathLengthM, SHAPE_TYPE_LABELS } from '@sidehill/core/measure';
 import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSheetRecord } from '@/components/records/useSheetRecord';
+import { LineProfile } from '@/components/terrain/LineProfile';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
@@ -41,6 +42,9 @@ export function ShapeSheet({ mode: { id } }: ModeProps<'shape'>): ReactNode {
       <ShapeFigures geometry={shape} />
       {!!shape.notes && <Text selectable>{shape.notes}</Text>}
       {!canReshape && <Notice message="This shape has too many points to reshape on a phone." />}
+      {shape.type === 'line' && (
+        <LineProfile coords={shape.coords} lengthM={calculatePathLengthM(shape.coords)} />
+      )}
     </Sheet>
   );
 }

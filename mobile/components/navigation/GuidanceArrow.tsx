@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useColors } from '@/lib/theme/useTheme';
+import { useColors, useThemeName } from '@/lib/theme/useTheme';
 
 const SIZE = 124;
 
@@ -13,9 +13,11 @@ interface GuidanceArrowProps {
 
 export function GuidanceArrow({ turnDeg, isOffCourse }: GuidanceArrowProps): ReactNode {
   const colors = useColors();
+  // The brighter of the theme's two warning colours.
+  const amber = useThemeName() === 'light' ? colors.warningBorder : colors.warningText;
   // The arrow is neutral on course, because amber is hard to tell from the orange accent.
   const { arrow, disc, rim } = isOffCourse
-    ? { arrow: colors.warningBorder, disc: colors.warningBackground, rim: colors.warningText }
+    ? { arrow: amber, disc: colors.warningBackground, rim: colors.warningText }
     : { arrow: colors.text, disc: colors.subdued, rim: colors.text };
   return (
     <View

@@ -50,14 +50,9 @@ export function NavigateSheet(): ReactNode {
     <Row>
       <Button variant="outlined" label="End" onPress={navigation.stop} />
       {lockedLine ? (
-        <Button
-          icon="lock-open-outline"
-          label="Unlock"
-          onPress={() => navigation.setLockedLine(null)}
-        />
+        <Button label="Unlock" onPress={() => navigation.setLockedLine(null)} />
       ) : (
         <Button
-          icon="lock-closed-outline"
           label="Lock heading"
           isDisabled={!guidance}
           onPress={() => navigation.setLockedLine(guidance?.line ?? null)}

@@ -64,7 +64,7 @@ export function TrackSheet({ mode: { id } }: ModeProps<'track'>): ReactNode {
       </Row>
       <Row>
         <MetricTile label="Elapsed" value={formatDuration(calculateTrackDurationSec(track))} />
-        <MetricTile label="Moving time" value={formatDuration(track.movingSec)} />
+        <MetricTile label="Moving" value={formatDuration(track.movingSec)} />
         <MetricTile label="Avg speed" value={formatSpeed(calculateAverageSpeedMps(track), units)} />
       </Row>
       <ElevationChart
