@@ -1,4 +1,5 @@
 export * from './elevationSource';
 export * from './grid';
+export * from './mesh';
 export * from './pointTerrain';
 export * from './profile';

@@ -35,6 +35,7 @@ export function createFakeDevice(billingSettings) {
     keyValueStorage: createFakeKeyValueStorage(isDiskFull),
     locationProvider: createFakeLocationProvider(),
     locationUpdates: createFakeLocationUpdates(),
+    mapSnapshot: { renderImage: jest.fn(() => Promise.resolve('data:image/png;base64,')) },
     network,
     offlinePacks: createFakeOfflinePacks(network, clock),
     photoDevice: createFakePhotoDevice(),

@@ -7,6 +7,8 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { executionEnvironment: 'bare', expoConfig: require('../../app.config') },
 }));
+// The bundler turns this module into a native web view. dev/bundleChecks tests its page.
+jest.mock('@/components/terrain3d/dom/TerrainView', () => 'TerrainWebView');
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

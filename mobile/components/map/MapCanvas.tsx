@@ -5,9 +5,9 @@ import {
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
 import { type Position, wrapLongitude } from '@sidehill/core/geodesy';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
-import { useMapStyle } from '@/lib/map/useMapStyle';
+import { useMapStyleJson } from '@/lib/map/useMapStyle';
 import { useTiltOrRotateDetector } from '@/lib/map/useTiltOrRotateDetector';
 import { openUpgradeSheet, useIsPro } from '@/lib/profile/hooks';
 import { useAccount } from '@/lib/services/hooks';
@@ -18,8 +18,7 @@ import { MARKER_IMAGES } from './markerImages';
 export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
   const { adapters, map } = useAccount();
   const isPro = useIsPro();
-  const mapStyle = useMapStyle();
-  const styleJson = useMemo(() => JSON.stringify(mapStyle), [mapStyle]);
+  const styleJson = useMapStyleJson();
   const proGestureDetector = useTiltOrRotateDetector(() => openUpgradeSheet('terrain3d'));
   const [isMapReady, setIsMapReady] = useState(false);
 

@@ -4,8 +4,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QuickMarkButton } from '@/components/markers/QuickMarkButton';
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { useRequireFix } from '@/lib/location/hooks';
 import { useMapState } from '@/lib/map/hooks';
+import { useRequirePro } from '@/lib/profile/hooks';
 import { useAccount } from '@/lib/services/hooks';
 import { MapButton } from './MapButton';
 
@@ -20,6 +22,7 @@ export function MapControls(): ReactNode {
         label="Map style and layers"
         onPress={() => router.navigate('/layers')}
       />
+      {!isSheetOpen && <Terrain3dButton />}
       {!isSheetOpen && (
         <MapButton
           icon="star-outline"
@@ -32,6 +35,20 @@ export function MapControls(): ReactNode {
       <LocateButton />
       {!isSheetOpen && <QuickMarkButton />}
     </View>
+  );
+}
+
+function Terrain3dButton(): ReactNode {
+  const requirePro = useRequirePro();
+  return (
+    <MapButton
+      label="3D terrain"
+      onPress={() => requirePro('terrain3d', () => router.navigate('/terrain-3d'))}
+    >
+      <Text variant="heading" color="onMapControl" allowFontScaling={false}>
+        3D
+      </Text>
+    </MapButton>
   );
 }
 

@@ -1,5 +1,4 @@
-import type { StyleSpecification } from '@maplibre/maplibre-react-native';
-import { buildMapStyle } from '@sidehill/core/mapStyle';
+import { buildMapStyle, type MapStyleOptions } from '@sidehill/core/mapStyle';
 import { useMemo } from 'react';
 import { usePreference } from '@/lib/preferences/usePreference';
 import { useIsPro, useUnits } from '@/lib/profile/hooks';
@@ -7,8 +6,7 @@ import { useServices } from '@/lib/services/hooks';
 import { useThemeName } from '@/lib/theme/useTheme';
 import { addLayerSlots } from './layerSlots';
 
-/** Returns the base map's style. It is built on the phone, so the map opens with no signal. */
-export function useMapStyle(): StyleSpecification {
+export function useMapStyleOptions(): Required<Omit<MapStyleOptions, 'attributions'>> {
   const { apiUrl } = useServices();
   const [styleName] = usePreference('mapStyle');
   const [overlays] = usePreference('mapOverlays');
@@ -16,10 +14,13 @@ export function useMapStyle(): StyleSpecification {
   const units = useUnits();
   const bypassOfflinePacks = !useIsPro();
   return useMemo(
-    () =>
-      addLayerSlots(
-        buildMapStyle({ apiUrl, styleName, overlays, themeName, units, bypassOfflinePacks }),
-      ),
+    () => ({ apiUrl, styleName, overlays, themeName, units, bypassOfflinePacks }),
     [apiUrl, styleName, overlays, themeName, units, bypassOfflinePacks],
   );
+}
+
+/** Returns the base map's style as JSON. It is built on the phone, so the map opens with no signal. */
+export function useMapStyleJson(): string {
+  const options = useMapStyleOptions();
+  return useMemo(() => JSON.stringify(addLayerSlots(buildMapStyle(options))), [options]);
 }

@@ -16,6 +16,7 @@ import type { PhotoDevice } from '@/lib/photos/photoDevice';
 import type { Bluetooth } from '@/lib/rangefinder/bluetooth';
 import type { FileStorage } from '@/lib/storage/fileStorage';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
+import type { MapSnapshot } from '@/lib/terrain3d/mapSnapshot';
 
 /** The app's whole boundary to the phone. An entry point supplies one implementation of each. */
 export interface Adapters {
@@ -33,6 +34,7 @@ export interface Adapters {
   keyValueStorage: KeyValueStorage & { getAllKeys(): Promise<readonly string[]> };
   locationProvider: LocationProvider;
   locationUpdates: LocationUpdates;
+  mapSnapshot: MapSnapshot;
   network: Network;
   offlinePacks: OfflinePacks;
   photoDevice: PhotoDevice;

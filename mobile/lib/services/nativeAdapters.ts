@@ -17,6 +17,7 @@ import { nativePhotoDevice } from '@/lib/photos/photoDevice';
 import { createBlePlxBluetooth } from '@/lib/rangefinder/blePlxBluetooth';
 import { nativeFileStorage } from '@/lib/storage/fileStorage';
 import { nativeSecureStorage } from '@/lib/storage/secureStorage';
+import { nativeMapSnapshot } from '@/lib/terrain3d/mapSnapshot';
 import type { Adapters } from './adapters';
 
 export function createNativeAdapters(): Adapters {
@@ -34,6 +35,7 @@ export function createNativeAdapters(): Adapters {
     keyValueStorage: AsyncStorage,
     locationProvider: nativeLocationProvider,
     locationUpdates: createNativeLocationUpdates(),
+    mapSnapshot: nativeMapSnapshot,
     network: nativeNetwork,
     offlinePacks: nativeOfflinePacks,
     photoDevice: nativePhotoDevice,
