@@ -5,6 +5,9 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   plugins: [react(), tailwindcss()],
   worker: { format: 'es' },
-  // MapLibre alone is larger than the default limit.
-  build: { chunkSizeWarningLimit: 2000 },
+  build: {
+    sourcemap: true,
+    // MapLibre alone is larger than the default limit.
+    chunkSizeWarningLimit: 2000,
+  },
 });

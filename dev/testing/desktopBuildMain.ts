@@ -10,7 +10,7 @@ await ensureDirectory(outputDirectory, async (outDir) => {
   await build({
     root: path.resolve(import.meta.dirname, '../../web'),
     logLevel: 'warn',
-    build: { outDir, emptyOutDir: false },
+    build: { outDir, emptyOutDir: false, sourcemap: false },
   });
 });
 process.stdout.write(outputDirectory);

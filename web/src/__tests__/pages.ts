@@ -56,7 +56,7 @@ async function resetPage(page: Page, origin: string, session?: Session): Promise
       .map((tab) => tab.close()),
   );
   await context.setOffline(false);
-  await page.unrouteAll();
+  await page.unrouteAll({ behavior: 'wait' });
   // This document is on the app's origin but does not run the app.
   await page.goto('/health');
   const devTools = await context.newCDPSession(page);

@@ -11,7 +11,7 @@ import { SAMPLE_GPX } from './sampleGpx';
 const { openApp, fetchRecords } = await startHarness();
 
 const PRO: TestAccountOptions = { plan: 'pro' };
-const PRO_BUTTON_NAMES = ['3D terrain', 'HuntWind', 'Import', 'Export'];
+const PRO_BUTTON_NAMES = ['3D terrain', 'HuntWind', 'Viewshed', 'Import', 'Export'];
 
 async function dropFile(page: Page, text: string): Promise<void> {
   const dataTransfer = await page.evaluateHandle((content) => {

@@ -1,6 +1,8 @@
 import type { Billing } from '@sidehill/core/account';
 import { type ApiClient, createApiClient } from '@sidehill/core/api';
 import type { Clock } from '@sidehill/core/clock';
+import { fetchBundleFile, getBundleFilePath } from '@sidehill/core/offline';
+import { createElevationSource, type ElevationSource } from '@sidehill/core/terrain';
 import { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand';
 import { type AccountServices, createAccountServices } from './accountServices';
@@ -16,6 +18,7 @@ export interface AppAdapters {
 export interface AppServices {
   clock: Clock;
   anonymousApi: ApiClient;
+  elevation: ElevationSource;
   queryClient: QueryClient;
   preferences: StoreApi<Preferences>;
   session: SessionService;
@@ -24,6 +27,7 @@ export interface AppServices {
 }
 
 export function createAppServices({ clock, createBilling }: AppAdapters): AppServices {
+  const anonymousApi = createApiClient({ baseUrl: location.origin });
   const session = createSessionService();
   const accountStore = createStore<{ account: AccountServices | null }>(() => ({ account: null }));
   // By default TanStack Query pauses while the browser is offline, which would block local saves.
@@ -51,7 +55,11 @@ export function createAppServices({ clock, createBilling }: AppAdapters): AppSer
 
   return {
     clock,
-    anonymousApi: createApiClient({ baseUrl: location.origin }),
+    anonymousApi,
+    // Tile requests carry no token, so that no log ties an account to a location.
+    elevation: createElevationSource((layer, tile) =>
+      fetchBundleFile(anonymousApi, getBundleFilePath(layer, tile)),
+    ),
     queryClient,
     preferences: createPreferencesStore(),
     session,

@@ -6,6 +6,7 @@ import {
   type RecordKey,
 } from '@sidehill/core/sync';
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import type { AccountDatabase, TrackGeometry } from './accountDatabase';
 import { readRows } from './recordStorage';
 
@@ -37,7 +38,16 @@ export function createRecordCache(database: AccountDatabase): RecordCache {
   }));
   const channel = new BroadcastChannel(database.name);
 
+  function isCached(row: LocalRecord): boolean {
+    return shallow(
+      store.getState().savedRecords.get(formatKey(getRecordKey(row)))?.record,
+      row.record,
+    );
+  }
+
   function applyRows(rows: LocalRecord[]): void {
+    // The server's acknowledgement rewrites a row without changing its record.
+    if (rows.every(isCached)) return;
     const savedRecords = new Map(store.getState().savedRecords);
     for (const { syncedUpdatedAt, ...change } of rows) {
       const key = formatKey(getRecordKey(change));

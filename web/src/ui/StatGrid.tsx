@@ -1,21 +1,35 @@
 import type { ReactNode } from 'react';
 
-interface StatGridProps {
-  /** A false entry is left out. */
-  stats: ({ label: string; value: string } | false)[];
+interface Stat {
+  label: string;
+  value: string;
 }
 
-export function StatGrid({ stats }: StatGridProps): ReactNode {
+/** Shows `stats` in two columns. A false entry is left out. */
+export function StatGrid({ stats }: { stats: (Stat | false)[] }): ReactNode {
   return (
     <dl className="grid grid-cols-2 gap-2 empty:hidden">
-      {stats
-        .filter((stat) => stat !== false)
-        .map(({ label, value }) => (
-          <div key={label} className="rounded-sm bg-subdued px-3 py-2 odd:last:col-span-2">
-            <dt className="text-xs text-secondary-text">{label}</dt>
-            <dd className="title text-2xl leading-7">{value}</dd>
-          </div>
-        ))}
+      {stats.map((stat) => stat && <StatTile key={stat.label} {...stat} />)}
     </dl>
+  );
+}
+
+/** Shows the values of `figures` in one row, with their keys as labels. */
+export function FigureRow({ figures }: { figures: Record<string, string> }): ReactNode {
+  return (
+    <dl className="flex gap-2 *:flex-auto">
+      {Object.entries(figures).map(([label, value]) => (
+        <StatTile key={label} label={label} value={value} />
+      ))}
+    </dl>
+  );
+}
+
+function StatTile({ label, value }: Stat): ReactNode {
+  return (
+    <div className="rounded-sm bg-subdued px-3 py-2 odd:last:col-span-2">
+      <dt className="text-xs text-secondary-text">{label}</dt>
+      <dd className="title text-2xl leading-7">{value}</dd>
+    </div>
   );
 }

@@ -1,11 +1,12 @@
 import type { Position } from '@sidehill/core/geodesy';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/Button';
-import { PositionSummary } from './PositionSummary';
+import { Coordinates } from '../map/Coordinates';
 import { PositionDot } from '../map/PositionDot';
 import { MAP_TOOLS } from '../shell/mapTools';
 import { Panel } from '../shell/Panel';
 import { useOpenTool } from '../shell/useOpenTool';
+import { TerrainFigures } from '../terrain/TerrainFigures';
 import { LandFacts } from './LandFacts';
 
 interface PointPanelProps {
@@ -28,7 +29,7 @@ export function PointPanel({ position, name = 'This spot' }: PointPanelProps): R
               key={tool.id}
               variant={index === 0 ? 'filled' : 'outlined'}
               icon={tool.icon}
-              className="flex-1"
+              className="flex-auto"
               onClick={() => openTool(tool, position)}
             >
               {tool.pointActionLabel}
@@ -38,7 +39,8 @@ export function PointPanel({ position, name = 'This spot' }: PointPanelProps): R
       }
     >
       <PositionDot position={position} />
-      <PositionSummary position={position} />
+      <Coordinates position={position} />
+      <TerrainFigures position={position} />
       <LandFacts position={position} />
     </Panel>
   );

@@ -17,7 +17,7 @@ interface DragHandleProps {
   position: Position;
   onMoveStart?: () => void;
   onMove: (position: Position) => void;
-  onMoveEnd?: () => void;
+  onMoveEnd?: (position: Position) => void;
   /** Called for a right click and for the Delete key. */
   onRemove?: () => void;
   children: ReactNode;
@@ -56,14 +56,14 @@ export function DragHandle({
       onClick={({ originalEvent }) => originalEvent.stopPropagation()}
       onDragStart={onMoveStart}
       onDrag={({ lngLat }) => onMove(fromLngLat(lngLat))}
-      onDragEnd={onMoveEnd}
+      onDragEnd={({ lngLat }) => onMoveEnd?.(fromLngLat(lngLat))}
     >
       <button
         type="button"
         aria-label={label}
         className="grid min-h-6 min-w-6 cursor-move place-items-center rounded-pill"
         onKeyDownCapture={handleKeyDown}
-        onKeyUp={({ key }) => key in ARROW_DIRECTIONS && onMoveEnd?.()}
+        onKeyUp={({ key }) => key in ARROW_DIRECTIONS && onMoveEnd?.(position)}
         onContextMenu={(event) => {
           event.preventDefault();
           onRemove?.();

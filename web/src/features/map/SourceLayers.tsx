@@ -1,5 +1,5 @@
 import type { RecordSource } from '@sidehill/core/recordLayers';
-import { Layer, type LayerProps, Source } from '@vis.gl/react-maplibre';
+import { Layer, Source } from '@vis.gl/react-maplibre';
 import type { GeoJSONSourceSpecification } from 'maplibre-gl';
 import type { ReactNode } from 'react';
 
@@ -8,17 +8,26 @@ interface SourceLayersProps {
   data: GeoJSONSourceSpecification['data'];
   /** Hidden layers stay on the map, which keeps their stacking order. */
   isVisible?: boolean;
+  /** The layer to draw below. Defaults to drawing on top. */
+  beforeId?: string;
 }
 
 /** Draws `data` with each of `sources`. */
-export function SourceLayers({ sources, data, isVisible = true }: SourceLayersProps): ReactNode {
+export function SourceLayers({
+  sources,
+  data,
+  isVisible = true,
+  beforeId,
+}: SourceLayersProps): ReactNode {
   const visibility = isVisible ? 'visible' : 'none';
   return sources.map(({ id, options, layers }) => (
     <Source key={id} id={id} type="geojson" data={data} {...options}>
       {layers.map((layer) => (
         <Layer
           key={layer.id}
-          {...({ ...layer, layout: { ...layer.layout, visibility } } as LayerProps)}
+          beforeId={beforeId}
+          {...layer}
+          layout={{ ...layer.layout, visibility }}
         />
       ))}
     </Source>

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useUnits } from '../../services/hooks';
 import { StatGrid } from '../../ui/StatGrid';
 import { LandFacts } from '../land/LandFacts';
-import { PositionSummary } from '../land/PositionSummary';
+import { Coordinates } from '../map/Coordinates';
 import { StoredPhoto } from '../photos/Photo';
+import { TerrainFigures } from '../terrain/TerrainFigures';
 
 export function MarkerDetails({ marker }: { marker: Marker }): ReactNode {
   const units = useUnits();
@@ -20,7 +21,8 @@ export function MarkerDetails({ marker }: { marker: Marker }): ReactNode {
     <>
       {photoId && <StoredPhoto photoId={photoId} />}
       <StatGrid stats={stats} />
-      <PositionSummary position={marker} />
+      <Coordinates position={marker} />
+      <TerrainFigures position={marker} />
       <LandFacts key={`${lat},${lon}`} position={marker} />
     </>
   );

@@ -4,7 +4,7 @@ import { useAccount } from '../../services/context';
 import { useUnits } from '../../services/hooks';
 import type { SavedRecord } from '../../storage/recordCache';
 import { Button } from '../../ui/Button';
-import { PositionSummary } from '../land/PositionSummary';
+import { Coordinates } from '../map/Coordinates';
 import { MarkerDetails } from '../markers/MarkerDetails';
 import { ShapeStats } from '../shapes/ShapeStats';
 import { Panel } from '../shell/Panel';
@@ -42,7 +42,7 @@ export function RecordPanel({ savedRecord }: { savedRecord: SavedRecord }): Reac
       {type === 'marker' && <MarkerDetails marker={record} />}
       {type === 'shape' && <ShapeStats geometry={record} />}
       {type === 'track' && <TrackDetails track={record} />}
-      {type === 'favorite' && <PositionSummary position={record} />}
+      {type === 'favorite' && <Coordinates position={record} />}
       {(type === 'marker' || type === 'favorite') && (
         <RecordPin savedRecord={savedRecord} position={record} />
       )}

@@ -18,7 +18,7 @@ export function RecordPin({ savedRecord, position }: RecordPinProps): ReactNode 
 
   async function saveMove(newPosition: Position): Promise<void> {
     await undoHistory.applyChange(createMove(savedRecord, newPosition));
-    setDraggedPosition((current) => (current === newPosition ? null : current));
+    setDraggedPosition(null);
   }
 
   return (
@@ -26,7 +26,7 @@ export function RecordPin({ savedRecord, position }: RecordPinProps): ReactNode 
       label={`Move ${savedRecord.record.name}`}
       position={draggedPosition ?? position}
       onMove={setDraggedPosition}
-      onMoveEnd={() => draggedPosition && void saveMove(draggedPosition)}
+      onMoveEnd={(newPosition) => void saveMove(newPosition)}
     >
       <span className="selected-pin">
         <RecordBadge savedRecord={savedRecord} />

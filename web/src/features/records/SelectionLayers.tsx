@@ -10,6 +10,7 @@ import { useThemeName } from '../../ui/useThemeName';
 import { buildStoredTrackFeatures } from '../tracks/trackFeatures';
 import { filterRecordsOfType, useSelectedRecords, useTrackGeometries } from './hooks';
 
+export const LOWEST_RECORD_LAYER_ID = 'selection-edge';
 const LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 /** Draws a halo below each selected record. */
@@ -31,7 +32,7 @@ export function SelectionLayers(): ReactNode {
   return (
     <Source id="selection" type="geojson" data={data}>
       <Layer
-        id="selection-edge"
+        id={LOWEST_RECORD_LAYER_ID}
         type="line"
         layout={LINE_LAYOUT}
         paint={{ 'line-color': accent, 'line-width': 14 }}

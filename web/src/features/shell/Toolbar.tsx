@@ -11,7 +11,7 @@ import { useShortcut } from './useShortcut';
 /** Centred on the map, unless that would put it below an open panel. */
 export function Toolbar(): ReactNode {
   return (
-    <div className="pointer-events-none absolute inset-x-3 bottom-9 grid grid-cols-[1fr_auto_1fr] @3xl:grid-cols-[minmax(348px,1fr)_auto_1fr]">
+    <div className="pointer-events-none absolute inset-x-3 bottom-9 grid grid-cols-[1fr_auto_1fr] @4xl:grid-cols-[minmax(348px,1fr)_auto_1fr]">
       <div
         role="group"
         aria-label="Map tools"

@@ -36,7 +36,7 @@ export function Workspace(): ReactNode {
         <main className="@container relative min-w-0 flex-1">
           <MapView>
             <RecordLayers />
-            <div className="pointer-events-none absolute top-3 bottom-26 left-3 z-10 flex w-84 flex-col gap-2 *:pointer-events-auto @3xl:bottom-9">
+            <div className="pointer-events-none absolute top-3 bottom-26 left-3 z-10 flex w-84 flex-col gap-2 *:pointer-events-auto @4xl:bottom-9">
               <SearchBox leadingButton={<SidebarToggle />} />
               <ActivePanel />
             </div>

@@ -22,6 +22,7 @@ export function RecordList({ rows }: { rows: SavedRecord[] }): ReactNode {
   const listId = useId();
   const selectedKeys = useSelectedKeys();
   const { activeIndex, activateRow, selectRow, selectAll } = useListSelection(rows);
+  // eslint-disable-next-line react-hooks/incompatible-library -- the build does not use React Compiler
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => listRef.current,
