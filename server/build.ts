@@ -9,6 +9,7 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  sourcemap: true,
   plugins: [
     {
       name: 'external-packages',
