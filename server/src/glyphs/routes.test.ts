@@ -1,10 +1,9 @@
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
-import { createErrorHandler } from '../http/errors';
 import { GLYPH_BYTE_COUNT } from './glyphRanges';
 import { createGlyphRoutes } from './routes';
 
-const router = createGlyphRoutes().onError(createErrorHandler(console));
+const router = createGlyphRoutes().onError(({ status }) => new Response(null, { status }));
 
 function requestAllRanges() {
   return Promise.all(
