@@ -26,6 +26,7 @@ function listGeometries(role: OverlayRole, overrides: Partial<WindOverlayInput> 
   const { features } = createWindOverlay({
     stored: { snapshots: [], grids: [createGrid([...repeatWind(270, 1), ...repeatWind(0, 1)])] },
     viewport: [-110.02, 44.98, -109.98, 45.02],
+    targetArrowCount: 45,
     hourStartMs: getTimeMs(0),
     ...overrides,
   });

@@ -23,7 +23,6 @@ import {
 import { canRequestViewportGrid, findStoredForecast, type StoredWeather } from '../weather';
 import { MAX_GOOD_WIND_KPH, reverseBearingDeg, type StandHour } from './goodHours';
 
-const TARGET_ARROW_COUNT = 45;
 /** Arrow length as a share of the arrow spacing: in a calm, and from 25 km/h up. */
 const MIN_ARROW_SCALE = 0.2;
 const MAX_ARROW_SCALE = 0.55;
@@ -44,6 +43,8 @@ export type OverlayRole = OverlayProperties['role'];
 export interface WindOverlayInput {
   stored: StoredWeather;
   viewport: BoundingBox | null;
+  /** The viewport holds between half and twice this many arrows. */
+  targetArrowCount: number;
   hourStartMs: number;
   /** The selected stand, and its forecast for `hourStartMs`. */
   stand?: Marker;
@@ -54,6 +55,7 @@ export interface WindOverlayInput {
 export function createWindOverlay({
   stored,
   viewport,
+  targetArrowCount,
   hourStartMs,
   stand,
   standHour,
@@ -61,7 +63,7 @@ export function createWindOverlay({
   return {
     type: 'FeatureCollection',
     features: [
-      ...(viewport ? createWindArrows(stored, viewport, hourStartMs) : []),
+      ...(viewport ? createWindArrows(stored, viewport, targetArrowCount, hourStartMs) : []),
       ...(stand && standHour ? createScentAreas(stand, standHour) : []),
       ...(stand ? createApproachArrows(stand) : []),
     ],
@@ -72,10 +74,11 @@ export function createWindOverlay({
 function createWindArrows(
   stored: StoredWeather,
   viewport: BoundingBox,
+  targetCount: number,
   hourStartMs: number,
 ): OverlayFeature[] {
   if (!canRequestViewportGrid(viewport)) return [];
-  const tiles = iterateTiles(getTileRange(viewport, chooseArrowZoom(viewport)));
+  const tiles = iterateTiles(getTileRange(viewport, chooseArrowZoom(viewport, targetCount)));
   return [...tiles].map(getTileBounds).flatMap(([west, south, east, north]) => {
     const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
     const wind = findStoredForecast(stored, center, hourStartMs, 1)?.hours[0];
@@ -88,12 +91,12 @@ function createWindArrows(
   });
 }
 
-function chooseArrowZoom([west, south, east, north]: BoundingBox): number {
+function chooseArrowZoom([west, south, east, north]: BoundingBox, targetCount: number): number {
   const worldShare =
     (projectLongitude(east) - projectLongitude(west)) *
     (projectLatitude(south) - projectLatitude(north));
   // A map that has not been laid out yet reports a viewport without area.
-  return worldShare > 0 ? Math.round(Math.log2(TARGET_ARROW_COUNT / worldShare) / 2) : 0;
+  return worldShare > 0 ? Math.round(Math.log2(targetCount / worldShare) / 2) : 0;
 }
 
 /** Returns the downwind cone, and in light wind a circle too, since scent may drift any way. */

@@ -14,6 +14,8 @@ import { useColors } from '@/lib/theme/useTheme';
 import { useRefresh } from '@/lib/weather/useRefresh';
 import { useStoredWeather } from '@/lib/weather/useStoredWeather';
 
+const TARGET_ARROW_COUNT = 45;
+
 export function HuntWindLayers({ mode }: ModeProps<'huntWind'>): ReactNode {
   const { weather } = useAccount();
   const colors = useColors();
@@ -25,7 +27,14 @@ export function HuntWindLayers({ mode }: ModeProps<'huntWind'>): ReactNode {
   const data = useMemo(
     () =>
       JSON.stringify(
-        createWindOverlay({ stored, viewport, hourStartMs, stand: plan?.stand, standHour }),
+        createWindOverlay({
+          stored,
+          viewport,
+          targetArrowCount: TARGET_ARROW_COUNT,
+          hourStartMs,
+          stand: plan?.stand,
+          standHour,
+        }),
       ),
     [stored, viewport, hourStartMs, plan, standHour],
   );

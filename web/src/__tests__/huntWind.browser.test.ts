@@ -1,3 +1,4 @@
+import { prepareDemoRegion } from '@sidehill/dev/demo/prepareDemoRegion';
 import { createFakeClock } from '@sidehill/dev/testing/fakeClock';
 import { buildMarker } from '@sidehill/dev/testing/recordFixtures';
 import { beforeAll, it } from 'vitest';
@@ -9,7 +10,11 @@ const NOW_MS = Date.parse('2027-10-10T19:05:00Z');
 const WEST_STAND = buildMarker({ name: 'Saddle', approachBearingDeg: 90 });
 const NORTH_STAND = buildMarker({ name: 'Wallow', lat: 45.1, approachBearingDeg: 180 });
 
-const { server, openApp, fetchRecords } = await startHarness({ clock: createFakeClock(NOW_MS) });
+const { mapDataDirectory } = await prepareDemoRegion({ size: 'test' });
+const { server, openApp, fetchRecords } = await startHarness({
+  clock: createFakeClock(NOW_MS),
+  mapDataDirectory,
+});
 
 // West wind until 20:00, then north wind.
 beforeAll(() => {
@@ -77,6 +82,14 @@ it('answers from the cache after a reload when the forecast cannot be fetched', 
   await openTool(page, 'HuntWind');
 
   await expect(page.getByText('Forecast updated 3 h ago')).toBeVisible();
+});
+
+it('estimates that air drains downhill at night', async () => {
+  const { page } = await openHuntWind();
+
+  await page.getByRole('slider', { name: 'Hours ahead' }).fill('12');
+
+  await expect(page.getByText(/drains downhill/)).toBeVisible();
 });
 
 it('has no accessibility violations', async () => {

@@ -23,6 +23,7 @@ import { HourSlider } from './HourSlider';
 import { StandComparison } from './StandComparison';
 import { StandDetails } from './StandDetails';
 import { StandSelect } from './StandSelect';
+import { ThermalSummary } from './Thermals';
 import { WindOverlay } from './WindOverlay';
 
 export function HuntWind(): ReactNode {
@@ -97,6 +98,7 @@ export function HuntWind(): ReactNode {
         />
         <StandSelect markers={markers} selectedStand={plan?.stand} onSelect={showStand} />
         {plan && <StandDetails plan={plan} nowMs={nowMs} onSelectHour={selectHour} />}
+        {plan && <ThermalSummary stand={plan.stand} hourStartMs={hourStartMs} />}
       </Panel>
     </>
   );

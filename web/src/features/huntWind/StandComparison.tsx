@@ -43,10 +43,11 @@ function ComparisonCard({ plans, ...gridProps }: StandComparisonProps): ReactNod
   const units = useUnits();
   const colors = THEME_COLORS[useThemeName()];
   const [sitName, setSitName] = useState<SitName>('morning');
+  // At full opacity, Chromium without a GPU leaves a hole in the map that mirrors the sticky column.
   return (
     <section
       aria-label="Compare stands"
-      className="surface absolute right-18 bottom-26 left-90 z-10 flex max-h-[42%] min-w-80 flex-col overflow-hidden"
+      className="surface absolute right-18 bottom-26 left-90 z-10 flex max-h-[42%] min-w-80 flex-col overflow-hidden opacity-99"
     >
       <header className="flex flex-wrap items-center gap-x-4 gap-y-1 p-2 text-xs text-secondary-text">
         <SegmentedControl

@@ -15,6 +15,7 @@ import { useUnits } from '../../services/hooks';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { ScentRiskWarning } from './Thermals';
 
 const DIRECTION_OPTIONS = Object.fromEntries(GAME_DIRECTIONS.map(({ label }) => [label, label]));
 
@@ -74,6 +75,7 @@ function GoodHours({ plan, nowMs, onSelectHour }: StandDetailsProps): ReactNode 
               {formatPeriodTimes(period, nowMs)}
             </span>
             {formatPeriodWind(period, units)}
+            <ScentRiskWarning stand={plan.stand} startMs={period.startMs} endMs={period.endMs} />
           </span>
         </button>
       ))}

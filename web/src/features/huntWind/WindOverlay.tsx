@@ -9,12 +9,17 @@ import { Layer, Source } from '@vis.gl/react-maplibre';
 import type { ReactNode } from 'react';
 import { useThemeName } from '../../ui/useThemeName';
 
+const TARGET_ARROW_COUNT = 130;
 const LOWEST_RECORD_LAYER_ID = 'shapes-fill';
 
-export function WindOverlay(input: WindOverlayInput): ReactNode {
+export function WindOverlay(input: Omit<WindOverlayInput, 'targetArrowCount'>): ReactNode {
   const layers = createWindOverlayLayers(THEME_COLORS[useThemeName()]);
   return (
-    <Source id={WIND_OVERLAY_SOURCE_ID} type="geojson" data={createWindOverlay(input)}>
+    <Source
+      id={WIND_OVERLAY_SOURCE_ID}
+      type="geojson"
+      data={createWindOverlay({ ...input, targetArrowCount: TARGET_ARROW_COUNT })}
+    >
       {layers.map((layer) => (
         <Layer key={layer.id} beforeId={LOWEST_RECORD_LAYER_ID} {...layer} />
       ))}
