@@ -29,7 +29,7 @@ export async function loadLineOfSight(
 }
 
 /** Returns whether the end of a straight `profile` is visible from `eyeHeightM` above its start. */
-export function calculateLineOfSight(profile: ElevationSample[], eyeHeightM: number): LineOfSight {
+function calculateLineOfSight(profile: ElevationSample[], eyeHeightM: number): LineOfSight {
   const eyeElevationM = profile[0]!.altM + eyeHeightM;
   const getHeightM = ({ altM, distanceM }: ElevationSample): number =>
     altM - eyeElevationM - CURVATURE_DROP_PER_M2 * distanceM ** 2;

@@ -84,6 +84,7 @@ export async function openAccountServices(
   const recorder = createRecorderService({ ...context, records, trackSummaries });
   const measure = createMeasureService(map);
   const navigation = createNavigationService(context, map);
+  await navigation.restoreTarget();
   const offlineAreas = createOfflineAreaService(context, profile);
   const share = await loadShareService(context, profile);
   const peers = await loadPeerService(context, { navigation, profile, share });
