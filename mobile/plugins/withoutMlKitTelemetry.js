@@ -10,8 +10,11 @@ module.exports = function withoutMlKitTelemetry(config) {
   return withAndroidManifest(config, (modConfig) => {
     const manifest = AndroidConfig.Manifest.ensureToolsAvailable(modConfig.modResults);
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
+    const otherServices = (application.service ?? []).filter(
+      (service) => service.$['android:name'] !== SERVICE_NAME,
+    );
     application.service = [
-      ...(application.service ?? []),
+      ...otherServices,
       { $: { 'android:name': SERVICE_NAME, 'tools:node': 'remove' } },
     ];
     return modConfig;

@@ -1,0 +1,1 @@
+module.exports = require('@sidehill/mobile/createMetroConfig.js')(__dirname);
