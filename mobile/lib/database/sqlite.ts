@@ -1,7 +1,11 @@
 import { deleteDatabaseSync, openDatabaseSync, type SQLiteDatabase } from 'expo-sqlite';
+import { createDrizzleClient } from './drizzleClient';
 
 export interface Sqlite {
-  /** Returns the process's one connection to the database `name`, which is created if absent. */
+  /**
+   * Returns the process's one connection to the database `name`, which is created if absent. It has
+   * only `execSync` and the methods that Drizzle calls.
+   */
   openDatabase(name: string): SQLiteDatabase;
   deleteDatabase(name: string): void;
 }
@@ -12,7 +16,7 @@ export function createNativeSqlite(): Sqlite {
     openDatabase(name) {
       const connection = connections.get(name) ?? openDatabaseSync(name);
       connections.set(name, connection);
-      return connection;
+      return createDrizzleClient(connection);
     },
     deleteDatabase(name) {
       connections.get(name)?.closeSync();
