@@ -36,6 +36,14 @@ describe('the map', () => {
     await expect(getPanel(page, 'This spot')).toContainText('45.00000, -110.00000');
   });
 
+  it('leads back to the coverage from a view that has no map data', async () => {
+    const { page } = await openApp({ path: BLANK_PATH });
+
+    await clickButton(page, "Show what's mapped");
+
+    await expect(page).toHaveURL(/\/45\/-110$/);
+  });
+
   it('loads all three styles from its own host only', async () => {
     const page = await createPage({ session: await server.createAccount() });
     const urls: URL[] = [];

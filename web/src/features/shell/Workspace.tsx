@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '../../services/context';
 import { FailureScreen } from '../../ui/FailureScreen';
 import { Toasts } from '../../ui/Toasts';
+import { CoverageNotice } from '../map/CoverageNotice';
 import { MapControls } from '../map/MapControls';
 import { MapStatusBar } from '../map/MapStatusBar';
 import { MapView } from '../map/MapView';
@@ -42,6 +43,7 @@ export function Workspace(): ReactNode {
             </div>
             <Toolbar />
             <MapControls />
+            <CoverageNotice />
             <MapStatusBar />
           </MapView>
         </main>
