@@ -65,6 +65,19 @@ describe('choosing runs', () => {
     expect(snapshot.hourly).toHaveLength(168);
   });
 
+  it('finds a GFS run under the file names of version 17', async () => {
+    noaa.publishRun('gfs', '2027-10-10T12:00Z', 0);
+    for (const suffix of ['', '.idx']) {
+      const oldPath = `/gfs.20271010/12/atmos/gfs.t12z.pgrb2.0p25.f000${suffix}`;
+      const newPath = `/gfs.20271010/12/products/atmos/grib2/0p25/gfs.t12z.pres_a.0p25.f000.grib2${suffix}`;
+      noaa.files.set(newPath, noaa.files.get(oldPath)!).delete(oldPath);
+    }
+
+    const { storedRuns } = await runUpdate([{ ...GFS, listForecastHours: () => [0] }]);
+
+    expect(storedRuns.map(formatRunName)).toEqual(['GFS run 2027-10-10T12:00Z']);
+  });
+
   it('stores the newest 48-hour and the newest 18-hour HRRR run', async () => {
     for (const hour of ['06', '12', '14', '15']) noaa.publishRun('hrrr', `2027-10-10T${hour}:00Z`);
     noaa.publishRun('hrrr', '2027-10-10T16:00Z', 17);

@@ -94,21 +94,25 @@ function listRecentCycles(intervalHours: number, nowMs: number): Date[] {
   );
 }
 
-/** Returns null unless every step of the run at `issuedAt` is published. */
+/** Returns null unless every step of the run at `issuedAt` is published in one layout. */
 async function findPublishedSteps(
   { model, baseUrl }: ForecastSource,
   issuedAt: Date,
   policy: DownloadPolicy,
 ): Promise<PublishedStep[] | null> {
-  const steps: PublishedStep[] = [];
-  // Starting from the last step, a run that is still being published costs one request.
-  for (const forecastHour of model.listForecastHours(issuedAt).toReversed()) {
-    const fileUrl = `${baseUrl}/${model.getFilePath(issuedAt, forecastHour)}`;
-    const ranges = await downloadIndex(fileUrl, policy);
-    if (!includesWind(ranges.map(({ parameter }) => parameter))) return null;
-    steps.unshift({ forecastHour, fileUrl, ranges });
+  const forecastHours = model.listForecastHours(issuedAt);
+  for (const getFilePath of model.layouts) {
+    const steps: PublishedStep[] = [];
+    // Starting from the last step, a run that is still being published costs one request a layout.
+    for (const forecastHour of forecastHours.toReversed()) {
+      const fileUrl = `${baseUrl}/${getFilePath(issuedAt, forecastHour)}`;
+      const ranges = await downloadIndex(fileUrl, policy);
+      if (!includesWind(ranges.map(({ parameter }) => parameter))) break;
+      steps.unshift({ forecastHour, fileUrl, ranges });
+    }
+    if (steps.length === forecastHours.length) return steps;
   }
-  return steps;
+  return null;
 }
 
 async function* downloadSteps(

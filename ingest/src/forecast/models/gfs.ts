@@ -13,9 +13,20 @@ export const GFS: ForecastModel = {
   cycleIntervalsHours: [6],
   listForecastHours: () =>
     listHoursThrough(LAST_LOADED_STEP).filter((hour) => hour <= LAST_HOURLY_STEP || hour % 3 === 0),
-  getFilePath(issuedAt, forecastHour) {
-    const { date, hour } = formatCycle(issuedAt);
-    const step = String(forecastHour).padStart(3, '0');
-    return `gfs.${date}/${hour}/atmos/gfs.t${hour}z.pgrb2.0p25.f${step}`;
-  },
+  layouts: [getVersion16Path, getVersion17Path],
 };
+
+function getVersion16Path(issuedAt: Date, forecastHour: number): string {
+  const { date, hour } = formatCycle(issuedAt);
+  return `gfs.${date}/${hour}/atmos/gfs.t${hour}z.pgrb2.0p25.${formatStep(forecastHour)}`;
+}
+
+function getVersion17Path(issuedAt: Date, forecastHour: number): string {
+  const { date, hour } = formatCycle(issuedAt);
+  const directory = `gfs.${date}/${hour}/products/atmos/grib2/0p25`;
+  return `${directory}/gfs.t${hour}z.pres_a.0p25.${formatStep(forecastHour)}.grib2`;
+}
+
+function formatStep(forecastHour: number): string {
+  return `f${String(forecastHour).padStart(3, '0')}`;
+}

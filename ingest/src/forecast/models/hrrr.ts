@@ -13,9 +13,11 @@ export const HRRR: ForecastModel = {
   cycleIntervalsHours: [EXTENDED_CYCLE_INTERVAL_HOURS, 1],
   listForecastHours: (issuedAt) =>
     listHoursThrough(issuedAt.getUTCHours() % EXTENDED_CYCLE_INTERVAL_HOURS === 0 ? 48 : 18),
-  getFilePath(issuedAt, forecastHour) {
-    const { date, hour } = formatCycle(issuedAt);
-    const step = String(forecastHour).padStart(2, '0');
-    return `hrrr.${date}/conus/hrrr.t${hour}z.wrfsfcf${step}.grib2`;
-  },
+  layouts: [getSurfaceFilePath],
 };
+
+function getSurfaceFilePath(issuedAt: Date, forecastHour: number): string {
+  const { date, hour } = formatCycle(issuedAt);
+  const step = String(forecastHour).padStart(2, '0');
+  return `hrrr.${date}/conus/hrrr.t${hour}z.wrfsfcf${step}.grib2`;
+}

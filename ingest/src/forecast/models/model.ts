@@ -1,5 +1,8 @@
 import type { ForecastRun } from '@sidehill/db/forecasts/runs';
 
+/** Returns the path of a step's file, relative to the source URL. */
+export type FileLayout = (issuedAt: Date, forecastHour: number) => string;
+
 /** How to recognize a model's GRIB2 messages, and where NOAA publishes them. */
 export interface ForecastModel {
   name: string;
@@ -10,8 +13,8 @@ export interface ForecastModel {
   cycleIntervalsHours: number[];
   /** Returns the steps to load of the run at `issuedAt`, in ascending order. */
   listForecastHours(issuedAt: Date): number[];
-  /** Returns the path of a step's file, relative to the source URL. */
-  getFilePath(issuedAt: Date, forecastHour: number): string;
+  /** The directory layouts in which a run may be published. They are tried in order. */
+  layouts: FileLayout[];
 }
 
 export function createForecastRun(model: ForecastModel, issuedAt: Date): ForecastRun {
