@@ -34,8 +34,11 @@ async function launchInHuntWind(markers = [], accountOptions = { plan: 'pro' }) 
 }
 
 describe('HuntWind', () => {
-  it('offers the upgrade to a free user', async () => {
-    await launchInHuntWind([], { plan: 'free' });
+  it.each([
+    ['a free', { plan: 'free' }],
+    ['an expired', { plan: 'pro', proExpiresAt: '2020-01-01T00:00:00Z' }],
+  ])('offers the upgrade to %s account', async (_name, accountOptions) => {
+    await launchInHuntWind([], accountOptions);
 
     expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
     expect(screen.queryByLabelText('Hours ahead')).toBeNull();

@@ -122,6 +122,16 @@ describe('location permission', () => {
     },
   );
 
+  it('reports that location services were switched off while the Map was open', async () => {
+    const phone = await launchPhone(server);
+    await phone.moveTo(HOME);
+
+    phone.device.locationProvider.areServicesEnabled = false;
+    await phone.advanceTime(20_000);
+
+    expect(await screen.findByText('Location is switched off on this phone')).toBeOnTheScreen();
+  });
+
   it('reports that location services are switched off', async () => {
     await launchWithLocation({ areServicesEnabled: false });
 

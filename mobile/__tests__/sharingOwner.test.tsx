@@ -146,6 +146,16 @@ describe('publishing', () => {
     expect(countPositionRequests(owner)).toBe(0);
   });
 
+  it('continues after a fix that is stamped in the future', async () => {
+    const { owner, viewer } = await startSharing();
+    await owner.moveTo({ lat: 45.1, lon: -110, timeMs: owner.device.clock.getNowMs() + HOUR_MS });
+
+    await moveAfter(owner, 1000, { lat: 45.2, lon: -110 });
+    await owner.advanceTime(15_000);
+
+    await waitForLatitudes(viewer, [45.2]);
+  });
+
   it('resumes without a sign-out after a background launch could not read the token', async () => {
     const { owner, viewer } = await startSharing();
     owner.terminateApp();

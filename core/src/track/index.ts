@@ -1,3 +1,4 @@
+export * from './clockAlignment';
 export * from './elevationProfile';
 export * from './fixFilter';
 export * from './outline';

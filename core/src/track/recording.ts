@@ -10,7 +10,7 @@ import {
 import { accumulatePoint, EMPTY_TRACK_ACCUMULATOR, type TrackAccumulator } from './statistics';
 import { EMPTY_TRACK_SUMMARY, extendTrackSummary, type TrackSummary } from './summary';
 
-/** Allows for a phone clock that is ahead of the receiver's. */
+/** Allows for a small difference between the phone's clock and the receiver's. */
 const CLOCK_TOLERANCE_MS = 30_000;
 /** Recent points are merged into the summary after this many. */
 const SUMMARY_INTERVAL_POINT_COUNT = 250;
@@ -58,15 +58,16 @@ export function changeRecordingState(
 export function recordFixes(
   recording: Recording,
   fixes: readonly GpsFix[],
+  nowMs: number,
 ): { recording: Recording; points: TrackPoint[] } {
   const points: TrackPoint[] = [];
   if (recording.state === 'paused') return { recording, points };
 
   // The system delivers its cached position first, which can be from before the start or a pause.
-  const earliestMs = recording.stateChangedAtMs - CLOCK_TOLERANCE_MS;
+  const earliestMs = Math.min(recording.stateChangedAtMs, nowMs) - CLOCK_TOLERANCE_MS;
   let current = recording;
   for (const fix of fixes.filter(({ timeMs }) => timeMs >= earliestMs)) {
-    const { filter, point } = filterFix(current.filter, fix);
+    const { filter, point } = filterFix(discardFutureFix(current.filter, fix, nowMs), fix);
     current = { ...(point ? appendPoint(current, point) : current), filter };
     if (point) points.push(point);
   }
@@ -96,6 +97,12 @@ export function getTrackFields(
     startedAt: new Date(recording.startedAtMs).toISOString(),
     endedAt: new Date(getRecordingEndMs(recording, nowMs)).toISOString(),
   };
+}
+
+/** After a wrong timestamp or a clock that was set back, `lastFix` would block every later fix. */
+function discardFutureFix(filter: FixFilter, nextFix: GpsFix, nowMs: number): FixFilter {
+  const latestMs = Math.max(nextFix.timeMs, nowMs) + CLOCK_TOLERANCE_MS;
+  return filter.lastFix && filter.lastFix.timeMs > latestMs ? startNextSegment(filter) : filter;
 }
 
 function appendPoint(recording: Recording, point: TrackPoint): Recording {

@@ -25,9 +25,8 @@ export function createFakeLocationProvider(): FakeLocationProvider {
       if (fake.permission === 'undetermined') fake.permission = fake.dialogAnswer;
       return fake.getPermission();
     },
+    hasServicesEnabled: () => Promise.resolve(fake.areServicesEnabled),
     watchPosition(listener) {
-      if (!fake.areServicesEnabled)
-        return Promise.reject(new Error('Location services are disabled'));
       listeners.add(listener);
       if (cachedLocation) listener(cachedLocation);
       return Promise.resolve(() => listeners.delete(listener));

@@ -8,6 +8,7 @@ import type {
 export interface FakeLocationUpdates extends LocationUpdates {
   /** The user's answer to a request for the "always" permission. */
   isBackgroundAllowed: boolean;
+  areServicesEnabled: boolean;
   /** Null while stopped. Like the system's task, it outlives the services that started it. */
   activeOptions: LocationUpdateOptions | null;
   /** Delivers `fixes` as one batch if updates are running. */
@@ -19,6 +20,7 @@ export function createFakeLocationUpdates(): FakeLocationUpdates {
 
   const fake: FakeLocationUpdates = {
     isBackgroundAllowed: true,
+    areServicesEnabled: true,
     activeOptions: null,
     hasBackgroundPermission: () => Promise.resolve(fake.isBackgroundAllowed),
     requestBackgroundPermission: () => Promise.resolve(),
@@ -26,6 +28,8 @@ export function createFakeLocationUpdates(): FakeLocationUpdates {
       listener = newListener;
     },
     startUpdates(options) {
+      if (!fake.areServicesEnabled)
+        return Promise.reject(new Error('Location services are disabled'));
       fake.activeOptions = options;
       return Promise.resolve();
     },

@@ -1,9 +1,13 @@
-import type { GpsFix } from '@sidehill/core/track';
+import type { CancelTimer, Clock } from '@sidehill/core/clock';
+import { createClockAligner, type GpsFix } from '@sidehill/core/track';
 import { createStore } from 'zustand/vanilla';
 import type { AppActivity } from '@/lib/device/appActivity';
 import type { ReadonlyStore, Unsubscribe } from '@/lib/services/store';
 import type { FixListener, LocationUpdates } from './locationUpdates';
 import type { ServiceNotification } from './serviceNotification';
+
+/** Switching location on in Android's quick settings sends the app no event. */
+const RETRY_DELAY_MS = 10_000;
 
 const NOTIFICATION_TITLES = { tracking: 'Recording your track', sharing: 'Sharing your position' };
 
@@ -32,29 +36,38 @@ export interface BackgroundLocationService {
 
 export interface BackgroundLocationAdapters {
   appActivity: AppActivity;
+  clock: Clock;
   locationUpdates: LocationUpdates;
   serviceNotification: ServiceNotification;
 }
 
 /** @param waitForAccount resolves once the stored account has restored its consumers. */
 export function createBackgroundLocationService(
-  { appActivity, locationUpdates, serviceNotification }: BackgroundLocationAdapters,
+  { appActivity, clock, locationUpdates, serviceNotification }: BackgroundLocationAdapters,
   waitForAccount: () => Promise<void>,
 ): BackgroundLocationService {
   const store = createStore<BackgroundLocationState>(() => ({ delivery: 'stopped' }));
   const consumers = new Map<LocationPurpose, LocationConsumer>();
+  const alignFixes = createClockAligner();
+  let cancelRetry: CancelTimer | undefined;
   let isNotificationShown = false;
   let lastUpdate = Promise.resolve();
 
   /** Applies the consumers' needs one update at a time, so that a stop cannot overtake a start. */
   function enqueueUpdate(): Promise<void> {
-    lastUpdate = lastUpdate
-      .then(() => (consumers.size > 0 ? startDelivery() : stopDelivery()))
-      .catch((error: unknown) => {
-        console.warn('Failed to change location updates', error);
-        store.setState({ delivery: 'failed' });
-      });
+    lastUpdate = lastUpdate.then(updateDelivery);
     return lastUpdate;
+  }
+
+  async function updateDelivery(): Promise<void> {
+    cancelRetry?.();
+    try {
+      await (consumers.size > 0 ? startDelivery() : stopDelivery());
+    } catch (error) {
+      console.warn('Failed to change location updates', error);
+      store.setState({ delivery: 'failed' });
+      cancelRetry = clock.startTimer(() => void enqueueUpdate(), RETRY_DELAY_MS);
+    }
   }
 
   async function startDelivery(): Promise<void> {
@@ -81,7 +94,8 @@ export function createBackgroundLocationService(
     // The task outlives the process, so it can be running with nothing left to serve.
     if (consumers.size === 0) return enqueueUpdate();
     const sortedFixes = [...fixes].sort((left, right) => left.timeMs - right.timeMs);
-    await Promise.all([...consumers.values()].map(async ({ onFixes }) => onFixes(sortedFixes)));
+    const alignedFixes = alignFixes(sortedFixes, clock.getNowMs());
+    await Promise.all([...consumers.values()].map(async ({ onFixes }) => onFixes(alignedFixes)));
   }
 
   locationUpdates.setListener(handleFixes);

@@ -6,6 +6,7 @@ import { createNativeLocationUpdates } from './locationUpdates';
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
+  hasServicesEnabledAsync: jest.fn(async () => true),
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
@@ -63,6 +64,12 @@ describe('native location updates', () => {
     const fix = await receiveFix(true, { accuracy: -1, speed: -1, heading: -1 });
 
     expect(fix).toMatchObject({ accuracyM: Infinity, speedMps: null, courseDeg: null });
+  });
+
+  it('does not start while location is switched off', async () => {
+    Location.hasServicesEnabledAsync.mockResolvedValueOnce(false);
+
+    await expect(receiveFix(true, {})).rejects.toThrow('Location services are disabled');
   });
 
   it('does not let iOS pause the task', async () => {

@@ -22,7 +22,7 @@ export interface LocationUpdates {
   requestBackgroundPermission(): Promise<void>;
   /** Call it while the bundle loads: the system can launch the app only to deliver fixes. */
   setListener(listener: FixListener): void;
-  /** Replaces the options of updates that are already running. */
+  /** Replaces the options of updates that are already running. Rejects if location is switched off. */
   startUpdates(options: LocationUpdateOptions): Promise<void>;
   /** Also stops updates that an earlier process started. */
   stopUpdates(): Promise<void>;
@@ -79,8 +79,13 @@ export function createNativeLocationUpdates(): LocationUpdates {
     setListener(newListener) {
       listener = newListener;
     },
-    startUpdates: ({ isBackground, intervalMs }) =>
-      isBackground ? startTask(intervalMs) : startWatch(intervalMs),
+    async startUpdates({ isBackground, intervalMs }) {
+      // Android would register the task, and not start it when location is switched on.
+      if (!(await Location.hasServicesEnabledAsync())) {
+        throw new Error('Location services are disabled');
+      }
+      await (isBackground ? startTask(intervalMs) : startWatch(intervalMs));
+    },
     stopUpdates,
   };
 }

@@ -7,7 +7,9 @@ export interface LocationProvider {
   getPermission(): Promise<LocationPermission>;
   /** Shows the system dialog, unless the user has refused for good. */
   requestPermission(): Promise<LocationPermission>;
-  /** Reports raw fixes in the foreground. Rejects if location services are off. */
+  /** Resolves with false while location is switched off for the whole phone. */
+  hasServicesEnabled(): Promise<boolean>;
+  /** Reports raw fixes in the foreground. With location switched off, it succeeds and reports none. */
   watchPosition(listener: (location: Location.LocationObject) => void): Promise<Unsubscribe>;
 }
 
@@ -15,6 +17,7 @@ export interface LocationProvider {
 export const nativeLocationProvider: LocationProvider = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  hasServicesEnabled: () => Location.hasServicesEnabledAsync(),
   async watchPosition(listener) {
     const subscription = await Location.watchPositionAsync(
       {

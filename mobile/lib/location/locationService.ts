@@ -1,5 +1,5 @@
 import type { CancelTimer } from '@sidehill/core/clock';
-import type { GpsFix } from '@sidehill/core/track';
+import { createClockAligner, type GpsFix } from '@sidehill/core/track';
 import type { LocationObject } from 'expo-location';
 import { createStore } from 'zustand/vanilla';
 import { convertLocation } from '@/lib/backgroundLocation/convertLocation';
@@ -12,7 +12,7 @@ const FIX_TIMEOUT_MS = 30_000;
 
 export interface LocationState {
   permission: LocationPermission;
-  /** True if the phone refused to start the GPS, as it does with location services off. */
+  /** True if location is switched off, or the phone refused to start the GPS. */
   isUnavailable: boolean;
   /** The latest fix, however old. It places the dot and sorts lists, and is never saved. */
   lastFix: GpsFix | null;
@@ -43,29 +43,40 @@ export function createLocationService({
     lastFix: null,
     currentFix: null,
   }));
-  let userCount = 0;
+  const alignFixes = createClockAligner();
+  let consumerCount = 0;
   let stopWatch: Unsubscribe | null = null;
   let cancelFixExpiry: CancelTimer | undefined;
   let lastWatchUpdate = Promise.resolve();
 
   function handleLocation(location: LocationObject): void {
-    const fix = convertLocation(location, 'watch');
+    const nowMs = clock.getNowMs();
+    const fix = alignFixes([convertLocation(location, 'watch')], nowMs)[0]!;
     if (!Number.isFinite(fix.accuracyM)) return;
     // The first fix of a watch can be the system's cached position from hours ago.
-    const remainingMs = MAX_FIX_AGE_MS - Math.max(0, clock.getNowMs() - fix.timeMs);
+    const remainingMs = MAX_FIX_AGE_MS - Math.abs(nowMs - fix.timeMs);
     cancelFixExpiry?.();
     cancelFixExpiry = clock.startTimer(expireFix, remainingMs);
-    store.setState({ lastFix: fix, currentFix: remainingMs > 0 ? fix : null });
+    store.setState({
+      lastFix: fix,
+      currentFix: remainingMs > 0 ? fix : null,
+      isUnavailable: false,
+    });
   }
 
   function expireFix(): void {
     store.setState({ currentFix: null });
+    // Fixes also stop when the user switches location off.
+    void enqueueWatchUpdate();
   }
 
   async function updateWatch(): Promise<void> {
-    const permission = await locationProvider.getPermission();
-    store.setState({ permission, isUnavailable: false });
-    if (permission === 'granted' && userCount > 0 && appActivity.isInForeground()) {
+    const [permission, hasServicesEnabled] = await Promise.all([
+      locationProvider.getPermission(),
+      locationProvider.hasServicesEnabled(),
+    ]);
+    store.setState({ permission, isUnavailable: !hasServicesEnabled });
+    if (permission === 'granted' && consumerCount > 0 && appActivity.isInForeground()) {
       stopWatch ??= await locationProvider.watchPosition(handleLocation);
     } else {
       stopWatch?.();
@@ -88,10 +99,10 @@ export function createLocationService({
   }
 
   function acquireGps(): Unsubscribe {
-    userCount += 1;
+    consumerCount += 1;
     void enqueueWatchUpdate();
     return () => {
-      userCount -= 1;
+      consumerCount -= 1;
       void enqueueWatchUpdate();
     };
   }
@@ -113,7 +124,7 @@ export function createLocationService({
 
   appActivity.subscribe((isInForeground) => {
     // Timers stop while the app is suspended, so the expiry timer alone would keep an old fix.
-    if (!isInForeground) expireFix();
+    if (!isInForeground) store.setState({ currentFix: null });
     void enqueueWatchUpdate();
   });
 

@@ -1,5 +1,6 @@
 import { type AxiosAdapter, getAdapter } from 'axios';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Unsubscribe } from '@/lib/services/store';
 
 export interface WebSocketListeners {
@@ -39,9 +40,13 @@ export const nativeNetwork: Network = {
     return socket;
   },
   subscribe(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) =>
-      listener(isConnected !== false),
-    );
+    let lastState: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the same state whenever a capability such as the bandwidth changes.
+      if (shallow(state, lastState)) return;
+      lastState = state;
+      listener(state.isConnected !== false);
+    });
     return () => subscription.remove();
   },
 };

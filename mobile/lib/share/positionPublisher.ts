@@ -33,9 +33,15 @@ export function startPositionPublisher(
   let isStopped = false;
   let cancelNextAttempt: CancelTimer | undefined;
 
+  function getMinFixTimeMs(): number {
+    const nowMs = clock.getNowMs();
+    // A fix that is stamped in the future must not block the ones after it.
+    if (newestFix && newestFix.timeMs <= nowMs) return newestFix.timeMs;
+    return Math.min(session.startedAtMs, nowMs) - MAX_FIX_AGE_AT_START_MS;
+  }
+
   async function handleFix(fix: GpsFix | null | undefined): Promise<void> {
-    const minTimeMs = newestFix?.timeMs ?? session.startedAtMs - MAX_FIX_AGE_AT_START_MS;
-    if (fix && fix.timeMs >= minTimeMs) newestFix = fix;
+    if (fix && fix.timeMs >= getMinFixTimeMs()) newestFix = fix;
     await publishIfDue();
   }
 
@@ -49,7 +55,8 @@ export function startPositionPublisher(
     const intervalMs =
       POSITION_INTERVALS_MS[appActivity.isInForeground() ? 'foreground' : 'background'];
     const delayMs = lastAttemptMs + intervalMs - clock.getNowMs();
-    if (delayMs > 0) {
+    // A delay above the interval means that the clock was set back.
+    if (delayMs > 0 && delayMs <= intervalMs) {
       cancelNextAttempt = clock.startTimer(() => void publishIfDue(), delayMs);
       return;
     }

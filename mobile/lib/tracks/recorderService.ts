@@ -82,10 +82,16 @@ export function createRecorderService(dependencies: RecorderDependencies): Recor
       commitRecording(createRecording(createId(), fixes[0]!.timeMs));
     }
     if (!state.recording) return;
-    const { recording, points } = recordFixes(state.recording, fixes);
+    const { recording, points } = recordFixes(state.recording, fixes, clock.getNowMs());
     // Nothing is written while the user sits still.
-    if (points.length > 0) commitRecording(recording, points);
+    if (points.length > 0 || state.hasWriteFailed) commitRecording(recording, points);
     else updateState({ recording });
+  }
+
+  /** The user leaves the app to free some space, and a paused recording receives no fix. */
+  function handleAppActivity(): void {
+    if (state.recording && state.hasWriteFailed) commitRecording(state.recording);
+    store.setState(state);
   }
 
   function pauseRecording(): void {
@@ -110,7 +116,7 @@ export function createRecorderService(dependencies: RecorderDependencies): Recor
   }
 
   subscription.setIsActive(state.recording?.state === 'recording');
-  addCleanup(appActivity.subscribe(() => store.setState(state)));
+  addCleanup(appActivity.subscribe(handleAppActivity));
   // Otherwise the next sign-in would resume recording without the user asking.
   addCleanup(pauseRecording);
 

@@ -2,7 +2,7 @@ import type { TrackSummary } from '@sidehill/core/track';
 import { createStore } from 'zustand/vanilla';
 import type { AccountDatabase } from '@/lib/database/accountDatabase';
 import type { ReadonlyStore } from '@/lib/services/store';
-import { deleteSummaryRow, readOutlineJson, readSummaryRow, writeSummaryRow } from './summaryRows';
+import { readOutlineJson, readSummaryRow, writeSummaryRow } from './summaryRows';
 
 export interface TrackSummaryState {
   /** Each TrackOutline as JSON, which is how the native map takes it, so none is ever parsed. */
@@ -15,7 +15,6 @@ export interface TrackSummaryService {
   /** Returns undefined for a synced track whose points have not arrived yet. */
   readSummary(trackId: string): TrackSummary | undefined;
   saveSummary(trackId: string, summary: TrackSummary): void;
-  deleteSummary(trackId: string): void;
 }
 
 export function createTrackSummaryService(database: AccountDatabase): TrackSummaryService {
@@ -30,12 +29,6 @@ export function createTrackSummaryService(database: AccountDatabase): TrackSumma
       writeSummaryRow(database, trackId, summary);
       const outlineJsonByTrackId = new Map(store.getState().outlineJsonByTrackId);
       outlineJsonByTrackId.set(trackId, JSON.stringify(summary.outline));
-      store.setState({ outlineJsonByTrackId });
-    },
-    deleteSummary(trackId) {
-      deleteSummaryRow(database, trackId);
-      const outlineJsonByTrackId = new Map(store.getState().outlineJsonByTrackId);
-      outlineJsonByTrackId.delete(trackId);
       store.setState({ outlineJsonByTrackId });
     },
   };
