@@ -178,3 +178,25 @@ describe('arrival', () => {
     expect(phone.device.haptics.signalSuccess).toHaveBeenCalledTimes(1);
   });
 });
+
+describe('after a restart', () => {
+  it('continues along the locked line', async () => {
+    const phone = await navigateEast();
+    await pressButton('Lock heading');
+
+    await phone.restartApp();
+    await moveNearTarget(phone, 200);
+
+    expect(await screen.findByText('Camp · 200 m')).toBeOnTheScreen();
+    expect(getSourceData('navigation-line').coordinates[0]).toEqual([-110, 45]);
+  });
+
+  it('does not continue a navigation that was ended', async () => {
+    const phone = await navigateEast();
+    await pressButton('End');
+
+    await phone.restartApp();
+
+    expect(getSourceData('navigation-target')).toBeUndefined();
+  });
+});

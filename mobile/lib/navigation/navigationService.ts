@@ -1,12 +1,22 @@
 import type { Position } from '@sidehill/core/geodesy';
 import { type BearingLine, calculateGuidance } from '@sidehill/core/navigation';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { MapService } from '@/lib/map/mapService';
 import type { AccountContext } from '@/lib/services/context';
 import type { ReadonlyStore } from '@/lib/services/store';
+import { readJsonItem, writeJsonItem } from '@/lib/storage/keyValueStorage';
+
+const STORAGE_KEY = 'navigation';
 
 /** Arrival is signalled again only after leaving this far, so GPS drift does not repeat it. */
 const DEPARTURE_DISTANCE_M = 30;
+
+const positionSchema = z.object({ lat: z.number(), lon: z.number() });
+const stateSchema = z.object({
+  target: positionSchema.extend({ id: z.string().optional(), name: z.string() }).nullable(),
+  lockedLine: z.object({ origin: positionSchema, destination: positionSchema }).nullable(),
+});
 
 export interface NavigationTarget extends Position {
   /** Identifies a target that can move or disappear. */
@@ -20,9 +30,11 @@ export interface NavigationState {
   lockedLine: BearingLine | null;
 }
 
-/** Guides the user to one target. It continues while other map modes are open. */
+/** Guides the user to one target. It continues in other map modes and after a restart. */
 export interface NavigationService {
   store: ReadonlyStore<NavigationState>;
+  /** Continues the navigation of an earlier launch. Call it once, when the account opens. */
+  restoreTarget(): Promise<void>;
   /** Replaces any current target and opens the Navigate sheet. */
   start(target: NavigationTarget): void;
   stop(): void;
@@ -34,7 +46,12 @@ export interface NavigationService {
 }
 
 export function createNavigationService(
-  { adapters, location, addCleanup }: Pick<AccountContext, 'adapters' | 'location' | 'addCleanup'>,
+  {
+    adapters,
+    keyValueStorage,
+    location,
+    addCleanup,
+  }: Pick<AccountContext, 'adapters' | 'keyValueStorage' | 'location' | 'addCleanup'>,
   map: Pick<MapService, 'store' | 'setMode' | 'closeMode' | 'followPosition'>,
 ): NavigationService {
   const store = createStore<NavigationState>(() => ({ target: null, lockedLine: null }));
@@ -58,9 +75,14 @@ export function createNavigationService(
   }
 
   addCleanup(location.store.subscribe(checkArrival));
+  addCleanup(store.subscribe((state) => void writeJsonItem(keyValueStorage, STORAGE_KEY, state)));
 
   return {
     store,
+    async restoreTarget() {
+      const storedState = await readJsonItem(keyValueStorage, STORAGE_KEY, stateSchema);
+      if (storedState) store.setState(storedState);
+    },
     start({ id, name, lat, lon }) {
       isArrivalSignalled = false;
       store.setState({ target: { id, name, lat, lon }, lockedLine: null });
