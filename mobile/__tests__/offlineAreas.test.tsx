@@ -239,6 +239,23 @@ describe('a downloaded area', () => {
     expect(phone.device.offlinePacks.resources.size).toBe(0);
   });
 
+  it('is listed and completed again if the app is killed during its deletion', async () => {
+    const phone = await launchProPhone();
+    await downloadTestArea(phone);
+    const listBundlePaths = () =>
+      [...phone.device.files.contents.keys()].filter((path) => path.includes('/bundles/')).sort();
+    const expectedPaths = listBundlePaths();
+    phone.device.offlinePacks.deletePack = () => new Promise(jest.fn());
+    await openTab('Offline');
+    await pressButton('Delete Basin');
+    await pressAlertButton('Delete');
+
+    await phone.restartApp();
+
+    await waitFor(() => expect(listBundlePaths()).toEqual(expectedPaths));
+    expect(getAreas(phone)).toHaveLength(1);
+  });
+
   it('is outlined on the map with no signal', async () => {
     const phone = await launchProPhone();
     await downloadTestArea(phone);
@@ -264,7 +281,7 @@ describe('a plan that ends', () => {
 
     await openTab('Offline');
 
-    expect(await screen.findByText(/Pro ends in 14 days/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Pro ends within 14 days/)).toBeOnTheScreen();
   });
 
   it('hides the areas and keeps them on disk', async () => {

@@ -9,7 +9,9 @@ import { type OfflineArea, offlineAreas } from './tables';
 export interface AreaStore {
   store: ReadonlyStore<{ areas: OfflineArea[] }>;
   insertArea(area: OfflineArea): void;
-  deleteArea(id: string): void;
+  /** Takes the area out of the list. Until `deleteRow`, the next launch lists it again. */
+  removeFromList(id: string): void;
+  deleteRow(id: string): void;
   /** Changes the area in memory only, for progress reports. */
   setProgress(id: string, progress: Pick<OfflineArea, 'bytes' | 'progress'>): void;
   setAreaState(id: string, state: OfflineArea['state'], failure?: OfflineArea['failure']): void;
@@ -33,9 +35,11 @@ export function createAreaStore(database: AccountDatabase): AreaStore {
       database.insert(offlineAreas).values(area).run();
       store.setState(({ areas }) => ({ areas: [...areas, area] }));
     },
-    deleteArea(id) {
-      database.delete(offlineAreas).where(eq(offlineAreas.id, id)).run();
+    removeFromList(id) {
       store.setState(({ areas }) => ({ areas: areas.filter((area) => area.id !== id) }));
+    },
+    deleteRow(id) {
+      database.delete(offlineAreas).where(eq(offlineAreas.id, id)).run();
     },
     setProgress: updateInMemory,
     setAreaState(id, state, failure = null) {

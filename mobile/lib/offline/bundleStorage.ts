@@ -12,6 +12,7 @@ export interface BundleStorage {
   readManifest(): Promise<BundleManifest | null>;
   /** Switches to `manifest`, and deletes the files that it does not list. */
   commitManifest(manifest: BundleManifest): Promise<void>;
+  hasManifest(): boolean;
   hasFile(sha256: string): boolean;
   readFile(sha256: string): Promise<Uint8Array<ArrayBuffer>>;
   stageFile(sha256: string, bytes: Uint8Array): Promise<void>;
@@ -38,6 +39,7 @@ export function createBundleStorage(files: FileStorage, areaId: string): BundleS
         if (!keptNames.has(fileName)) files.deletePath(getPath(fileName));
       }
     },
+    hasManifest: () => files.hasFile(manifestPath),
     hasFile: (sha256) => files.hasFile(getPath(sha256)),
     readFile: (sha256) => files.readBytes(getPath(sha256)),
     stageFile: (sha256, bytes) => files.writeBytes(getPath(sha256), bytes),

@@ -2,6 +2,7 @@ import type { AreaDefinition } from '@sidehill/core/offline';
 import type { ProfileService } from '@/lib/profile/profileService';
 import type { AccountContext } from '@/lib/services/context';
 import { type AreaStore, createAreaStore } from './areaStore';
+import { createBundleStorage } from './bundleStorage';
 import { deleteAreaData, downloadArea } from './downloadArea';
 import { classifyDownloadError } from './downloadError';
 import type { OfflineArea } from './tables';
@@ -70,11 +71,13 @@ export function createOfflineAreaService(
     updateQueue();
   }
 
-  /** A restored phone backup has the list of areas but not MapLibre's database. */
-  async function enqueueAreasWithoutPack(): Promise<void> {
+  /** A restored phone backup lacks MapLibre's database, and an interrupted deletion the bundle. */
+  async function enqueueIncompleteAreas(): Promise<void> {
     const readyAreas = store.getState().areas.filter(({ state }) => state === 'ready');
     const packAreaIds = await adapters.offlinePacks.listAreaIds();
-    enqueueAreas((area) => readyAreas.includes(area) && !packAreaIds.includes(area.id));
+    const isComplete = ({ id }: OfflineArea): boolean =>
+      packAreaIds.includes(id) && createBundleStorage(context.files, id).hasManifest();
+    enqueueAreas((area) => readyAreas.includes(area) && !isComplete(area));
   }
 
   async function stopActiveDownload(): Promise<void> {
@@ -92,7 +95,7 @@ export function createOfflineAreaService(
     return stopActiveDownload();
   });
   enqueueAreas(({ state }) => state !== 'ready');
-  void enqueueAreasWithoutPack();
+  void enqueueIncompleteAreas();
 
   return {
     store,
@@ -111,9 +114,11 @@ export function createOfflineAreaService(
     },
     retryArea: (id) => enqueueAreas((area) => area.id === id),
     async deleteArea(id) {
-      areaStore.deleteArea(id);
+      areaStore.removeFromList(id);
       if (activeDownload?.areaId === id) await stopActiveDownload();
       await deleteAreaData(context, id);
+      // Last, because deleting a row needs free space, and data without a row could never be deleted.
+      areaStore.deleteRow(id);
     },
   };
 }
