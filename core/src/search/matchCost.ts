@@ -5,6 +5,7 @@
 import type { QueryTerm } from './query';
 
 const PREFIX_COST = 1;
+const JOIN_COST = 2;
 const TYPO_COST = 3;
 /** The cost of one unmatched word in the name. Further ones add less. */
 const EXTRA_WORD_COST = 1.5;
@@ -21,7 +22,7 @@ export function calculateNameCost(terms: QueryTerm[], nameWords: string[]): numb
     const lowestCost = Math.min(...costs);
     if (lowestCost === Infinity) return Infinity;
     unmatchedWords.splice(costs.indexOf(lowestCost), 1);
-    totalCost += lowestCost;
+    totalCost += lowestCost + (term.isJoined ? JOIN_COST : 0);
   }
   return totalCost + EXTRA_WORD_COST * Math.sqrt(unmatchedWords.length);
 }

@@ -24,11 +24,11 @@ export function createNameIndex<Item extends { name: string }>(
   const entries = items.map((item) => ({ item, words: splitNameWords(item.name) }));
   return {
     search(query, origin) {
-      const terms = parseQuery(query);
-      if (terms.length === 0) return [];
+      const variants = parseQuery(query);
+      if (variants.length === 0) return [];
       const matches: SearchMatch<Item>[] = [];
       for (const { item, words } of entries) {
-        const nameCost = calculateNameCost(terms, words);
+        const nameCost = Math.min(...variants.map((terms) => calculateNameCost(terms, words)));
         if (nameCost === Infinity) continue;
         const position = getPosition(item);
         const distanceM = origin && position && calculateDistanceM(origin, position);

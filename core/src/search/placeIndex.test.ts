@@ -13,6 +13,8 @@ describe('matching', () => {
     ['BEAR CREEK', 'Bear Creek'],
     ['creek bear', 'Bear Creek'],
     ['bear cre', 'Bear Creek'],
+    ['bear tooth', 'Beartooth Pass'],
+    ['lake yellow stone', 'Yellowstone Lake'],
     ['b bear', 'Bear Butte'],
     ['pena', 'Peña Ridge'],
     ['cañon', 'Canon City'],
@@ -59,6 +61,11 @@ describe('ranking', () => {
       'a longer name nearby above a distant exact one',
       buildPlace('Little Bear Creek', 2),
       buildPlace('Bear Creek', 900),
+    ],
+    [
+      'an exact name above a nearer joined one',
+      buildPlace('Bear Creek', 40),
+      buildPlace('Bearcreek', 10, { kind: 'Town' }),
     ],
     [
       'a town above a stream',

@@ -5,20 +5,42 @@ const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,20}$/;
 
 export interface QueryTerm {
+  word: string;
+  /** Whether `word` was typed as two words. */
+  isJoined: boolean;
   /** The word as typed and, for an abbreviation, spelled out. Each also matches as a prefix. */
   spellings: string[];
   /** Every string that is one typo away from the word. Each matches only a whole word. */
   corrections: Set<string>;
 }
 
-/** Returns one term for each word of `query`, longest first. A name must match every term. */
-export function parseQuery(query: string): QueryTerm[] {
-  return splitWords(query)
-    .sort((left, right) => right.length - left.length)
-    .map((word) => ({
-      spellings: [...new Set([word, expandAbbreviation(word)])],
-      corrections: CORRECTABLE_WORD_PATTERN.test(word) ? listSingleEdits(word) : new Set(),
-    }));
+/**
+ * Returns the variants of `query`: its words as typed, then with each adjacent pair joined, as in
+ * "beartooth" for "bear tooth". A name must match every term of one variant. Terms are longest first.
+ */
+export function parseQuery(query: string): QueryTerm[][] {
+  const terms = splitWords(query).map(createTerm);
+  if (terms.length === 0) return [];
+  const joinedVariants = terms.slice(1).map((_, index) => joinTerms(terms, index));
+  return [terms, ...joinedVariants].map((variant) =>
+    variant.sort((left, right) => right.word.length - left.word.length),
+  );
+}
+
+function createTerm(word: string): QueryTerm {
+  return {
+    word,
+    isJoined: false,
+    spellings: [...new Set([word, expandAbbreviation(word)])],
+    corrections: CORRECTABLE_WORD_PATTERN.test(word) ? listSingleEdits(word) : new Set(),
+  };
+}
+
+/** Replaces the terms at `index` and `index + 1` with one term, which allows no further typo. */
+function joinTerms(terms: QueryTerm[], index: number): QueryTerm[] {
+  const word = terms[index]!.word + terms[index + 1]!.word;
+  const joinedTerm = { word, isJoined: true, spellings: [word], corrections: new Set<string>() };
+  return [...terms.slice(0, index), joinedTerm, ...terms.slice(index + 2)];
 }
 
 /** Returns the results of one deletion, transposition, substitution or insertion in `word`. */

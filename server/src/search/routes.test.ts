@@ -11,6 +11,7 @@ const BEAR_CREEKS = Array.from({ length: 200 }, (_, index) =>
 );
 const PEAR_CREEK = buildPlace('Pear Creek', 250);
 const IDAHO_BEAR_CREEK = buildPlace('Bear Creek', 400, { region: 'Idaho' });
+const BEARTOOTH_PASS = buildPlace('Beartooth Pass');
 const COOKE_CITY = buildPlace('Cooke City');
 const MOUNT_ABUNDANCE = buildPlace('Mount Abundance');
 const PENA_RIDGE = buildPlace('Peña Ridge');
@@ -24,6 +25,7 @@ beforeAll(async () => {
     ...BEAR_CREEKS,
     PEAR_CREEK,
     IDAHO_BEAR_CREEK,
+    BEARTOOTH_PASS,
     COOKE_CITY,
     MOUNT_ABUNDANCE,
     PENA_RIDGE,
@@ -36,6 +38,7 @@ beforeAll(async () => {
 it.each([
   ['cook city', COOKE_CITY],
   ['Mt Abundence', MOUNT_ABUNDANCE],
+  ['bear tooth', BEARTOOTH_PASS],
   ['PENA', PENA_RIDGE],
 ])('finds the place for "%s"', async (query, expected) => {
   expect(await fetchPlaces(api, query, SEARCH_ORIGIN)).toEqual([expected]);

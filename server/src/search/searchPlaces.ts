@@ -3,13 +3,14 @@ import {
   createPlaceIndex,
   parseQuery,
   type Place,
+  type QueryTerm,
   splitNameWords,
   splitPlaceQuery,
 } from '@sidehill/core/search';
 import { projectLatitude, projectLongitude } from '@sidehill/core/tiles';
 import type { Database } from '@sidehill/db/connection';
 import { places } from '@sidehill/db/schema/places';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { buildTextQuery } from './textQuery';
 
 /** 140 km at 45° latitude. */
@@ -39,20 +40,15 @@ export async function searchPlaces(
   origin: Position | null,
 ): Promise<Place[]> {
   const { name, area } = splitPlaceQuery(query);
-  const terms = parseQuery(name);
-  if (terms.length === 0) return [];
+  const variants = parseQuery(name);
+  if (variants.length === 0) return [];
 
-  const hasExactName = eq(places.searchName, splitNameWords(name).join(' '));
-  const matchesTerms = sql`${places.searchWords} @@ ${await buildTextQuery(database, terms)}::tsquery`;
   // Exact names are selected separately, so that nearer partial matches cannot displace them.
+  const hasExactName = eq(places.searchName, splitNameWords(name).join(' '));
+  const exactNameCount = area ? NAMED_AREA_CANDIDATE_COUNT : CANDIDATE_COUNT;
   const candidates = await Promise.all([
-    selectNearestPlaces(
-      database,
-      hasExactName,
-      origin,
-      area ? NAMED_AREA_CANDIDATE_COUNT : CANDIDATE_COUNT,
-    ),
-    selectNearestPlaces(database, matchesTerms, origin, CANDIDATE_COUNT),
+    selectNearestPlaces(database, hasExactName, origin, exactNameCount),
+    selectPartialMatches(database, variants, origin),
   ]);
   const matches = createPlaceIndex(candidates.flat()).search(query, origin);
   return matches.map(({ item }) => item);
@@ -62,28 +58,50 @@ export async function searchPlaces(
  * A common word has enough matches near `origin`, where the position index finds them at once. A
  * rarer one has few enough in all that the word index can fetch them for sorting.
  */
-async function selectNearestPlaces(
+async function selectPartialMatches(
+  database: Database,
+  variants: QueryTerm[][],
+  origin: Position | null,
+): Promise<Place[]> {
+  const textQuery = await buildTextQuery(database, variants);
+  if (textQuery === null) return [];
+  const condition = sql`${places.searchWords} @@ ${textQuery}::tsquery`;
+  const nearbyPlaces = origin ? await selectPlacesWithinRadius(database, condition, origin) : [];
+  return nearbyPlaces.length === CANDIDATE_COUNT
+    ? nearbyPlaces
+    : selectNearestPlaces(database, condition, origin, CANDIDATE_COUNT);
+}
+
+function selectPlacesWithinRadius(
+  database: Database,
+  condition: SQL,
+  origin: Position,
+): Promise<Place[]> {
+  const center = toWorldPoint(origin);
+  return database
+    .select(PLACE_COLUMNS)
+    .from(places)
+    .where(and(condition, sql`${places.worldPoint} <@ circle(${center}, ${NEARBY_WORLD_RADIUS})`))
+    .orderBy(sql`${places.worldPoint} <-> ${center}`)
+    .limit(CANDIDATE_COUNT);
+}
+
+function selectNearestPlaces(
   database: Database,
   condition: SQL,
   origin: Position | null,
   maxCount: number,
 ): Promise<Place[]> {
-  const selectPlaces = (filter: SQL, ...order: SQL[]): Promise<Place[]> =>
-    database
-      .select(PLACE_COLUMNS)
-      .from(places)
-      .where(filter)
-      .orderBy(...order)
-      .limit(maxCount);
-  if (!origin) return selectPlaces(condition);
-
-  const center = sql`point(${projectLongitude(origin.lon)}, ${projectLatitude(origin.lat)})`;
-  const isNearby = sql`${places.worldPoint} <@ circle(${center}, ${NEARBY_WORLD_RADIUS})`;
-  const nearbyPlaces = await selectPlaces(
-    sql`${condition} and ${isNearby}`,
-    sql`${places.worldPoint} <-> ${center}`,
-  );
-  if (nearbyPlaces.length === maxCount) return nearbyPlaces;
   // With `<->` here, PostgreSQL would scan the whole position index when it overestimates matches.
-  return selectPlaces(condition, sql`point_distance(${places.worldPoint}, ${center})`);
+  const order = origin ? [sql`point_distance(${places.worldPoint}, ${toWorldPoint(origin)})`] : [];
+  return database
+    .select(PLACE_COLUMNS)
+    .from(places)
+    .where(condition)
+    .orderBy(...order)
+    .limit(maxCount);
+}
+
+function toWorldPoint({ lat, lon }: Position): SQL {
+  return sql`point(${projectLongitude(lon)}, ${projectLatitude(lat)})`;
 }

@@ -1,49 +1,61 @@
 import type { QueryTerm } from '@sidehill/core/search';
 import type { Database } from '@sidehill/db/connection';
 import { placeWords } from '@sidehill/db/schema/places';
-import { like, or, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 /** The longest words select the candidates well enough, and ranking checks the rest. */
 const MAX_TERM_COUNT = 4;
 const MAX_COMPLETION_COUNT = 30;
+const LAST_CHARACTER = '\u{10FFFF}';
 
 /**
- * Returns a `tsquery` such as `('baer' | 'bear') & ('cr':*)`. A word holds only letters and
- * digits, so it needs no escaping there or in a LIKE pattern.
+ * Returns a `tsquery` such as `('baer' | 'bear') & ('cr':*)`, or null if no name can match any of
+ * `variants`. A word holds only letters and digits, so it needs no escaping.
  */
-export async function buildTextQuery(database: Database, terms: QueryTerm[]): Promise<string> {
-  const clauses = await Promise.all(
-    terms.slice(0, MAX_TERM_COUNT).map((term) => listAlternatives(database, term)),
-  );
-  return clauses.map((alternatives) => `(${alternatives.join(' | ')})`).join(' & ');
+export async function buildTextQuery(
+  database: Database,
+  variants: QueryTerm[][],
+): Promise<string | null> {
+  const termLists = variants.map((terms) => terms.slice(0, MAX_TERM_COUNT));
+  const knownWords = await selectKnownWords(database, [...new Set(termLists.flat())]);
+  const conjunctions = termLists
+    .map((terms) => terms.map((term) => listAlternatives(term, knownWords)))
+    .filter((clauses) => clauses.every((alternatives) => alternatives.length > 0))
+    .map((clauses) => clauses.map((alternatives) => `(${alternatives.join(' | ')})`).join(' & '));
+  return conjunctions.length === 0 ? null : conjunctions.join(' | ');
+}
+
+/** Returns the corrections and the first completions of `terms` that occur in a place name. */
+async function selectKnownWords(database: Database, terms: QueryTerm[]): Promise<string[]> {
+  const spellings = terms.flatMap((term) => term.spellings);
+  const corrections = terms.flatMap((term) => [...term.corrections]);
+  // A lateral subquery with a limit probes the index. For `= any(...)` with hundreds of
+  // corrections, PostgreSQL scans the whole table.
+  const { rows } = await database.execute<{ word: string }>(sql`
+    select word from unnest(${sql.param(corrections)}::text[]) as correction,
+      lateral (select word from ${placeWords} where word = correction limit 1) as matches
+    union
+    select word from unnest(${sql.param(spellings)}::text[]) as prefix,
+      lateral (
+        select word from ${placeWords}
+        where word ~>=~ prefix and word ~<~ (prefix || ${LAST_CHARACTER})
+        order by word using ~<~ limit ${MAX_COMPLETION_COUNT}
+      ) as completions`);
+  return rows.map(({ word }) => word);
 }
 
 /**
- * Lists the known words that match `term`. The index can skip through the rows of a listed word but
- * must read every row of a prefix, so only a term with many completions remains a prefix.
+ * The index can skip through the rows of a listed word but must read every row of a prefix, so only
+ * a spelling with many completions remains a prefix.
  */
-async function listAlternatives(
-  database: Database,
-  { spellings, corrections }: QueryTerm,
-): Promise<string[]> {
-  const completions = database
-    .select()
-    .from(placeWords)
-    .where(or(...spellings.map((spelling) => like(placeWords.word, `${spelling}%`))))
-    .limit(MAX_COMPLETION_COUNT);
-  const rows = await database
-    .select()
-    .from(placeWords)
-    .where(sql`${placeWords.word} = any(${sql.param([...corrections])})`)
-    .union(completions);
+function listAlternatives({ spellings, corrections }: QueryTerm, knownWords: string[]): string[] {
+  const completions = spellings.flatMap((spelling) => {
+    const words = knownWords.filter((word) => word.startsWith(spelling));
+    return words.length < MAX_COMPLETION_COUNT ? words.map(quoteWord) : `${quoteWord(spelling)}:*`;
+  });
+  return [...completions, ...knownWords.filter((word) => corrections.has(word)).map(quoteWord)];
+}
 
-  const words = rows.map(({ word }) => word);
-  const completionCount = words.filter((word) =>
-    spellings.some((spelling) => word.startsWith(spelling)),
-  ).length;
-  const suffix = completionCount < MAX_COMPLETION_COUNT ? '' : ':*';
-  return [
-    ...spellings.map((spelling) => `'${spelling}'${suffix}`),
-    ...words.map((word) => `'${word}'`),
-  ];
+function quoteWord(word: string): string {
+  return `'${word}'`;
 }
