@@ -9,8 +9,20 @@ function listAllPoints({ points, holes = [] }: SourceGeometry): SourcePoint[] {
   return points.concat(holes.flat());
 }
 
-export function countInvalidPoints(geometry: SourceGeometry): number {
-  return listAllPoints(geometry).filter((point) => !hasValidPosition(point)).length;
+/** Returns a sentence for each kind of data in `geometry` that its record will not hold. */
+export function listLossReasons(geometry: SourceGeometry): string[] {
+  const points = listAllPoints(geometry);
+  const isShape = geometry.type === 'line' || geometry.type === 'polygon';
+  const invalidCount = points.filter((point) => !hasValidPosition(point)).length;
+  const reasons: string[] = [];
+  if (invalidCount > 0) {
+    reasons.push(`The coordinates of ${invalidCount} of its points aren't valid.`);
+  }
+  // An altitude of 0 is what apps write for a point on the ground.
+  if (isShape && points.some(({ altM, t }) => altM || t)) {
+    reasons.push("Only tracks keep elevations and times, so its own aren't imported.");
+  }
+  return reasons;
 }
 
 /** Removes invalid positions, the vertex that closes a ring, and holes that enclose nothing. */

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildWaypoint, parseGpx } from './__tests__/documents';
+import { buildGpx, buildWaypoint, parseGpx } from './__tests__/documents';
+import { parseImportFile } from './parseImportFile';
 
 function parseWaypoint(content: string) {
   return parseGpx(buildWaypoint(content)).markers[0]!;
@@ -137,4 +138,23 @@ describe('a track', () => {
     expect(tracks[0]!.points).toHaveLength(2);
     expect(warnings).toMatchObject([{ kind: 'shortened', subject: 'Stalk' }]);
   });
+});
+
+it.each([
+  ['<time>2025-10-03T12:00:00Z</time>', 'elevations and times'],
+  ['<name>Creek crossing</name>', 'names and notes'],
+])("warns that a route point's %s is left out", (content, expectedText) => {
+  const { warnings } = parseGpx(
+    `<rte><rtept lat="45" lon="-110">${content}</rtept><rtept lat="46" lon="-110"/></rte>`,
+  );
+
+  expect(warnings).toMatchObject([{ reason: expect.stringContaining(expectedText) }]);
+});
+
+it('warns of text that is invalid in the declared encoding', () => {
+  const bytes = Buffer.from(buildGpx(buildWaypoint('<name>Peña</name>')), 'latin1');
+
+  expect(parseImportFile(bytes).warnings).toMatchObject([
+    { reason: expect.stringContaining('UTF-8') },
+  ]);
 });

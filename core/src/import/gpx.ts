@@ -1,5 +1,6 @@
 import type { FormatReader, SourceFeature, SourceGeometry, SourcePoint } from './features';
 import { extractOnxNotes } from './notes';
+import type { ImportWarning } from './result';
 import { parseDecimal, parseMagnitude, parseTimestamp } from './values';
 import {
   findChild,
@@ -12,6 +13,7 @@ import {
 /** Reads GPX 1.0 and 1.1. Points are converted as they arrive, so no tree of them is built. */
 export function createGpxReader(): FormatReader {
   const features: SourceFeature[] = [];
+  const routePointNames = new Set<string>();
   let points: SourcePoint[] = [];
   let segmentIndex = 0;
 
@@ -25,8 +27,11 @@ export function createGpxReader(): FormatReader {
     consumeElement(element) {
       switch (element.name) {
         case 'trkpt':
-        case 'rtept':
           points.push(readPoint(element, segmentIndex));
+          return true;
+        case 'rtept':
+          points.push(readPoint(element, 0));
+          routePointNames.add(getChildText(element, 'name'));
           return true;
         case 'trkseg':
           if (points.at(-1)?.segmentIndex === segmentIndex) segmentIndex += 1;
@@ -45,8 +50,19 @@ export function createGpxReader(): FormatReader {
           return false;
       }
     },
-    finishDocument: () => ({ features, warnings: [] }),
+    finishDocument: () => ({ features, warnings: listLostNameWarnings(routePointNames, features) }),
   };
+}
+
+/** Garmin and others repeat each named point of a route as a waypoint, which keeps its name. */
+function listLostNameWarnings(
+  routePointNames: Set<string>,
+  features: SourceFeature[],
+): ImportWarning[] {
+  const featureNames = new Set(features.map(({ name }) => name));
+  if ([...routePointNames].every((name) => name === '' || featureNames.has(name))) return [];
+  const reason = "The names and notes of their points aren't imported.";
+  return [{ kind: 'shortened', subject: 'Routes', reason }];
 }
 
 function readPoint(element: XmlElement, segmentIndex: number): SourcePoint {

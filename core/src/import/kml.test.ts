@@ -124,6 +124,21 @@ describe('notes', () => {
     );
   });
 
+  it('keep the text inside unescaped HTML', () => {
+    const marker = parsePointPlacemark('<description>Two <b>big</b> rubs<br>Fresh</description>');
+
+    expect(marker.notes).toBe('Two big rubs\nFresh');
+  });
+
+  it('add the attributes that the description lacks', () => {
+    const marker = parsePointPlacemark(`<description>Unit 12</description><ExtendedData>
+      <Data name="unit"><value>12</value></Data>
+      <Data name="gate code"><value>4471</value></Data>
+    </ExtendedData>`);
+
+    expect(marker.notes).toBe('Unit 12\ngate code: 4471');
+  });
+
   it('list the attributes of a placemark that has no description', () => {
     const marker = parsePointPlacemark(
       '<ExtendedData><SchemaData><SimpleData name="unit">12</SimpleData></SchemaData></ExtendedData>',
@@ -151,4 +166,15 @@ it('warns that the photos of a placemark are left out', () => {
   expect(warnings).toEqual([
     { kind: 'shortened', subject: 'Wallow', reason: "Its photos aren't imported." },
   ]);
+});
+
+it.each([
+  ['1,1,2140 2,2,2150', [{ reason: expect.stringContaining('elevations and times') }]],
+  ['1,1,0 2,2,0', []],
+])('warns of lost elevations only if the line %s has any', (coordinates, expected) => {
+  const { warnings } = parseKml(
+    `<Placemark><LineString><coordinates>${coordinates}</coordinates></LineString></Placemark>`,
+  );
+
+  expect(warnings).toMatchObject(expected);
 });

@@ -1,3 +1,4 @@
+import { MAX_NOTES_LENGTH } from '../records';
 import type { FormatReader, SourceFeature } from './features';
 import { readGeometries } from './kmlGeometry';
 import { readStyleReference, resolveStyle, type StyleReference } from './kmlStyles';
@@ -95,16 +96,16 @@ function readPlacemark(element: XmlElement, data: Map<string, string>): Placemar
   };
 }
 
-/** Without a description, Google Earth shows the attribute table, so that becomes the notes. */
+/** Returns the description, and a line for each attribute whose value it does not already show. */
 function readNotes(placemark: XmlElement, data: Map<string, string>): string {
-  const description = getChildText(placemark, 'description');
-  if (description) return convertDescriptionToText(description);
+  const description = convertDescriptionToText(getChildText(placemark, 'description'));
   const onxNotes = data.get('notes');
-  if (onxNotes !== undefined) return extractOnxNotes(onxNotes);
-  return [...data]
-    .filter(([, value]) => value !== '' && !hasImage(value))
-    .map(([key, value]) => `${key}: ${value}`)
-    .join('\n');
+  if (!description && onxNotes !== undefined && data.has('color')) return extractOnxNotes(onxNotes);
+  const shownText = description.slice(0, MAX_NOTES_LENGTH);
+  const attributeLines = [...data]
+    .filter(([, value]) => !shownText.includes(value) && !hasImage(value))
+    .map(([key, value]) => `${key}: ${value}`);
+  return [description, ...attributeLines].join('\n').trim();
 }
 
 function readExtendedData(placemark: XmlElement): Map<string, string> {

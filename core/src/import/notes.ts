@@ -5,8 +5,13 @@ const ONX_NOTES_START = /^name=.*\nnotes=/;
 const ONX_NOTES_END = '\nid=';
 const MAX_ONX_NESTING_DEPTH = 10;
 
+export const HTML_TAG_NAMES = new Set(
+  'a b body br div em font h1 h2 h3 h4 h5 h6 html i img li ol p span strong table tbody td th thead tr u ul'.split(
+    ' ',
+  ),
+);
 /** Text with other words in angle brackets, such as "<Big Eight>", is not treated as HTML. */
-const HTML_TAG_PATTERN = /<\/?(a|b|br|div|font|h\d|html|i|img|li|p|span|strong|table)[\s/>]/i;
+const HTML_TAG_PATTERN = new RegExp(`</?(${[...HTML_TAG_NAMES].join('|')})[\\s/>]`, 'i');
 const LINE_BREAK_TAG_PATTERN = /^(br|div|h\d|li|p|tr)$/;
 const CELL_TAG_PATTERN = /^t[dh]$/;
 const HIDDEN_TAG_PATTERN = /^(script|style|title)$/;
@@ -22,6 +27,12 @@ export function extractOnxNotes(description: string): string {
     notes = (endIndex === -1 ? notes : notes.slice(0, endIndex)).replace(ONX_NOTES_START, '');
   }
   return notes.trim();
+}
+
+/** Returns the white space that separates an HTML element's text from the text around it. */
+export function getTagSeparator(tagName: string): string {
+  if (LINE_BREAK_TAG_PATTERN.test(tagName)) return '\n';
+  return CELL_TAG_PATTERN.test(tagName) ? ' ' : '';
 }
 
 /** Returns the text that Google Earth shows for a KML description, which may be HTML. */
@@ -40,8 +51,7 @@ export function convertDescriptionToText(description: string): string {
     },
     onclosetag(name) {
       isHidden = false;
-      if (LINE_BREAK_TAG_PATTERN.test(name)) text += '\n';
-      if (CELL_TAG_PATTERN.test(name)) text += ' ';
+      text += getTagSeparator(name);
     },
   }).end(description);
 

@@ -1,6 +1,6 @@
 import { createContentId } from '../exchange';
 import type { SourceDocument, SourceFeature, SourceGeometry } from './features';
-import { cleanGeometry, countInvalidPoints, findSkipReason } from './geometryRules';
+import { cleanGeometry, findSkipReason, listLossReasons } from './geometryRules';
 import { createRecord } from './recordFields';
 import type { ImportedRecord, ImportResult, ImportWarning } from './result';
 import { restoreSidehillFields } from './sidehillFields';
@@ -32,9 +32,7 @@ export function buildImportResult(documents: SourceDocument[]): ImportResult {
       warnings.push({ kind: 'skipped', subject: name, reason: skipReason });
       return;
     }
-    const invalidCount = countInvalidPoints(sourceGeometry);
-    if (invalidCount > 0)
-      reasons.push(`The coordinates of ${invalidCount} of its points aren't valid.`);
+    reasons.push(...listLossReasons(sourceGeometry));
     for (const reason of reasons) warnings.push({ kind: 'shortened', subject: name, reason });
 
     const contentId = createContentId(name, geometry.points);

@@ -1,6 +1,9 @@
 import { normalizeName } from '../exchange';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../records';
 
+/** What a decoder writes for bytes that are invalid in the file's declared encoding. */
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
 export interface FittedText {
   name: string;
   notes: string | null;
@@ -18,6 +21,9 @@ export function fitText(sourceName: string, sourceNotes: string, defaultName: st
     reasons.push('Its name is over 60 characters. The full name is in its notes.');
   }
   if (notes.length > MAX_NOTES_LENGTH) reasons.push('Its notes are over 1,000 characters.');
+  if ((name + notes).includes(REPLACEMENT_CHARACTER)) {
+    reasons.push("Some characters of its text couldn't be read. Save the file as UTF-8.");
+  }
   return {
     name: truncateText(name, MAX_NAME_LENGTH),
     notes: truncateText(notes, MAX_NOTES_LENGTH) || null,

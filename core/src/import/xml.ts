@@ -1,6 +1,7 @@
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import { Parser } from 'htmlparser2';
 import { checkNestingDepth } from './limits';
+import { getTagSeparator, HTML_TAG_NAMES } from './notes';
 
 const CHUNK_BYTES = 256 * 1024;
 
@@ -47,7 +48,10 @@ export function parseXml(bytes: Uint8Array, handler: XmlHandler): boolean {
   );
 
   function closeElement(element: XmlElement): void {
-    if (!handler.consumeElement(element)) element.parent?.children.push(element);
+    const { name, parent, text } = element;
+    // Hand-edited and script-written files put unescaped HTML in their descriptions.
+    if (parent && HTML_TAG_NAMES.has(name)) parent.text += getTagSeparator(name) + text;
+    else if (!handler.consumeElement(element)) parent?.children.push(element);
   }
 
   const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'UTF-8' }));
