@@ -5,10 +5,10 @@ import type { TrackPoint } from '../records';
 import {
   type Change,
   isJpeg,
-  type PullResponse,
-  pullResponseSchema,
-  type PushResponse,
-  pushResponseSchema,
+  type ReceivedPage,
+  receivedPageSchema,
+  type ReceivedPushResponse,
+  receivedPushResponseSchema,
   trackPointsBodySchema,
 } from './protocol';
 
@@ -20,23 +20,23 @@ const photoResponseSchema = z.custom<ArrayBuffer>((data) =>
   isJpeg(new Uint8Array(data as ArrayBuffer)),
 );
 
-export function pushChanges(api: ApiClient, changes: Change[]): Promise<PushResponse> {
+export function pushChanges(api: ApiClient, changes: Change[]): Promise<ReceivedPushResponse> {
   return api.sendRequest({
     method: 'POST',
     path: '/sync/push',
     body: { changes },
-    responseSchema: pushResponseSchema,
+    responseSchema: receivedPushResponseSchema,
     timeoutMs: RECORD_TIMEOUT_MS,
   });
 }
 
 /** Returns the page after `cursor`, or the first page if `cursor` is null. */
-export function pullChanges(api: ApiClient, cursor: string | null): Promise<PullResponse> {
+export function pullChanges(api: ApiClient, cursor: string | null): Promise<ReceivedPage> {
   return api.sendRequest({
     method: 'GET',
     path: '/sync/pull',
     query: { since: cursor ?? undefined },
-    responseSchema: pullResponseSchema,
+    responseSchema: receivedPageSchema,
     timeoutMs: RECORD_TIMEOUT_MS,
   });
 }

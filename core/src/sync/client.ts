@@ -10,7 +10,7 @@ import {
   MAX_ATTACHMENT_RETRY_DELAY_MS,
 } from './delays';
 import { createDownloads } from './downloads';
-import { readCheckpoint } from './pull';
+import { readCheckpoint, rewindToUnreadableChanges } from './pull';
 import { createSyncQueue } from './queue';
 import { enqueueUnsyncedRecords, syncRecords } from './recordSync';
 import { createSerialTask } from './serialTask';
@@ -76,6 +76,7 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
   async function loadState(): Promise<void> {
     await serverClock.loadOffset();
     await queue.loadEntries();
+    await rewindToUnreadableChanges(state);
     status.setState({ lastSyncedAtMs: (await readCheckpoint(state))?.lastSyncedAtMs ?? null });
     downloads.addKeys(await records.listReferencedAttachments());
     isLoaded = true;
@@ -102,7 +103,8 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
       if (shouldScanRows) await enqueueUnsyncedRecords(context);
       shouldScanRows = false;
       await syncRecords(context, downloads);
-      status.setState({ lastSyncedAtMs: clock.getNowMs() });
+      const hasUnreadableChanges = (await readCheckpoint(state))?.retryCursor !== undefined;
+      status.setState({ lastSyncedAtMs: clock.getNowMs(), hasUnreadableChanges });
     });
     status.setState({ isSyncing: false });
     if (recordAttempts.failure !== 'unauthorized') recordTask.runAfter(getNextDelayMs());

@@ -36,14 +36,17 @@ export const missingAttachmentSchema = z.object({
 });
 export type MissingAttachment = z.infer<typeof missingAttachmentSchema>;
 
+const appliedResultSchema = z.object({ status: z.literal('applied') });
+const supersededResultSchema = z.object({ status: z.literal('superseded'), stored: changeSchema });
+const rejectedResultSchema = z.object({
+  status: z.literal('rejected'),
+  code: z.enum(['invalid_record', 'future_timestamp']),
+  reason: z.string(),
+});
 const pushResultSchema = z.discriminatedUnion('status', [
-  z.object({ status: z.literal('applied') }),
-  z.object({ status: z.literal('superseded'), stored: changeSchema }),
-  z.object({
-    status: z.literal('rejected'),
-    code: z.enum(['invalid_record', 'future_timestamp']),
-    reason: z.string(),
-  }),
+  appliedResultSchema,
+  supersededResultSchema,
+  rejectedResultSchema,
 ]);
 export type PushResult = z.infer<typeof pushResultSchema>;
 
@@ -68,6 +71,31 @@ export const pullResponseSchema = z.object({
   serverTime: timestampSchema,
 });
 export type PullResponse = z.infer<typeof pullResponseSchema>;
+
+/** Null for a record that only a newer version can read, such as a marker with a new icon. */
+const receivedChangeSchema = changeSchema.nullable().catch(null);
+
+/** A push response as a client reads it. */
+export const receivedPushResponseSchema = pushResponseSchema.extend({
+  results: z.array(
+    z.discriminatedUnion('status', [
+      appliedResultSchema,
+      supersededResultSchema.extend({ stored: receivedChangeSchema }),
+      rejectedResultSchema.extend({ code: z.string() }),
+    ]),
+  ),
+});
+export type ReceivedPushResponse = z.infer<typeof receivedPushResponseSchema>;
+
+/** A pull response as a client reads it. */
+export const receivedPageSchema = pullResponseSchema
+  .extend({ changes: z.array(receivedChangeSchema) })
+  .transform(({ changes, ...page }) => ({
+    ...page,
+    changes: changes.filter((change) => change !== null),
+    hasUnreadableChanges: changes.includes(null),
+  }));
+export type ReceivedPage = z.infer<typeof receivedPageSchema>;
 
 export const trackPointsBodySchema = z.object({ points: z.array(trackPointSchema) });
 

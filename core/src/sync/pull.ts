@@ -4,12 +4,18 @@ import { pullChanges } from './api';
 import { mergeServerChanges } from './conflicts';
 import type { SyncContext } from './context';
 import type { Downloads } from './downloads';
-import { type PullResponse, STALE_CURSOR_CODE } from './protocol';
+import { type ReceivedPage, STALE_CURSOR_CODE } from './protocol';
 import { readState, writeState } from './state';
 import type { SyncStateStorage } from './storage';
 import { reconcileUploads } from './uploads';
 
-const checkpointSchema = z.object({ cursor: z.string(), lastSyncedAtMs: z.number().nullable() });
+const checkpointSchema = z.object({
+  /** Empty for the start. */
+  cursor: z.string(),
+  /** The cursor before the first page that had an unreadable change. */
+  retryCursor: z.string().optional(),
+  lastSyncedAtMs: z.number().nullable(),
+});
 type Checkpoint = z.infer<typeof checkpointSchema>;
 
 /** Returns null before the first pull. */
@@ -17,9 +23,17 @@ export function readCheckpoint(state: SyncStateStorage): Promise<Checkpoint | nu
   return readState(state, 'cursor', checkpointSchema);
 }
 
+/** Makes the next pull repeat the unreadable changes, which an updated app can read. */
+export async function rewindToUnreadableChanges(state: SyncStateStorage): Promise<void> {
+  const checkpoint = await readCheckpoint(state);
+  if (checkpoint?.retryCursor === undefined) return;
+  const { retryCursor, lastSyncedAtMs } = checkpoint;
+  await writeState(state, 'cursor', { cursor: retryCursor, lastSyncedAtMs });
+}
+
 /** Pulls and merges every page after the stored cursor. */
 export async function pullNewRecords(context: SyncContext, downloads: Downloads): Promise<void> {
-  let page: PullResponse;
+  let page: ReceivedPage;
   do {
     page = await pullPage(context, downloads);
   } while (page.hasMore);
@@ -27,15 +41,17 @@ export async function pullNewRecords(context: SyncContext, downloads: Downloads)
   await reconcileUploads(context, page.missingAttachments);
 }
 
-async function pullPage(context: SyncContext, downloads: Downloads): Promise<PullResponse> {
+async function pullPage(context: SyncContext, downloads: Downloads): Promise<ReceivedPage> {
   const { api, clock, records, serverClock, state } = context;
   // Read for each page, because another browser tab may have advanced it.
   const checkpoint = await readCheckpoint(state);
-  const page = await serverClock.calibrateWith(() => pullChanges(api, checkpoint?.cursor ?? null));
+  const cursor = checkpoint?.cursor ?? '';
+  const page = await serverClock.calibrateWith(() => pullChanges(api, cursor || null));
   await mergeServerChanges(records, page.changes);
   downloads.addReferencedBy(page.changes);
   const lastSyncedAtMs = page.hasMore ? (checkpoint?.lastSyncedAtMs ?? null) : clock.getNowMs();
-  await writeState(state, 'cursor', { cursor: page.cursor, lastSyncedAtMs });
+  const retryCursor = checkpoint?.retryCursor ?? (page.hasUnreadableChanges ? cursor : undefined);
+  await writeState(state, 'cursor', { cursor: page.cursor, retryCursor, lastSyncedAtMs });
   return page;
 }
 

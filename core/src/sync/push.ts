@@ -76,7 +76,7 @@ async function pushBatch(context: SyncContext, batch: QueuedChange[]): Promise<R
   const changes = batch.map(({ change }) => change);
   const response = await serverClock.calibrateWith(() => pushChanges(api, changes));
 
-  const acknowledged: QueuedChange[] = [];
+  const acknowledged: { entry: RecordKey; change: Change | null }[] = [];
   const futureEntries: RecordKey[] = [];
   for (const [index, { entry, change }] of batch.entries()) {
     const result = response.results[index];
@@ -91,7 +91,7 @@ async function pushBatch(context: SyncContext, batch: QueuedChange[]): Promise<R
   await enqueueUploads(context, response.missingAttachments);
   await mergeServerChanges(
     records,
-    acknowledged.map(({ change }) => change),
+    acknowledged.flatMap(({ change }) => change ?? []),
   );
   queue.removeEntries(acknowledged.map(({ entry }) => entry));
   if (futureEntries.length > 0) await restampRecords(context, futureEntries);

@@ -11,6 +11,8 @@ export interface SyncStatus extends QueueSummary {
   lastSyncedAtMs: number | null;
   /** Why the last attempt failed, or null if it succeeded. */
   failure: SyncFailure | null;
+  /** Whether the server holds a record that only a newer version can read. */
+  hasUnreadableChanges: boolean;
 }
 
 export function createSyncStatusStore(): StoreApi<SyncStatus> {
@@ -20,6 +22,7 @@ export function createSyncStatusStore(): StoreApi<SyncStatus> {
     isSyncing: false,
     lastSyncedAtMs: null,
     failure: null,
+    hasUnreadableChanges: false,
   }));
 }
 

@@ -8,6 +8,7 @@ const SYNCED: SyncStatus = {
   isSyncing: false,
   lastSyncedAtMs: 0,
   failure: null,
+  hasUnreadableChanges: false,
 };
 
 it.each<[Partial<SyncStatus>, string]>([

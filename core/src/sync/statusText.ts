@@ -10,6 +10,8 @@ const FAILURE_MESSAGES: Record<SyncFailure, string> = {
   storage: "Can't save synced changes on this device. Free up some space.",
 };
 
+const UPDATE_MESSAGE = 'Some items were saved by a newer version. Update Sidehill to see them.';
+
 const REJECTED_TYPE_LABELS: Record<RejectedChange['type'], string> = {
   marker: 'Marker',
   shape: 'Shape',
@@ -34,7 +36,7 @@ export function describeSyncStatus(status: SyncStatus, nowMs: number): SyncStatu
   return {
     title: formatTitle(status),
     lastSynced: formatLastSynced(status.lastSyncedAtMs, nowMs),
-    failure: status.failure && FAILURE_MESSAGES[status.failure],
+    failure: formatFailure(status),
   };
 }
 
@@ -43,15 +45,18 @@ export function describeRejectedChange({ type, recordName }: RejectedChange): st
   return `${REJECTED_TYPE_LABELS[type]} “${recordName}”`;
 }
 
-function formatTitle({
-  pendingCount,
-  rejectedChanges,
-  failure,
-  lastSyncedAtMs,
-}: SyncStatus): string {
+function formatFailure({ failure, hasUnreadableChanges }: SyncStatus): string | null {
+  if (failure) return FAILURE_MESSAGES[failure];
+  return hasUnreadableChanges ? UPDATE_MESSAGE : null;
+}
+
+function formatTitle(status: SyncStatus): string {
+  const { pendingCount, rejectedChanges, lastSyncedAtMs } = status;
   if (pendingCount > 0) return `${formatChangeCount(pendingCount)} waiting to sync`;
   if (rejectedChanges.length > 0) return `${formatChangeCount(rejectedChanges.length)} didn't sync`;
-  return failure || lastSyncedAtMs === null ? 'No changes waiting' : 'Everything is synced';
+  return formatFailure(status) || lastSyncedAtMs === null
+    ? 'No changes waiting'
+    : 'Everything is synced';
 }
 
 function formatLastSynced(lastSyncedAtMs: number | null, nowMs: number): string {
