@@ -11,8 +11,10 @@ export async function readPullPage(
   userId: string,
   since: string | undefined,
 ): Promise<Omit<PullResponse, 'serverTime'>> {
-  const epoch = await readSyncEpoch(database);
-  const lastSequence = await readLastSequence(database, userId);
+  const [epoch, lastSequence] = await Promise.all([
+    readSyncEpoch(database),
+    readLastSequence(database, userId),
+  ]);
   const cursor = since ? parseCursor(since) : { epoch, sequence: 0 };
   // A cursor past the last write also reveals a restore, even if the epoch was not rotated.
   if (cursor?.epoch !== epoch || cursor.sequence > lastSequence) {
@@ -27,13 +29,14 @@ export async function readPullPage(
   const endSequence = rows.at(-1)?.sequence ?? cursor.sequence;
   const hasMore = endSequence < lastSequence;
   return {
-    changes: rows.map(({ sequence, ...change }) => addUserId(change, userId)),
+    changes: rows.map((row) => toPulledChange(row, userId)),
     cursor: formatCursor({ epoch, sequence: endSequence }),
     hasMore,
     missingAttachments: hasMore ? [] : await findMissingAttachments(database, userId),
   };
 }
 
-function addUserId<Item extends Change>(change: Item, userId: string): Item {
-  return { ...change, record: { ...change.record, userId } };
+/** Adds `userId` to `record` itself, which is much faster than copying it. */
+function toPulledChange({ type, record }: Change, userId: string): Change {
+  return { type, record: Object.assign(record, { userId }) } as Change;
 }

@@ -1,20 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   type Change,
-  changeSchema,
   formatRecordKey,
   getAttachmentKey,
   isNewerVersion,
-  MAX_CLOCK_LEAD_MS,
   type PushResponse,
   type PushResult,
 } from '@sidehill/core/sync';
 import type { Database } from '@sidehill/db/connection';
-import { formatIssues } from '../http/router';
 import { findMissingAttachments } from './missingAttachments';
 import { upsertChanges } from './upsertChanges';
-
-type Rejection = Extract<PushResult, { status: 'rejected' }>;
+import { validateChange } from './validateChange';
 
 /** Applies the valid changes among `candidates` in one transaction, by last-writer-wins. */
 export async function applyPush(
@@ -35,16 +31,6 @@ export async function applyPush(
   const idsWithAttachment = changes.filter(getAttachmentKey).map(({ record }) => record.id);
   const missingAttachments = await findMissingAttachments(database, userId, idsWithAttachment);
   return { results, missingAttachments };
-}
-
-function validateChange(candidate: unknown, nowMs: number): Change | Rejection {
-  const { data: change, error } = changeSchema.safeParse(candidate);
-  if (error) return { status: 'rejected', code: 'invalid_record', reason: formatIssues(error) };
-  if (Date.parse(change.record.updatedAt) > nowMs + MAX_CLOCK_LEAD_MS) {
-    const reason = "This device's clock is more than 5 minutes ahead.";
-    return { status: 'rejected', code: 'future_timestamp', reason };
-  }
-  return change;
 }
 
 function selectNewestVersions(changes: Change[]): Change[] {

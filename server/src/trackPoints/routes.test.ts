@@ -44,3 +44,9 @@ it('refuses more than 500,000 points and stores none', async () => {
   await expect(uploadTrackPoints(api, trackId, points)).rejects.toThrow('500,000');
   await expect(downloadTrackPoints(api, trackId)).rejects.toMatchObject({ status: 404 });
 });
+
+it('refuses millions of values before it parses them', async () => {
+  const points = [new Array(7_000_000).fill(0)] as unknown as TrackPoint[];
+
+  await expect(uploadTrackPoints(api, trackId, points)).rejects.toThrow('500,000');
+});

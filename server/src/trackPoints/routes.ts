@@ -10,6 +10,7 @@ import { limitBody } from '../http/bodyLimit';
 import { HttpError } from '../http/errors';
 import { describeJsonBody, describeJsonResponse, ERROR_RESPONSE } from '../http/openApi';
 import { createRouter, type Router } from '../http/router';
+import { limitJsonValues, pointsBodySchema } from './pointsBody';
 import { readTrackPointsJson, storeTrackPoints } from './trackPointTable';
 
 /** Holds a point whose every number has full precision. */
@@ -17,20 +18,12 @@ const MAX_POINT_JSON_BYTES = 220;
 
 const paramsSchema = z.object({ id: idSchema });
 
-/** Checks the count first, so that an oversized track is refused without validating each point. */
-const putBodySchema = z.object({
-  points: z
-    .array(z.unknown().describe('A point, as in `GET /tracks/{id}/points`'))
-    .max(MAX_TRACK_POINT_COUNT, 'A track can have at most 500,000 points')
-    .pipe(trackPointsBodySchema.shape.points),
-});
-
 const putPointsRoute = createRoute({
   method: 'put',
   path: '/tracks/{id}/points',
   summary: "Upload a track's points",
-  middleware: limitBody(MAX_TRACK_POINT_COUNT * MAX_POINT_JSON_BYTES),
-  request: { params: paramsSchema, body: describeJsonBody(putBodySchema) },
+  middleware: [limitBody(MAX_TRACK_POINT_COUNT * MAX_POINT_JSON_BYTES), limitJsonValues()],
+  request: { params: paramsSchema, body: describeJsonBody(pointsBodySchema) },
   responses: {
     204: { description: 'The track has points. The first upload is never replaced' },
     default: ERROR_RESPONSE,
