@@ -10,14 +10,18 @@ import {
   getBundleTileRange,
 } from '@sidehill/core/offline';
 import { iterateTiles } from '@sidehill/core/tiles';
+import { HttpError } from '../http/errors';
 
+/** Reads and hashes every file, which can take minutes, so it stops when `signal` is aborted. */
 export async function createBundleManifest(
   readFile: BundleFileReader,
   bbox: BoundingBox,
+  signal: AbortSignal,
 ): Promise<BundleManifest> {
   const files: BundleManifest['files'] = {};
   for (const layer of BUNDLE_LAYER_NAMES) {
     for (const tile of iterateTiles(getBundleTileRange(bbox, layer))) {
+      if (signal.aborted) throw new HttpError(408, 'request_aborted', 'The request was cancelled.');
       const bytes = await readFile(layer, tile);
       if (bytes)
         files[getBundleFilePath(layer, tile)] = {

@@ -8,7 +8,13 @@ import {
   listAreaTileRanges,
   MAX_AREA_TILE_COUNT,
 } from '@sidehill/core/offline';
-import { getTileRange, STYLE_TILESETS, type TileRange } from '@sidehill/core/tiles';
+import {
+  countTiles,
+  getTileRange,
+  STYLE_TILESETS,
+  type TileRange,
+  TILESET_MAX_ZOOMS,
+} from '@sidehill/core/tiles';
 import { GLYPH_BYTE_COUNT } from '../glyphs/glyphRanges';
 import { HttpError } from '../http/errors';
 import type { Tileset } from './tileset';
@@ -22,7 +28,9 @@ export async function estimateArea(
   catalog: TilesetCatalog,
   area: AreaDefinition,
 ): Promise<AreaEstimate> {
-  assertTileLimit(area);
+  const tileCount = countAreaTiles(area);
+  assertTileCount(tileCount, 'Choose a smaller area or less detail.');
+  assertBundleLimit(area.bbox);
   assertCoverage(catalog, area);
 
   let byteCount = GLYPH_BYTE_COUNT;
@@ -37,15 +45,20 @@ export async function estimateArea(
       await setImmediate();
     }
   }
-  return { byteCount, tileCount: countAreaTiles(area) };
+  return { byteCount, tileCount };
 }
 
-export function assertTileLimit(area: AreaDefinition): void {
-  const tileCount = countAreaTiles(area);
+/** The bundle has full detail whatever the area's zoom range, so it limits the extent itself. */
+export function assertBundleLimit(bbox: BoundingBox): void {
+  const tileCount = countTiles(getTileRange(bbox, TILESET_MAX_ZOOMS.topo));
+  assertTileCount(tileCount, 'Choose a smaller area.');
+}
+
+function assertTileCount(tileCount: number, advice: string): void {
   if (tileCount > MAX_AREA_TILE_COUNT) {
     const message =
       `This area has ${tileCount.toLocaleString('en-US')} tiles, and the limit is ` +
-      `${MAX_AREA_TILE_COUNT.toLocaleString('en-US')}. Choose a smaller area or less detail.`;
+      `${MAX_AREA_TILE_COUNT.toLocaleString('en-US')}. ${advice}`;
     throw new HttpError(422, 'too_many_tiles', message);
   }
 }

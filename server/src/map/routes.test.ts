@@ -184,6 +184,12 @@ describe('size estimate', () => {
     await expect(fetchEstimate({ bbox: [-180, -85, 180, 85] })).rejects.toThrow('limit is 100,000');
   });
 
+  it('refuses an area whose bundle is over the limit, even at a low zoom', async () => {
+    await expect(fetchEstimate({ bbox: [-180, -85, 180, 85], maxZoom: 1 })).rejects.toThrow(
+      'Choose a smaller area.',
+    );
+  });
+
   it('refuses an area outside the bounds', async () => {
     await expect(fetchEstimate({ bbox: [-92.3, 46.6, -92.2, 46.7] })).rejects.toMatchObject({
       code: 'outside_coverage',

@@ -54,10 +54,10 @@ export function createTileRoutes(catalog: TilesetCatalog): Router {
   const router = createRouter();
 
   router.openapi(tileRoute, (context) => {
-    const { style, ...coordinates } = context.req.valid('param');
-    const tilesetName = style === 'hybrid' ? 'topo' : style;
+    const parameters = context.req.valid('param');
+    const tilesetName = parameters.style === 'hybrid' ? 'topo' : parameters.style;
     const tileset = catalog.findTileset(tilesetName);
-    const tile = tileset?.readTile(coordinates);
+    const tile = tileset?.readTile(parameters);
     if (tileset && tile) return sendTile(context, tileset, tile);
     // MapLibre draws the parent of a missing raster tile only after a 404.
     return tilesetName === 'topo'
@@ -73,7 +73,7 @@ function sendTile(
   { format, version }: Tileset,
   tile: Buffer<ArrayBuffer>,
 ): Response {
-  const headers = {
+  const headers: Record<string, string> = {
     'Content-Type': CONTENT_TYPES[format],
     'Cache-Control': TILE_CACHE_CONTROL,
     'Access-Control-Allow-Origin': '*',
@@ -83,9 +83,11 @@ function sendTile(
   if (request.header('If-None-Match') === headers.ETag)
     return new Response(null, { status: 304, headers });
   if (format !== 'pbf') return new Response(tile, { headers });
-  return acceptsGzip(request.header('Accept-Encoding'))
-    ? new Response(tile, { headers: { ...headers, 'Content-Encoding': 'gzip' } })
-    : new Response(gunzipSync(tile), { headers });
+  if (!acceptsGzip(request.header('Accept-Encoding'))) {
+    return new Response(gunzipSync(tile), { headers });
+  }
+  headers['Content-Encoding'] = 'gzip';
+  return new Response(tile, { headers });
 }
 
 function acceptsGzip(acceptEncoding: string | undefined): boolean {

@@ -1,5 +1,4 @@
 import { statSync } from 'node:fs';
-import path from 'node:path';
 import type { TilesetName } from '@sidehill/core/tiles';
 import { openTileset, type Tileset } from './tileset';
 
@@ -22,7 +21,7 @@ export function createTilesetCatalog(mapDataDirectory: string): TilesetCatalog {
 
   return {
     findTileset(name) {
-      const filePath = path.join(mapDataDirectory, `${name}.mbtiles`);
+      const filePath = `${mapDataDirectory}/${name}.mbtiles`;
       const stats = statSync(filePath, { throwIfNoEntry: false });
       const version = stats && `${stats.size}-${stats.mtimeMs}`;
       if (openTilesets.get(name)?.version !== version) {
