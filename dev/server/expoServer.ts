@@ -29,6 +29,9 @@ export async function startExpoServer(host: string, apiUrl: string): Promise<Exp
         EXPO_PUBLIC_API_URL: apiUrl,
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
         EXPO_OFFLINE: '1',
+        // Even when offline, each manifest request connects to Expo's API for the app config's
+        // schema. This makes Expo read the empty one in server/www/xdl-schemas instead.
+        EXPO_UNIVERSE_DIR: PROJECT_DIRECTORY,
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
         // Disables the network announcements and the download of the standalone debugger.
