@@ -1,7 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
-/** Socket errors, and the SQLSTATE classes for lost connections, exhaustion and shutdown. */
-const UNAVAILABLE_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|57P0.)$/;
+/** Network errors, and the SQLSTATE classes for lost connections, exhaustion and shutdown. */
+const UNAVAILABLE_CODE_PATTERN =
+  /^(EAI_AGAIN|ENOTFOUND|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|57P0.)$/;
 /** The connection errors that `pg` identifies only by their message. */
 const UNAVAILABLE_MESSAGE_PATTERN =
   /^(connect |Connection terminated|Client has encountered a connection error|timeout exceeded)/;

@@ -38,7 +38,9 @@ export async function startServer({ fetch, host, port }: ServerOptions): Promise
     serverOptions: { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
     websocket: { server: webSocketServer },
   }) as Server;
-  await once(httpServer, 'listening');
+  await once(httpServer, 'listening').catch((cause: Error) => {
+    throw new Error(`Cannot serve the API (${cause.message}). Check HOST and PORT.`, { cause });
+  });
   return {
     port: (httpServer.address() as AddressInfo).port,
     stop: () => stopServer(httpServer, webSocketServer),
