@@ -39,10 +39,20 @@ export interface ElevationSource {
 export function createElevationSource(readFile: BundleFileReader): ElevationSource {
   /** In order of last use. */
   const tilesByPath = new Map<string, Float32Array>();
+  let lastTimeSlice = Promise.resolve();
+
+  async function readTile(layer: ElevationLayer, tile: TileIndex): Promise<Float32Array | null> {
+    const png = await readFile(layer, tile);
+    if (!png) return null;
+    // Timers that start together fire together, so each tile waits for the one before it.
+    lastTimeSlice = lastTimeSlice.then(yieldToEventLoop);
+    await lastTimeSlice;
+    return decodeTile(png);
+  }
 
   async function loadTile(layer: ElevationLayer, tile: TileIndex): Promise<Float32Array | null> {
     const path = getBundleFilePath(layer, tile);
-    const elevationsM = tilesByPath.get(path) ?? (await decodeTile(await readFile(layer, tile)));
+    const elevationsM = tilesByPath.get(path) ?? (await readTile(layer, tile));
     tilesByPath.delete(path);
     if (elevationsM) tilesByPath.set(path, elevationsM);
     if (tilesByPath.size > MAX_CACHED_TILE_COUNT) tilesByPath.delete([...tilesByPath.keys()][0]!);
@@ -85,9 +95,7 @@ export function createElevationSource(readFile: BundleFileReader): ElevationSour
   };
 }
 
-async function decodeTile(png: Uint8Array<ArrayBuffer> | null): Promise<Float32Array | null> {
-  if (!png) return null;
-  await yieldToEventLoop();
+function decodeTile(png: Uint8Array<ArrayBuffer>): Float32Array {
   // fast-png cannot load on the phone, whose TextDecoder lacks Latin-1.
   const pixels = new Uint8Array(UPNG.decode(png.slice().buffer).data);
   return decodeTerrarium(pixels.subarray(0, TILE_SIZE_PX ** 2 * TERRARIUM_CHANNEL_COUNT));

@@ -23,14 +23,17 @@ export interface Viewshed extends GridGeometry {
   cells: Uint8Array;
 }
 
-/** The working arrays of one calculation, indexed like the grid. */
-interface Sweep {
+/** A quarter of the grid, which is swept row by row away from the observer. */
+interface Quadrant {
   grid: ElevationGrid;
   eyeElevationM: number;
-  cells: Uint8Array;
-  /** The height, above the eye, of the lowest sight line that clears each cell. */
-  sightHeightsM: Float32Array;
-  unknownShares: Float32Array;
+  /** The index steps that lead away from the observer. */
+  rowStride: number;
+  columnStride: number;
+  /** By column, the height above the eye of the lowest sight line that clears the latest row. */
+  sightHeightsM: Float64Array;
+  /** By column, the share of that sight line that has passed over cells with no data. */
+  unknownShares: Float64Array;
 }
 
 /** Resolves with null if there is no elevation data at `observer`. */
@@ -57,54 +60,60 @@ export function calculateViewshed(grid: ElevationGrid, eyeHeightM: number): View
   const eyeElevationM = elevationsM[(elevationsM.length - 1) / 2]! + eyeHeightM;
   if (Number.isNaN(eyeElevationM)) return null;
 
-  const sweep: Sweep = {
-    grid,
-    eyeElevationM,
-    cells: new Uint8Array(elevationsM.length),
-    sightHeightsM: new Float32Array(elevationsM.length),
-    unknownShares: new Float32Array(elevationsM.length),
-  };
+  const cells = new Uint8Array(elevationsM.length);
   const sideCount = getSideCellCount(grid);
-  for (let row = 0; row <= grid.radiusCellCount; row++) {
-    for (const rowStride of [sideCount, -sideCount]) {
-      sweepHalfRow(sweep, row, rowStride, 1);
-      sweepHalfRow(sweep, row, rowStride, -1);
+  for (const rowStride of [sideCount, -sideCount]) {
+    for (const columnStride of [1, -1]) {
+      const sightHeightsM = new Float64Array(grid.radiusCellCount + 1);
+      const unknownShares = new Float64Array(grid.radiusCellCount + 1);
+      const quadrant = {
+        grid,
+        eyeElevationM,
+        rowStride,
+        columnStride,
+        sightHeightsM,
+        unknownShares,
+      };
+      for (let row = 0; row <= grid.radiusCellCount; row++) sweepRow(quadrant, row, cells);
     }
   }
-  return { ...geometry, cells: sweep.cells };
+  return { ...geometry, cells };
 }
 
-/** Classifies the cells of one row, outward from the observer's column. Strides point outward. */
-function sweepHalfRow(sweep: Sweep, row: number, rowStride: number, columnStride: number): void {
-  const { cells, eyeElevationM, sightHeightsM, unknownShares } = sweep;
-  const { cellSizeM, elevationsM, radiusCellCount } = sweep.grid;
+/** Classifies one row of `quadrant` into `cells`. `row` and `column` count from the observer. */
+function sweepRow(quadrant: Quadrant, row: number, cells: Uint8Array): void {
+  const { eyeElevationM, rowStride, columnStride, sightHeightsM, unknownShares } = quadrant;
+  const { cellSizeM, elevationsM, radiusCellCount } = quadrant.grid;
   const dropPerCell2M = CURVATURE_DROP_PER_M2 * cellSizeM * cellSizeM;
   const lastColumn = Math.floor(Math.sqrt(radiusCellCount ** 2 - row ** 2));
   let index = (elevationsM.length - 1) / 2 + row * rowStride;
+  // The previous row's values at the previous column, which this row has overwritten.
+  let diagonalHeightM = 0;
+  let diagonalShare = 0;
 
   for (let column = 0; column <= lastColumn; column++, index += columnStride) {
     const ring = column > row ? column : row;
     let horizonM = NO_HORIZON_M;
     let unknownShare = 0;
     if (ring > 1) {
-      const diagonal = index - rowStride - columnStride;
-      const straight = index - (column > row ? columnStride : rowStride);
+      const neighbor = column > row ? column - 1 : column;
       const weight = (column + row - ring) / ring;
       horizonM =
-        ((sightHeightsM[diagonal]! * weight + sightHeightsM[straight]! * (1 - weight)) * ring) /
-        (ring - 1);
-      unknownShare = unknownShares[diagonal]! * weight + unknownShares[straight]! * (1 - weight);
+        (diagonalHeightM * weight + sightHeightsM[neighbor]! * (1 - weight)) * (ring / (ring - 1));
+      unknownShare = diagonalShare * weight + unknownShares[neighbor]! * (1 - weight);
     }
 
     const heightM =
       elevationsM[index]! - eyeElevationM - (column * column + row * row) * dropPerCell2M;
-    sightHeightsM[index] = heightM > horizonM ? heightM : horizonM;
-    if (Number.isNaN(heightM)) {
-      unknownShare = 1;
-      cells[index] = VISIBILITY.unknown;
-    } else if (heightM + TARGET_HEIGHT_M >= horizonM) {
+    if (heightM + TARGET_HEIGHT_M >= horizonM) {
       cells[index] = unknownShare < MIN_UNKNOWN_SHARE ? VISIBILITY.visible : VISIBILITY.unknown;
+    } else if (Number.isNaN(heightM)) {
+      cells[index] = VISIBILITY.unknown;
+      unknownShare = 1;
     }
-    unknownShares[index] = unknownShare;
+    diagonalHeightM = sightHeightsM[column]!;
+    diagonalShare = unknownShares[column]!;
+    sightHeightsM[column] = heightM > horizonM ? heightM : horizonM;
+    unknownShares[column] = unknownShare;
   }
 }
