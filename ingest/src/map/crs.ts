@@ -1,14 +1,23 @@
 import type { LonLat } from '@sidehill/core/geodesy';
 import { type GeoKeys, toProj4 } from 'geotiff-geokeys-to-proj4';
-import proj4 from 'proj4';
+import proj4, { type Converter } from 'proj4';
 
 const USER_DEFINED_CODE = 32_767;
 /** NAD27 lies up to 100 m from WGS 84, and the shift needs grid files that proj4 does not ship. */
 const NAD27_ELLIPSOID = /clrk66|Clarke[ _]1866/i;
+const ESRI_WKT_PATTERN = /ESRI PE String = (PROJCS\[.*\])/;
 
 export interface Projection {
   toLonLat(x: number, y: number): LonLat;
   fromLonLat(lon: number, lat: number): [x: number, y: number];
+}
+
+function createConverter(crs: string): Converter {
+  try {
+    return proj4(crs, 'WGS84');
+  } catch (cause) {
+    throw new Error(`the coordinate system is not supported: ${JSON.stringify(crs)}`, { cause });
+  }
 }
 
 /** `crs` is a PROJ string or WKT. */
@@ -16,7 +25,7 @@ export function createProjection(crs: string): Projection {
   if (NAD27_ELLIPSOID.test(crs)) {
     throw new Error('the NAD27 datum is not supported; reproject the file to NAD83 or WGS 84');
   }
-  const converter = proj4(crs, 'WGS84');
+  const converter = createConverter(crs);
   return {
     toLonLat(x, y) {
       const [lon, lat] = converter.forward<LonLat>([x, y]);
@@ -27,19 +36,32 @@ export function createProjection(crs: string): Projection {
   };
 }
 
-/** Returns the PROJ string of the horizontal coordinate system that `geoKeys` describe. */
-export function convertGeoKeysToCrs(geoKeys: GeoKeys): string {
+/** Returns the horizontal coordinate system that `geoKeys` describe, as a PROJ string or WKT. */
+export function convertGeoKeysToCrs(geoKeys: GeoKeys & { PCSCitationGeoKey?: string }): string {
   const { GeographicTypeGeoKey, ...projectedKeys } = geoKeys;
   const projectedCode = geoKeys.ProjectedCSTypeGeoKey ?? USER_DEFINED_CODE;
   // ArcGIS writes both codes, and toProj4 would then ignore the projected one.
-  const { proj4: crs, errors } = toProj4(
-    projectedCode === USER_DEFINED_CODE ? geoKeys : projectedKeys,
-  );
+  if (projectedCode !== USER_DEFINED_CODE) return buildProjString(projectedKeys);
+  // The other keys only approximate this WKT: for Web Mercator they are about 20 km off.
+  const esriWkt = geoKeys.PCSCitationGeoKey?.match(ESRI_WKT_PATTERN)?.[1];
+  return esriWkt ?? buildProjString(geoKeys);
+}
+
+function buildProjString(geoKeys: GeoKeys): string {
+  const { proj4: crs, errors, isGCS, conversionParameters } = toProj4(geoKeys);
   const unsupportedCode =
     errors.CRSNotSupported ??
     errors.conversionNotSupported ??
     errors.coordinateTransformationNotSupported;
-  if (unsupportedCode)
+  if (unsupportedCode) {
     throw new Error(`coordinate system code ${unsupportedCode} is not supported`);
-  return crs;
+  }
+  // toProj4 does not distinguish the two variants, whose origins are thousands of kilometres apart.
+  if (crs.includes('+proj=omerc')) {
+    throw new Error('oblique Mercator is not supported; reproject the file to EPSG:4326');
+  }
+  // toProj4 leaves the linear unit out of a user-defined projection.
+  return isGCS || /\+(to_meter|units)=/.test(crs)
+    ? crs
+    : `${crs} +to_meter=${conversionParameters.x}`;
 }

@@ -9,8 +9,11 @@ import {
 import { z } from 'zod';
 
 const fileFields = {
-  /** A file or a glob, relative to the manifest. */
-  path: z.string().min(1),
+  /** A file or a glob, relative to the manifest. A backslash is a separator, as on Windows. */
+  path: z
+    .string()
+    .min(1)
+    .overwrite((pattern) => pattern.replaceAll('\\', '/')),
   attribution: z.string().min(1).optional(),
 };
 

@@ -17,6 +17,14 @@ describe('loadSources', () => {
     ]);
   });
 
+  it('accepts Windows path separators', async () => {
+    const filePath = writeFile('windows.tif', '');
+
+    const sources = await loadSources([writeManifest([{ type: 'imagery', path: '.\\win*.tif' }])]);
+
+    expect(sources).toMatchObject([{ path: filePath }]);
+  });
+
   it('finds a file whose name has glob characters', async () => {
     const filePath = writeFile('units (1) [2026].zip', '');
 

@@ -1,6 +1,6 @@
 import { METERS_PER_FOOT } from '@sidehill/core/units';
 import type { GeoTIFFImage } from 'geotiff';
-import { toProj4 } from 'geotiff-geokeys-to-proj4';
+import { type GeoKeys, toProj4 } from 'geotiff-geokeys-to-proj4';
 import {
   type Block,
   createBlockCache,
@@ -23,6 +23,19 @@ function isUndeclaredNoData(value: number): boolean {
   return value < MIN_ELEVATION_M || value >= MAX_INT16;
 }
 
+function getMetersPerUnit(unitName: string | undefined, geoKeys: GeoKeys): number {
+  if (unitName) return FOOT_UNIT_NAME.test(unitName) ? METERS_PER_FOOT : 1;
+  const { isGCS, conversionParameters } = toProj4(geoKeys);
+  const hasVerticalUnit = geoKeys.VerticalUnitsGeoKey ?? geoKeys.VerticalCSTypeGeoKey;
+  // Surveys in State Plane feet have elevations in feet, and files reprojected to it keep metres.
+  if (!hasVerticalUnit && !isGCS && conversionParameters.x !== 1) {
+    throw new Error(
+      'the coordinates are in feet and the elevation has no unit; set "elevationUnit" to "feet" or "meters"',
+    );
+  }
+  return conversionParameters.z;
+}
+
 /** Returns the coefficients of `elevationM = sample * scale + offsetM`. */
 async function readSampleScale(
   file: RasterFile,
@@ -30,8 +43,7 @@ async function readSampleScale(
 ): Promise<{ scale: number; offsetM: number }> {
   const band = (await image.getGDALMetadata(0)) as Partial<Record<string, string>> | null;
   const unitName = (file.type === 'elevation' && file.elevationUnit) || band?.UNITTYPE;
-  let metersPerUnit = toProj4(image.getGeoKeys() ?? {}).conversionParameters.z;
-  if (unitName) metersPerUnit = FOOT_UNIT_NAME.test(unitName) ? METERS_PER_FOOT : 1;
+  const metersPerUnit = getMetersPerUnit(unitName, image.getGeoKeys() ?? {});
   return {
     scale: Number(band?.SCALE ?? 1) * metersPerUnit,
     offsetM: Number(band?.OFFSET ?? 0) * metersPerUnit,

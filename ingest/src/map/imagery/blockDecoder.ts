@@ -1,7 +1,7 @@
 import { BaseDecoder, type GeoTIFFImage, getDecoder, globals } from 'geotiff';
 import sharp from 'sharp';
 
-const { BlackIsZero, RGB, YCbCr } = globals.photometricInterpretations;
+const { BlackIsZero, Palette, RGB, YCbCr } = globals.photometricInterpretations;
 const JPEG_COMPRESSION = 7;
 const WEBP_COMPRESSION = 50_001;
 const JPEG_MARKER_BYTES = 2;
@@ -56,6 +56,9 @@ function isYCbCrJpeg({ fileDirectory }: GeoTIFFImage): boolean {
 /** Returns the indexes of the decoded bands that hold red, green and blue. */
 export function getColorBands(image: GeoTIFFImage): [red: number, green: number, blue: number] {
   const interpretation = image.fileDirectory.getValue('PhotometricInterpretation');
+  if (interpretation === Palette) {
+    throw new Error('the image has a palette; convert it with gdal_translate -expand rgb');
+  }
   if (interpretation !== RGB && interpretation !== BlackIsZero && !isYCbCrJpeg(image)) {
     throw new Error(
       `imagery must be RGB or grayscale, not PhotometricInterpretation ${interpretation}`,

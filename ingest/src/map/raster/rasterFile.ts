@@ -67,7 +67,11 @@ function readGeoTransform({ fileDirectory }: GeoTIFFImage): Omit<Georeference, '
 
 function readGeoreference(image: GeoTIFFImage): Georeference {
   const transform = readGeoTransform(image);
-  if (!transform) throw new Error('the file is not georeferenced: it has no origin or pixel size');
+  if (!transform) {
+    throw new Error(
+      'the file is not georeferenced: it has no origin or pixel size; if it has a world file (.tfw), embed that with gdal_translate -a_srs',
+    );
+  }
   const geoKeys = image.getGeoKeys();
   if (!geoKeys?.ProjectedCSTypeGeoKey && !geoKeys?.GeographicTypeGeoKey) {
     throw new Error('the file is not georeferenced: it has no coordinate system');
@@ -112,12 +116,19 @@ function measureFootprint(image: GeoTIFFImage, georeference: Georeference): Foot
   };
 }
 
-function assertSampleLayout({ type }: RasterSource, image: GeoTIFFImage): void {
+async function assertSampleLayout({ type }: RasterSource, image: GeoTIFFImage): Promise<void> {
   if (type === 'imagery' && image.getBitsPerSample() !== 8) {
     throw new Error(`imagery must have 8 bits per sample, not ${image.getBitsPerSample()}`);
   }
   if (type === 'elevation' && image.getSamplesPerPixel() !== 1) {
     throw new Error(`elevation must have 1 band, not ${image.getSamplesPerPixel()}`);
+  }
+  // geotiff reverses a predictor as if samples were little-endian, which gives wrong elevations.
+  const hasPredictor = ((await image.fileDirectory.loadValue('Predictor')) ?? 1) !== 1;
+  if (type === 'elevation' && hasPredictor && !image.littleEndian) {
+    throw new Error(
+      'a big-endian file with a predictor is not supported; rewrite it with gdal_translate -of COG',
+    );
   }
 }
 
@@ -125,7 +136,7 @@ async function inspectRasterFile(source: RasterSource): Promise<RasterFile> {
   const { image, close } = await openGeoTiff(source.path);
   try {
     const georeference = readGeoreference(image);
-    assertSampleLayout(source, image);
+    await assertSampleLayout(source, image);
     return { ...source, ...georeference, ...measureFootprint(image, georeference) };
   } finally {
     await close();

@@ -6,6 +6,7 @@ import { reprojectFeature } from './reprojectFeature';
 
 const DEFAULT_CRS = 'WGS84';
 const MEMBER_PATHS = [
+  '$.type',
   '$.crs',
   '$.features.*',
   '$.exceededTransferLimit',
@@ -32,6 +33,8 @@ export async function* readGeoJson(filePath: string): AsyncGenerator<Feature> {
       features.push(reprojectFeature(value as unknown as Feature, projection));
     } else if (key === 'crs') {
       projection = createProjection(convertLegacyCrs(value as LegacyCrs | null));
+    } else if (key === 'type' && value !== 'FeatureCollection') {
+      throw new Error(`the GeoJSON type must be "FeatureCollection", not ${JSON.stringify(value)}`);
     } else if (value === true) {
       throw new Error(`${key} is true: the ArcGIS query returned only some of the features`);
     }

@@ -10,15 +10,26 @@ import { createProjection } from '../crs';
 import { reprojectFeature } from './reprojectFeature';
 import { findSidecarFiles } from './sidecarFiles';
 
-const DEFAULT_CODE_PAGE = '1252';
 const HEADER_BYTES = 32;
+const LANGUAGE_DRIVER_OFFSET = 29;
 
 /** Converts ArcGIS's names, such as "ANSI 1252" and "88591", to encoding labels. */
 function toEncodingLabel(codePage: string): string {
   return codePage
-    .trim()
+    .replace(/^65001$/, 'utf-8')
     .replace(/^(?:ANSI )?(125\d)$/, 'windows-$1')
     .replace(/^8859-?/, 'iso-8859-');
+}
+
+function readHeader(filePath: string): Promise<Buffer> {
+  return buffer(createReadStream(filePath, { end: HEADER_BYTES }));
+}
+
+/** With no `.cpg`, a language driver id in the `.dbf` means Windows-1252, and none means UTF-8. */
+async function readEncoding(dbfPath: string, cpgPath: string | undefined): Promise<string> {
+  const codePage = cpgPath && (await readFile(cpgPath, 'utf8')).trim();
+  if (codePage) return toEncodingLabel(codePage);
+  return (await readHeader(dbfPath))[LANGUAGE_DRIVER_OFFSET] ? 'windows-1252' : 'utf-8';
 }
 
 function getDeclaredShpSize(header: Buffer): number {
@@ -39,7 +50,7 @@ async function assertComplete(
   getDeclaredSize: (header: Buffer) => number,
 ): Promise<void> {
   const { size } = await stat(filePath);
-  const header = await buffer(createReadStream(filePath, { end: HEADER_BYTES }));
+  const header = await readHeader(filePath);
   if (size < HEADER_BYTES || size < getDeclaredSize(header)) {
     throw new Error(`${path.basename(filePath)} is truncated or corrupt`);
   }
@@ -52,7 +63,7 @@ export async function* readShapefile(filePath: string): AsyncGenerator<Feature> 
   await assertComplete(filePath, getDeclaredShpSize);
   await assertComplete(dbf, getDeclaredDbfSize);
   const projection = createProjection((await readFile(prj, 'utf8')).trim());
-  const encoding = toEncodingLabel(cpg ? await readFile(cpg, 'utf8') : DEFAULT_CODE_PAGE);
+  const encoding = await readEncoding(dbf, cpg);
 
   const shapeStream = createReadStream(filePath);
   const attributeStream = createReadStream(dbf);

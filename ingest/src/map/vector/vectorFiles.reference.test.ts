@@ -257,4 +257,15 @@ describe.skipIf(!hasReferenceData)('a shapefile', () => {
       ]);
     },
   );
+
+  it.each(['65001', ''])('is read as UTF-8 with the code page "%s"', async (codePage) => {
+    const point = createFeature({ type: 'Point', coordinates: [-106.8, 39.4] }, { name: 'Peña' });
+    const path = getPath(`codePage${codePage}.shp`);
+    runProgram('ogr2ogr', ['-lco', 'ENCODING=UTF-8', path, writeGeoJson([point])]);
+    writeFile(`codePage${codePage}.cpg`, codePage);
+
+    expect(await readVectorSource({ type: 'places', path, nameField: 'name' })).toMatchObject([
+      { properties: { name: 'Peña' } },
+    ]);
+  });
 });
