@@ -1,5 +1,5 @@
 import type { Marker } from '@sidehill/core/records';
-import { type Change, downloadPhoto, uploadTrackPoints } from '@sidehill/core/sync';
+import { type Change, downloadPhoto, pushChanges, uploadTrackPoints } from '@sidehill/core/sync';
 import {
   buildFavorite,
   buildMarker,
@@ -89,6 +89,26 @@ describe('markers', () => {
 
     await expect(page.getByRole('alert')).toContainText("Can't save on this computer");
     await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Wallow');
+  });
+
+  it('keeps what another device changed while the editor was open', async () => {
+    const marker = buildMarker({ name: 'Ridge' });
+    const { page, account } = await openApp({ changes: [{ type: 'marker', record: marker }] });
+    await getRows(page, 'Ridge').click();
+    await clickButton(page, 'Edit');
+    const updatedAt = new Date(Date.parse(marker.updatedAt) + 1).toISOString();
+    await pushChanges(server.createApiClient(account.token), [
+      { type: 'marker', record: { ...marker, name: 'Saddle', lat: 45.001, updatedAt } },
+    ]);
+    await page.evaluate(() => window.dispatchEvent(new Event('online')));
+    await getRows(page, 'Saddle').waitFor();
+
+    await fillField(page, 'Notes', 'Fresh rubs');
+    await clickButton(page, 'Save');
+
+    await expect
+      .poll(() => fetchRecords(account))
+      .toMatchObject([{ name: 'Saddle', lat: 45.001, notes: 'Fresh rubs' }]);
   });
 
   it('moves a marker that is dragged', async () => {

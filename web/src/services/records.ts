@@ -15,6 +15,22 @@ export interface RecordEdit<Type extends RecordType = RecordType> {
   fields: Partial<RecordByType[Type]>;
 }
 
+const DETAIL_FIELD_NAMES = ['name', 'icon', 'color', 'notes'];
+
+/**
+ * Removes the details that equal those of `originalRecord`, so that saving `edit` keeps what
+ * another device changed while the editor was open.
+ */
+export function omitUnchangedDetails(
+  edit: RecordEdit,
+  originalRecord: Record<string, unknown>,
+): RecordEdit {
+  const changedFields = Object.entries(edit.fields).filter(
+    ([name, value]) => !DETAIL_FIELD_NAMES.includes(name) || value !== originalRecord[name],
+  );
+  return { ...edit, fields: Object.fromEntries(changedFields) };
+}
+
 /**
  * Stores `edits` in one transaction and queues them for sync. An edit without `deletedAt` restores
  * a deleted record, so a save is not lost to a delete that arrived while the editor was open.

@@ -57,7 +57,7 @@ export function MarkerEditor({
     defaultValues: getDefaultValues(marker, marker ?? startPosition ?? getUncoveredCenter(map)),
   });
   const { control, register } = form;
-  const { errors, isDirty, dirtyFields } = form.formState;
+  const { errors, isDirty } = form.formState;
   const [icon, color] = useWatch({ control, name: ['icon', 'color'] });
   const hasPhotoChanged = photo.id !== (marker?.photoId ?? null);
 
@@ -69,15 +69,15 @@ export function MarkerEditor({
     // The photo is stored first, so that no saved marker refers to a missing one.
     if (photo.unsavedJpeg)
       await attachments.writePhoto(photo.id, await photo.unsavedJpeg.arrayBuffer());
+    const hasMoved = position.lat !== marker?.lat || position.lon !== marker.lon;
     return {
       type: 'marker',
       id: marker?.id ?? createId(),
       fields: {
         ...values,
-        ...position,
         notes: notes || null,
         kind: marker?.kind ?? 'manual',
-        ...(dirtyFields.position && { altM: null }),
+        ...(hasMoved && { ...position, altM: null }),
         ...(hasPhotoChanged && { photoId: photo.id, photoPath: null }),
       },
     };

@@ -4,7 +4,8 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { type ReactNode, useId } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAccount } from '../../services/context';
-import type { RecordEdit } from '../../services/records';
+import { useWorkspace } from '../../services/hooks';
+import { omitUnchangedDetails, type RecordEdit } from '../../services/records';
 import { SAVE_FAILURE_MESSAGE } from '../../services/undoHistory';
 import { createSelectionPanel } from '../../services/workspace';
 import { Button } from '../../ui/Button';
@@ -35,6 +36,9 @@ export function EditorPanel<Values extends FieldValues, Type extends RecordType>
   children,
 }: EditorPanelProps<Values, Type>): ReactNode {
   const { saveRecords, workspace } = useAccount();
+  const originalRecord = useWorkspace(({ panel }) =>
+    panel?.kind === 'editor' ? panel.savedRecord.record : null,
+  );
   const formId = useId();
   useUnsavedChanges(hasUnsavedChanges);
   // Also counts a photo that is still being encoded.
@@ -42,7 +46,7 @@ export function EditorPanel<Values extends FieldValues, Type extends RecordType>
   const save = useMutation({
     async mutationFn(values: Values) {
       const edit = await buildEdit(values);
-      await saveRecords([edit]);
+      await saveRecords([originalRecord ? omitUnchangedDetails(edit, originalRecord) : edit]);
       workspace.replacePanel(createSelectionPanel([formatKey(edit)]));
     },
   });

@@ -45,7 +45,8 @@ function createInitialDrawing(shape?: Shape, startPosition?: Position): Drawing 
 
 /** Edits `shape`, or measures and creates one without it. */
 export function ShapeEditor({ shape, startPosition }: MapToolProps & { shape?: Shape }): ReactNode {
-  const [drawing, setDrawing] = useState(() => createInitialDrawing(shape, startPosition));
+  const [initialDrawing] = useState(() => createInitialDrawing(shape, startPosition));
+  const [drawing, setDrawing] = useState(initialDrawing);
   const form = useForm({
     resolver: zodResolver(detailsSchema),
     defaultValues: {
@@ -74,7 +75,11 @@ export function ShapeEditor({ shape, startPosition }: MapToolProps & { shape?: S
       buildEdit={(values) => ({
         type: 'shape',
         id: shape?.id ?? createId(),
-        fields: { ...values, notes: values.notes || null, ...getShapeFields(drawing) },
+        fields: {
+          ...values,
+          notes: values.notes || null,
+          ...(drawing !== initialDrawing && getShapeFields(drawing)),
+        },
       })}
     >
       <div className="grid grid-cols-[1fr_auto] gap-2">

@@ -1,4 +1,4 @@
-import { Footprints, MapPin, Ruler, SearchX, Star } from 'lucide-react';
+import { CloudOff, Footprints, MapPin, Ruler, SearchX, Star } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../services/context';
 import { useSyncStatus } from '../../services/hooks';
@@ -51,6 +51,15 @@ export function NoRecords({ type }: { type: RecordFilter['type'] }): ReactNode {
 
   if (lastSyncedAtMs === null && failure === null) {
     return <p className="m-auto text-secondary-text">Loading your saved items…</p>;
+  }
+  if (lastSyncedAtMs === null) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        title="Can't load your saved items"
+        message="They are safe in your account, and show up here once Sidehill can be reached."
+      />
+    );
   }
   return (
     <EmptyState {...content}>
