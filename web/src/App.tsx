@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Tooltip } from 'radix-ui';
-import type { ReactNode } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
 import { Workspace } from './features/shell/Workspace';
@@ -11,11 +11,13 @@ import type { AppServices } from './services/appServices';
 import { AccountContext, AppServicesContext, useAppServices } from './services/context';
 import { FailureScreen } from './ui/FailureScreen';
 import { LOGO_URL } from './ui/Logo';
+import { useThemeName } from './ui/useThemeName';
 
 export function App({ services }: { services: AppServices }): ReactNode {
   return (
     <AppServicesContext value={services}>
       <link rel="icon" href={LOGO_URL} />
+      <DocumentTheme />
       <ErrorBoundary
         fallback={
           <FailureScreen title="Something went wrong" message="Everything you saved is safe." />
@@ -29,6 +31,15 @@ export function App({ services }: { services: AppServices }): ReactNode {
       </ErrorBoundary>
     </AppServicesContext>
   );
+}
+
+/** Sets the attribute that selects the colour variables of tailwind.config.ts. */
+function DocumentTheme(): ReactNode {
+  const themeName = useThemeName();
+  useLayoutEffect(() => {
+    document.documentElement.dataset.theme = themeName;
+  }, [themeName]);
+  return null;
 }
 
 function CurrentScreen(): ReactNode {

@@ -3,6 +3,8 @@
 @import '@fontsource/barlow-condensed/600.css';
 @config '../tailwind.config.ts';
 
+@custom-variant night (&:where([data-theme='night'] *));
+
 @theme {
   --font-sans: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, system-ui, sans-serif;
   --font-title: 'Barlow Condensed', var(--font-sans);
@@ -31,8 +33,18 @@
 }
 
 @layer base {
-  :root {
-    color-scheme: light dark;
+  :root[data-theme='light'] {
+    color-scheme: light;
+  }
+
+  :root:is([data-theme='dark'], [data-theme='night']) {
+    color-scheme: dark;
+  }
+
+  /* Tints whatever has colours of its own, such as photos and swatches. */
+  :root[data-theme='night'] body::after {
+    @apply pointer-events-none fixed inset-0 z-100 bg-text mix-blend-multiply;
+    content: '';
   }
 
   body {

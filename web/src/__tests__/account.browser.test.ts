@@ -136,3 +136,13 @@ describe('the account dialog', () => {
     });
   });
 });
+
+it('keeps the night theme after a reload', async () => {
+  const { page } = await openApp();
+  await clickButton(page, /^Account/);
+  await chooseOption(page, 'Night');
+
+  await page.reload();
+
+  await expect(page.locator('body')).toHaveCSS('color', 'rgb(255, 74, 61)');
+});

@@ -1,4 +1,6 @@
+import type { ThemeName } from '@sidehill/core/theme';
 import { useSyncExternalStore } from 'react';
+import { usePreferences } from '../services/hooks';
 
 const darkSchemeQuery = matchMedia('(prefers-color-scheme: dark)');
 
@@ -7,9 +9,11 @@ function subscribeToScheme(listener: () => void): () => void {
   return () => darkSchemeQuery.removeEventListener('change', listener);
 }
 
-/** Returns the system's theme, for colours that CSS does not set, such as those on the map. */
-export function useThemeName(): 'light' | 'dark' {
-  return useSyncExternalStore(subscribeToScheme, () =>
+/** Returns the theme that the user chose, or else the system's. */
+export function useThemeName(): ThemeName {
+  const { appearance } = usePreferences();
+  const systemThemeName = useSyncExternalStore(subscribeToScheme, (): ThemeName =>
     darkSchemeQuery.matches ? 'dark' : 'light',
   );
+  return appearance === 'system' ? systemThemeName : appearance;
 }

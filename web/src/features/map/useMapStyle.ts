@@ -10,6 +10,7 @@ export const TERRAIN_SOURCE_ID = 'terrain-3d';
 const SKIES = {
   light: { 'sky-color': '#8DB8E2', 'horizon-color': '#E9F0F5', 'fog-color': '#E9F0F5' },
   dark: { 'sky-color': '#0B1420', 'horizon-color': '#2A3642', 'fog-color': '#2A3642' },
+  night: { 'sky-color': '#000000', 'horizon-color': '#260202', 'fog-color': '#260202' },
 };
 
 /** Returns the shared style for the user's choices, with what 3D terrain needs added. */

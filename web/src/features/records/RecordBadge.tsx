@@ -62,7 +62,7 @@ function Badge({ color, isRound = false, children }: BadgeProps): ReactNode {
   return (
     <span
       className={clsx(
-        'grid size-8.5 shrink-0 place-items-center inset-ring inset-ring-text/20',
+        'grid size-8.5 shrink-0 place-items-center inset-ring inset-ring-text/20 night:bg-accent! night:text-on-accent!',
         isRound ? 'rounded-pill' : 'rounded-sm',
       )}
       style={{ background: fill, color: glyph }}
