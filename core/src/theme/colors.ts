@@ -10,6 +10,8 @@ export interface ThemeColors {
   tertiaryText: string;
   border: string;
   strongBorder: string;
+  /** The outline of a text field, which is all that shows of an empty one. */
+  inputBorder: string;
   /** Background of a filled button; its label is `onAccent`. */
   accent: string;
   accentPressed: string;
@@ -48,6 +50,7 @@ const light: ThemeColors = {
   tertiaryText: '#616A64',
   border: '#DEE2DF',
   strongBorder: '#C8CEC9',
+  inputBorder: '#858D87',
   accent: '#AD5A33',
   accentPressed: '#984F2F',
   onAccent: '#FFFFFF',
@@ -83,6 +86,7 @@ const dark: ThemeColors = {
   tertiaryText: '#A4ADA6',
   border: '#343A35',
   strongBorder: '#4B534D',
+  inputBorder: '#6A736D',
   accentText: '#E4A17F',
   accentTint: '#382219',
   warningText: '#E7BD62',
@@ -108,14 +112,15 @@ const night: ThemeColors = {
   tertiaryText: '#F5332A',
   border: '#450807',
   strongBorder: '#70100D',
+  inputBorder: '#B81D16',
   accent: '#EB2A20',
   accentPressed: '#FF4A3D',
   onAccent: '#000000',
   accentText: '#FF4A3D',
   accentTint: '#2E0303',
-  warningText: '#FF6A2B',
-  warningBackground: '#240700',
-  warningBorder: '#8F2E0A',
+  warningText: '#FF4A3D',
+  warningBackground: '#240202',
+  warningBorder: '#8F1510',
   errorText: '#FF4A3D',
   errorBackground: '#2E0303',
   errorBorder: '#B81D16',

@@ -26,7 +26,7 @@ export function QrCode({ text, size }: { text: string; size: number }): ReactNod
       viewBox={`0 0 ${moduleCount} ${moduleCount}`}
     >
       <Rect width={moduleCount} height={moduleCount} fill={colors.onMapControl} />
-      <Path d={path} fill={THEME_COLORS.light.text} />
+      <Path d={path} fill={THEME_COLORS.night.screen} />
     </Svg>
   );
 }

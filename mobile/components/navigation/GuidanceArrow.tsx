@@ -16,6 +16,7 @@ export function GuidanceArrow({ turnDeg, isOffCourse }: GuidanceArrowProps): Rea
   // The brighter of the theme's two warning colours.
   const amber = useThemeName() === 'light' ? colors.warningBorder : colors.warningText;
   // The arrow is neutral on course, because amber is hard to tell from the orange accent.
+  // The night theme has no amber, so the rim also thickens off course.
   const { arrow, disc, rim } = isOffCourse
     ? { arrow: amber, disc: colors.warningBackground, rim: colors.warningText }
     : { arrow: colors.text, disc: colors.subdued, rim: colors.text };
@@ -27,10 +28,10 @@ export function GuidanceArrow({ turnDeg, isOffCourse }: GuidanceArrowProps): Rea
     >
       <Svg width={SIZE} height={SIZE} viewBox="-50 -50 100 100">
         <Circle
-          r={48}
+          r={46}
           fill={disc}
           stroke={isOffCourse ? rim : colors.strongBorder}
-          strokeWidth={2}
+          strokeWidth={isOffCourse ? 8 : 2}
         />
         <Path d="M0 -48v8" stroke={rim} strokeWidth={3} />
         {turnDeg === null ? (

@@ -2,8 +2,10 @@ import { RADII } from '@sidehill/core/theme';
 import { router } from 'expo-router';
 import { type ReactNode, useSyncExternalStore } from 'react';
 import { Image, Pressable, StyleSheet } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/lib/services/hooks';
+import { useThemeName } from '@/lib/theme/useTheme';
 
 /** A marker's photo, which opens full screen when tapped. */
 export function PhotoPreview({ photoId }: { photoId: string }): ReactNode {
@@ -11,15 +13,24 @@ export function PhotoPreview({ photoId }: { photoId: string }): ReactNode {
   // The sync status changes after each download.
   const uri = useSyncExternalStore(sync.status.subscribe, () => photos.getPhotoUri(photoId));
 
+  const isNight = useThemeName() === 'night';
+  const openViewer = (): void =>
+    router.navigate({ pathname: '/photo/[id]', params: { id: photoId } });
+
   if (!uri)
     return (
       <Notice icon="image-outline" message="The photo will download when you have a signal." />
+    );
+  // A daylight thumbnail would spoil night vision.
+  if (isNight)
+    return (
+      <Button variant="outlined" icon="image-outline" label="View photo" onPress={openViewer} />
     );
   return (
     <Pressable
       role="button"
       aria-label="View photo"
-      onPress={() => router.navigate({ pathname: '/photo/[id]', params: { id: photoId } })}
+      onPress={openViewer}
       style={({ pressed }) => pressed && styles.pressed}
     >
       <Image testID="photo-preview" source={{ uri }} style={styles.image} />

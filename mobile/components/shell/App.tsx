@@ -3,7 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ComponentProps, memo, type ReactNode, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -15,6 +15,13 @@ import { FailureScreen } from './FailureScreen';
 
 // ExpoRoot remounts every screen when it renders again, as it would on a change of theme.
 const Router = memo(ExpoRoot);
+
+const NATIVE_COLOR_SCHEMES = {
+  system: 'unspecified',
+  light: 'light',
+  dark: 'dark',
+  night: 'dark',
+} as const;
 
 interface AppProps {
   services: Services;
@@ -34,6 +41,9 @@ export function App({ services, routes }: AppProps): ReactNode {
   useEffect(() => {
     if (isLoaded) hideSplashScreen();
   }, [isLoaded]);
+
+  // Native dialogs follow the colour scheme, and a white one would spoil night vision.
+  useEffect(() => Appearance.setColorScheme(NATIVE_COLOR_SCHEMES[appearance]), [appearance]);
 
   if (!isLoaded) return null;
   return (

@@ -34,7 +34,8 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
       <View aria-hidden style={styles.switch}>
         <Switch
           value={value}
-          thumbColor={colors.onMapControl}
+          thumbColor={value ? colors.onAccent : colors.onMapControl}
+          ios_backgroundColor={colors.strongBorder}
           trackColor={{ false: colors.strongBorder, true: colors.accent }}
         />
       </View>

@@ -43,7 +43,11 @@ export function TextField({
           style={[styles.input, inputProps.multiline && styles.multiline]}
           {...inputProps}
         />
-        {!!unit && <Text color="secondaryText">{unit}</Text>}
+        {!!unit && (
+          <Text color="secondaryText" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
       </View>
       {!!error && (
         <Text role="alert" variant="secondary" color="errorText">
@@ -59,10 +63,8 @@ const useStyles = createStylesHook((colors) => ({
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
     borderWidth: 1,
-    borderColor: colors.strongBorder,
+    borderColor: colors.inputBorder,
     borderRadius: RADII.md,
     backgroundColor: colors.card,
   },
@@ -71,9 +73,12 @@ const useStyles = createStylesHook((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
     minHeight: TOUCH_TARGETS.field,
     fontSize: TYPE_SCALE.body.fontSize,
     color: colors.text,
   },
+  unit: { paddingRight: SPACING.sm },
   multiline: { minHeight: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' },
 }));
