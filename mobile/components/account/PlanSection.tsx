@@ -1,6 +1,5 @@
 import { getExpiryWarningDays } from '@sidehill/core/account';
 import { format } from 'date-fns/format';
-import { formatDuration } from 'date-fns/formatDuration';
 import type { ReactNode } from 'react';
 import { useToast } from 'react-native-toast-notifications';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { ProExpiryNotice } from '@/components/upgrade/ProExpiryNotice';
 import { useRestorePurchase } from '@/components/upgrade/useRestorePurchase';
 import { openUpgradeSheet, useIsPro, useUser } from '@/lib/profile/hooks';
 
@@ -34,12 +34,7 @@ export function PlanSection({ nowMs }: { nowMs: number }): ReactNode {
           </Text>
         )}
       </ListRow>
-      {remainingDays !== null && (
-        <Notice
-          tone="warning"
-          message={`Pro ends within ${formatDuration({ days: remainingDays })}. Renew before you head out, or your offline maps will be hidden.`}
-        />
-      )}
+      {remainingDays !== null && <ProExpiryNotice remainingDays={remainingDays} />}
       {(!isPro || remainingDays !== null) && (
         <Button
           label={isPro ? 'Renew Pro' : 'Upgrade to Pro'}

@@ -56,6 +56,6 @@ function Needle({ headingDeg }: { headingDeg: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Wide enough for every heading, so that the search button beside it does not move.
-  pill: { minWidth: 128, justifyContent: 'flex-start' },
+  // Wide enough for every heading, so that the wind chip beside it does not move.
+  pill: { minWidth: 122, justifyContent: 'flex-start' },
 });

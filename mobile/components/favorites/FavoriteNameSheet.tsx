@@ -3,6 +3,7 @@ import { wrapLongitude } from '@sidehill/core/geodesy';
 import { favoriteSchema } from '@sidehill/core/records';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { MapPressBlocker } from '@/components/map/MapPressBlocker';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -15,7 +16,7 @@ import { useAccount } from '@/lib/services/hooks';
 export function FavoriteNameSheet({ mode: { favorite } }: ModeProps<'nameFavorite'>): ReactNode {
   const { adapters, map, records } = useAccount();
   const save = useSave();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(favoriteSchema.pick({ name: true })),
     defaultValues: {
       name: favorite?.name ?? generateRecordName('View', adapters.clock.getNowMs()),
@@ -39,9 +40,11 @@ export function FavoriteNameSheet({ mode: { favorite } }: ModeProps<'nameFavorit
     <Sheet
       title={favorite ? 'Rename favourite' : 'Save this view'}
       subtitle={favorite ? undefined : 'Move the map to the view you want to come back to.'}
+      hasChanges={formState.isDirty}
       onClose={map.closeMode}
       footer={<Button label="Save" onPress={() => void submitForm()} />}
     >
+      <MapPressBlocker />
       <FormField control={control} name="name" label="Name" selectTextOnFocus enterKeyHint="done" />
     </Sheet>
   );

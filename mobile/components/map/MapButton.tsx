@@ -10,6 +10,8 @@ interface MapButtonProps {
   onPress: () => void;
   icon?: IconName;
   isActive?: boolean;
+  /** The button is one of a stack, which draws the corners and the border. */
+  isGrouped?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Content after the icon, in the `onMapControl` colour. */
   children?: ReactNode;
@@ -21,6 +23,7 @@ export function MapButton({
   onPress,
   icon,
   isActive = false,
+  isGrouped = false,
   style,
   children,
 }: MapButtonProps): ReactNode {
@@ -33,6 +36,7 @@ export function MapButton({
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
+        isGrouped && styles.grouped,
         isActive && styles.active,
         pressed && styles.pressed,
         style,
@@ -52,12 +56,13 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderWidth: 1,
     borderColor: colors.mapControlBorder,
     borderRadius: RADII.md,
     backgroundColor: colors.mapControl,
   },
+  grouped: { borderWidth: 0, borderRadius: 0 },
   active: { backgroundColor: colors.accent },
   pressed: { opacity: 0.75 },
 }));

@@ -4,10 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useMapState } from '@/lib/map/hooks';
 import { useIsPro } from '@/lib/profile/hooks';
 import { useAccount } from '@/lib/services/hooks';
-
-/** Keeps fitted bounds clear of the map's controls. */
-const CONTROLS_PADDING = { top: 130, right: 48, bottom: 130, left: 48 };
-const SHEET_HEIGHT_FRACTION = 0.55;
+import { getCameraPadding } from './cameraPadding';
 
 /** The one camera. It performs the moves that the map service requests. */
 export function MapCamera({ isMapReady }: { isMapReady: boolean }): ReactNode {
@@ -22,9 +19,7 @@ export function MapCamera({ isMapReady }: { isMapReady: boolean }): ReactNode {
   });
 
   const getPadding = useEffectEvent((): ViewPadding =>
-    map.store.getState().mode
-      ? { ...CONTROLS_PADDING, bottom: Math.round(windowHeight * SHEET_HEIGHT_FRACTION) }
-      : CONTROLS_PADDING,
+    getCameraPadding(map.store.getState().mode, windowHeight),
   );
 
   useEffect(() => {

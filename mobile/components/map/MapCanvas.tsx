@@ -1,11 +1,12 @@
 import {
   Images,
   Map,
+  type MapRef,
   type PressEvent,
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
 import { type Position, wrapLongitude } from '@sidehill/core/geodesy';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { type NativeSyntheticEvent, StyleSheet, View } from 'react-native';
 import { useMapStyleJson } from '@/lib/map/useMapStyle';
 import { useTiltOrRotateDetector } from '@/lib/map/useTiltOrRotateDetector';
@@ -13,6 +14,7 @@ import { openUpgradeSheet, useIsPro } from '@/lib/profile/hooks';
 import { useAccount } from '@/lib/services/hooks';
 import { MapCamera } from './MapCamera';
 import { MARKER_IMAGES } from './markerImages';
+import { useRevealSelection } from './useRevealSelection';
 
 /** The native map and its gestures. `children` are the layers, which update on their own. */
 export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
@@ -21,6 +23,8 @@ export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
   const styleJson = useMapStyleJson();
   const proGestureDetector = useTiltOrRotateDetector(() => openUpgradeSheet('terrain3d'));
   const [isMapReady, setIsMapReady] = useState(false);
+  const mapRef = useRef<MapRef>(null);
+  useRevealSelection(mapRef);
 
   function handlePress({ nativeEvent: { lngLat } }: NativeSyntheticEvent<PressEvent>): void {
     const position: Position = { lat: lngLat[1], lon: wrapLongitude(lngLat[0]) };
@@ -42,6 +46,7 @@ export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={StyleSheet.absoluteFill} {...(!isPro && proGestureDetector)}>
       <Map
+        ref={mapRef}
         testID="map"
         mapStyle={styleJson}
         touchRotate={isPro}

@@ -1,7 +1,7 @@
-import { SPACING } from '@sidehill/core/theme';
+import { RADII, SPACING } from '@sidehill/core/theme';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { QuickMarkButton } from '@/components/markers/QuickMarkButton';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -9,29 +9,41 @@ import { useRequireFix } from '@/lib/location/hooks';
 import { useMapState } from '@/lib/map/hooks';
 import { useRequirePro } from '@/lib/profile/hooks';
 import { useAccount } from '@/lib/services/hooks';
+import { createStylesHook } from '@/lib/theme/useTheme';
 import { MapButton } from './MapButton';
 
 /** The buttons along the right edge. */
-export function MapControls(): ReactNode {
+export function MapControls({ isSheetOpen }: { isSheetOpen: boolean }): ReactNode {
   const { map } = useAccount();
-  const isSheetOpen = useMapState(({ mode }) => mode !== null);
+  const styles = useStyles();
   return (
     <View style={styles.column}>
-      <MapButton
-        icon="layers-outline"
-        label="Map style and layers"
-        onPress={() => router.navigate('/layers')}
-      />
-      {!isSheetOpen && <Terrain3dButton />}
-      {!isSheetOpen && (
+      <View style={styles.group}>
+        {!isSheetOpen && (
+          <MapButton
+            icon="search-outline"
+            label="Search"
+            isGrouped
+            onPress={() => router.navigate('/search')}
+          />
+        )}
         <MapButton
-          icon="star-outline"
-          label="Save this view as a favourite"
-          onPress={() => map.setMode({ name: 'nameFavorite' })}
+          icon="layers-outline"
+          label="Map style and layers"
+          isGrouped
+          onPress={() => router.navigate('/layers')}
         />
-      )}
-      <NorthButton />
-      <View style={styles.spacer} />
+        {!isSheetOpen && <Terrain3dButton />}
+        {!isSheetOpen && (
+          <MapButton
+            icon="star-outline"
+            label="Save this view as a favourite"
+            isGrouped
+            onPress={() => map.setMode({ name: 'nameFavorite' })}
+          />
+        )}
+        <NorthButton />
+      </View>
       <LocateButton />
       {!isSheetOpen && <QuickMarkButton />}
     </View>
@@ -43,6 +55,7 @@ function Terrain3dButton(): ReactNode {
   return (
     <MapButton
       label="3D terrain"
+      isGrouped
       onPress={() => requirePro('terrain3d', () => router.navigate('/terrain-3d'))}
     >
       <Text variant="heading" color="onMapControl" allowFontScaling={false}>
@@ -73,7 +86,7 @@ function NorthButton(): ReactNode {
 
   if (bearingDeg === 0 && !isTilted) return null;
   return (
-    <MapButton label="Flatten and face north" onPress={map.resetOrientation}>
+    <MapButton label="Flatten and face north" isGrouped onPress={map.resetOrientation}>
       <View style={{ transform: [{ rotate: `${-bearingDeg}deg` }] }}>
         <Icon name="arrow-up-circle-outline" size={28} color="onMapControl" />
       </View>
@@ -81,7 +94,13 @@ function NorthButton(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   column: { gap: SPACING.sm, pointerEvents: 'box-none' },
-  spacer: { flex: 1, marginTop: -SPACING.sm, pointerEvents: 'none' },
-});
+  group: {
+    marginBottom: 'auto',
+    overflow: 'hidden',
+    borderRadius: RADII.md,
+    outlineWidth: 1,
+    outlineColor: colors.mapControlBorder,
+  },
+}));

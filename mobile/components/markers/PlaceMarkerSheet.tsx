@@ -41,6 +41,7 @@ export function PlaceMarkerSheet({ mode }: ModeProps<'placeMarker'>): ReactNode 
     <Sheet
       title={movedMarkerId ? 'Move marker' : 'Place a marker'}
       subtitle="Tap the map to choose the spot."
+      hasChanges={photoId !== undefined}
       onClose={map.closeMode}
       footer={
         <Row>

@@ -1,6 +1,8 @@
 import type { Position } from '@sidehill/core/geodesy';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { MapButton } from '@/components/map/MapButton';
+import { Text } from '@/components/ui/Text';
 import { useSave } from '@/components/ui/useSave';
 import { useRequireFix } from '@/lib/location/hooks';
 import { createMarkerFields } from '@/lib/records/defaults';
@@ -22,6 +24,15 @@ export function QuickMarkButton(): ReactNode {
       icon="flag-outline"
       label="Mark my position"
       onPress={() => requireFix(saveMarker)}
-    />
+      style={styles.button}
+    >
+      <Text variant="smallest" color="onMapControl" maxFontSizeMultiplier={1.2}>
+        Mark
+      </Text>
+    </MapButton>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'column', gap: 0 },
+});

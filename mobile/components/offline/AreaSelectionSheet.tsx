@@ -40,7 +40,7 @@ export function AreaSelectionSheet({ mode }: ModeProps<'offlineArea'>): ReactNod
   const [style, setStyle] = useState<MapStyleName>('hybrid');
   const [minZoom, setMinZoom] = useState(0);
   const [maxZoom, setMaxZoom] = useState(DEFAULT_MAX_ZOOM);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: generateRecordName('Area', adapters.clock.getNowMs()) },
   });
@@ -87,6 +87,7 @@ export function AreaSelectionSheet({ mode }: ModeProps<'offlineArea'>): ReactNod
     <Sheet
       title={`${formatDistance(widthM, units)} × ${formatDistance(heightM, units)}`}
       subtitle="Tap the map to move a corner."
+      hasChanges={formState.isDirty}
       onClose={map.closeMode}
       footer={footer}
     >

@@ -4,10 +4,10 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { ProExpiryNotice } from '@/components/upgrade/ProExpiryNotice';
 import { useNowMs } from '@/lib/device/useNowMs';
 import { navigateToMap } from '@/lib/map/hooks';
 import { createInitialCorners, toBoundingBox } from '@/lib/offline/areaRectangle';
@@ -39,9 +39,8 @@ export function OfflineScreen(): ReactNode {
       footer={areas.length > 0 && <Button icon="add" {...downloadAction} />}
     >
       {remainingDays !== null && (
-        <Notice
-          tone="warning"
-          message={`Pro ends in ${remainingDays} ${remainingDays === 1 ? 'day' : 'days'}. Renew before you head out, or your offline maps will stop working.`}
+        <ProExpiryNotice
+          remainingDays={remainingDays}
           onPress={() => openUpgradeSheet('offlineAreas')}
         />
       )}

@@ -13,13 +13,12 @@ import {
   type UnitSystem,
 } from '@sidehill/core/units';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { MapPressBlocker } from '@/components/map/MapPressBlocker';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSave } from '@/components/ui/useSave';
-import { useMapPress } from '@/lib/map/hooks';
 import type { ModeProps } from '@/lib/map/mapMode';
 import { useRequirePro, useUnits } from '@/lib/profile/hooks';
 import { applyHeading, type RemoteMarkerDraft } from '@/lib/remoteMarker/draft';
@@ -37,8 +36,6 @@ export function RemoteMarkerSheet({ mode: { draft } }: ModeProps<'remoteMarker'>
   const save = useSave();
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const { source, sighting } = useRemoteTarget(draft);
-  // A stray tap on the map would otherwise replace this sheet and discard what was typed.
-  useMapPress(() => Keyboard.dismiss());
 
   const showSighting = useEffectEvent(() => {
     if (!source || !sighting) return;
@@ -69,6 +66,7 @@ export function RemoteMarkerSheet({ mode: { draft } }: ModeProps<'remoteMarker'>
     <Sheet
       title="Remote Marker"
       subtitle={describeTarget({ source, sighting }, units)}
+      hasChanges={draft.form.range !== ''}
       onClose={map.closeMode}
       footer={
         <Row>
@@ -87,6 +85,7 @@ export function RemoteMarkerSheet({ mode: { draft } }: ModeProps<'remoteMarker'>
           message={`Weak GPS. The marker could be ${formatElevation(source.accuracyM, units)} off.`}
         />
       )}
+      <MapPressBlocker />
       <CompassWarning />
       <SightingFields draft={draft} areEmptyFieldsInvalid={hasTriedToSave} onChange={setDraft} />
       <RangefinderLink draft={draft} onReading={setDraft} />

@@ -9,7 +9,6 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/lib/services/hooks';
 import { useShareState } from '@/lib/share/hooks';
-import { InviteForm } from './InviteForm';
 
 export function ContactList(): ReactNode {
   const { contacts, viewerIds } = useShareState();
@@ -24,7 +23,6 @@ export function ContactList(): ReactNode {
       {contacts.map((contact) => (
         <ContactRow key={contact.id} contact={contact} isChosen={viewerIds.includes(contact.id)} />
       ))}
-      <InviteForm />
     </Section>
   );
 }

@@ -1,23 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { inviteRequestSchema } from '@sidehill/core/share';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useToast } from 'react-native-toast-notifications';
-import { createSubmitHandler } from '@/components/signIn/createSubmitHandler';
-import { EMAIL_INPUT_PROPS } from '@/components/signIn/inputProps';
+import { createSubmitHandler } from '@/components/ui/createSubmitHandler';
+import { EMAIL_INPUT_PROPS } from '@/components/ui/inputProps';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { useAccount } from '@/lib/services/hooks';
 
-export function InviteForm(): ReactNode {
+export function InviteForm({ form }: { form: UseFormReturn<{ email: string }> }): ReactNode {
   const { share } = useAccount();
   const toast = useToast();
-  const form = useForm({
-    resolver: zodResolver(inviteRequestSchema),
-    defaultValues: { email: '' },
-  });
   const { errors, isSubmitting } = form.formState;
 
   const submitForm = createSubmitHandler(form, async (request) => {

@@ -1,7 +1,11 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { getErrorMessage } from '@sidehill/core/api';
 import { startInterval } from '@sidehill/core/clock';
+import { inviteRequestSchema } from '@sidehill/core/share';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { MapPressBlocker } from '@/components/map/MapPressBlocker';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,6 +16,7 @@ import { useShareState } from '@/lib/share/hooks';
 import { formatShareStatus } from '@/lib/share/statusText';
 import { ContactList } from './ContactList';
 import { InvitationList } from './InvitationList';
+import { InviteForm } from './InviteForm';
 import { ShareWarnings } from './ShareWarnings';
 
 const REFRESH_INTERVAL_MS = 10_000;
@@ -19,6 +24,11 @@ const REFRESH_INTERVAL_MS = 10_000;
 export function ShareSheet(): ReactNode {
   const { adapters, map, share } = useAccount();
   const state = useShareState();
+  const inviteForm = useForm({
+    resolver: zodResolver(inviteRequestSchema),
+    defaultValues: { email: '' },
+  });
+  const { isDirty } = inviteForm.formState;
 
   useEffect(() => {
     // A failure leaves the stored lists on screen.
@@ -34,6 +44,7 @@ export function ShareSheet(): ReactNode {
     <Sheet
       title="Share"
       subtitle={formatShareStatus(state)}
+      hasChanges={isDirty}
       onClose={map.closeMode}
       footer={
         state.session ? (
@@ -46,6 +57,8 @@ export function ShareSheet(): ReactNode {
       <ShareWarnings />
       <InvitationList />
       <ContactList />
+      <InviteForm form={inviteForm} />
+      {isDirty && <MapPressBlocker />}
     </Sheet>
   );
 }

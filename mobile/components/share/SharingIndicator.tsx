@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
+import { useModeOpener } from '@/components/map/useModeOpener';
 import { Notice } from '@/components/ui/Notice';
-import { useAccount } from '@/lib/services/hooks';
 import { useShareState } from '@/lib/share/hooks';
 import { END_MESSAGES, formatAudience } from '@/lib/share/statusText';
 
 /** Says on the Map that sharing is on, or why it stopped. */
 export function SharingIndicator(): ReactNode {
-  const { map } = useAccount();
   const { session, viewerIds, endReason } = useShareState();
-  const openSheet = (): void => map.setMode({ name: 'share' });
+  const openSheet = useModeOpener({ name: 'share' });
 
   if (session) {
     const message = formatAudience(viewerIds.length);

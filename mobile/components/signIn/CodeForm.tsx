@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useBackButton } from '@/components/ui/useBackButton';
 import { useServices } from '@/lib/services/hooks';
-import { createSubmitHandler } from './createSubmitHandler';
+import { createSubmitHandler } from '@/components/ui/createSubmitHandler';
 import type { StepProps } from './signInStep';
 
 export function CodeForm({

@@ -8,8 +8,8 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useBackButton } from '@/components/ui/useBackButton';
 import { useServices } from '@/lib/services/hooks';
-import { createSubmitHandler } from './createSubmitHandler';
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
+import { createSubmitHandler } from '@/components/ui/createSubmitHandler';
+import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/ui/inputProps';
 import type { CodePurpose, StepProps } from './signInStep';
 
 const TITLES: Record<CodePurpose, string> = {

@@ -7,8 +7,8 @@ import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { useServices } from '@/lib/services/hooks';
-import { createSubmitHandler } from './createSubmitHandler';
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
+import { createSubmitHandler } from '@/components/ui/createSubmitHandler';
+import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/components/ui/inputProps';
 import type { CodePurpose, StepProps } from './signInStep';
 
 export function PasswordForm({ email, onStepChange }: StepProps): ReactNode {

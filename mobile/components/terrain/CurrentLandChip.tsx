@@ -1,5 +1,6 @@
 import { calculateDistanceM, type Position } from '@sidehill/core/geodesy';
 import { findLand } from '@sidehill/core/offline';
+import { SPACING } from '@sidehill/core/theme';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -55,6 +56,6 @@ function roundPosition({ lat, lon }: Position): Position {
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '100%' },
+  chip: { maxWidth: '100%', paddingVertical: SPACING.xs, paddingHorizontal: SPACING.md },
   text: { flexShrink: 1 },
 });

@@ -7,7 +7,9 @@ import { createStylesHook } from '@/lib/theme/useTheme';
 import { Sheet, type SheetProps } from './Sheet';
 
 /** A Sheet over a dimmed backdrop, as the whole of a `transparentModal` route. */
-export function ModalSheet(props: Omit<SheetProps, 'onClose' | 'initialSize'>): ReactNode {
+export function ModalSheet(
+  props: Omit<SheetProps, 'onClose' | 'hasChanges' | 'initialSize'>,
+): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Title } from './Title';
 
 interface ScreenProps {
   title: string;
@@ -40,9 +40,9 @@ export function Screen({
     >
       <View style={[styles.header, isTab && styles.tabHeader]}>
         {!isTab && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
-        <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Title text={title} />
+        </View>
         {headerAction}
       </View>
       {isScrollable ? (
@@ -71,7 +71,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.xs,
   },
   tabHeader: { paddingLeft: SPACING.lg },
-  title: { flex: 1 },
+  title: { flex: 1, paddingRight: SPACING.md },
   body: { flex: 1 },
   content: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.xs },
   footer: {

@@ -1,21 +1,21 @@
 import { RADII, SPACING } from '@sidehill/core/theme';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '@/lib/theme/useTheme';
+import { confirmDiscard } from './confirmAction';
 import { IconButton } from './IconButton';
+import { SheetBody } from './SheetBody';
+import { calculateSheetMaxHeight, type SheetSize } from './sheetSize';
 import { Text } from './Text';
+import { Title } from './Title';
 import { useBackButton } from './useBackButton';
 
 const MIN_DRAG_DISTANCE = 24;
-const MIN_HEIGHT_LIMIT = 380;
-const MAX_HEIGHT_FRACTIONS = { collapsed: 0.52, half: 0.52, full: 0.92 };
 const SIZE_AFTER_DRAG_UP = { collapsed: 'half', half: 'full', full: 'full' } as const;
 const SIZE_AFTER_DRAG_DOWN = { collapsed: 'collapsed', half: 'collapsed', full: 'half' } as const;
-
-type SheetSize = keyof typeof MAX_HEIGHT_FRACTIONS;
 
 export interface SheetProps {
   title: string;
@@ -24,6 +24,8 @@ export interface SheetProps {
   leading?: ReactNode;
   /** Called by the close button and by Android's back button. */
   onClose: () => void;
+  /** If true, `onClose` is called only after the user confirms. */
+  hasChanges?: boolean;
   /** Fixed below the scrolling body, and visible at every size. */
   footer?: ReactNode;
   initialSize?: SheetSize;
@@ -39,6 +41,7 @@ export function Sheet({
   subtitle,
   leading,
   onClose,
+  hasChanges = false,
   footer,
   initialSize = 'half',
   children,
@@ -47,7 +50,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const [size, setSize] = useState(initialSize);
-  useBackButton(onClose);
+  const requestClose = hasChanges ? () => confirmDiscard(onClose) : onClose;
+  useBackButton(requestClose);
 
   const dragGesture = Gesture.Pan()
     .withTestId('sheet-drag')
@@ -57,7 +61,7 @@ export function Sheet({
       setSize(translationY < 0 ? SIZE_AFTER_DRAG_UP[size] : SIZE_AFTER_DRAG_DOWN[size]),
     );
 
-  const maxHeight = Math.max(MIN_HEIGHT_LIMIT, windowHeight * MAX_HEIGHT_FRACTIONS[size]);
+  const maxHeight = calculateSheetMaxHeight(size, windowHeight);
   const paddingBottom = Math.max(insets.bottom, SPACING.md);
   return (
     <Animated.View
@@ -70,26 +74,18 @@ export function Sheet({
           <View style={styles.header}>
             {leading}
             <View style={styles.titles}>
-              <Text role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </Text>
+              <Title text={title} />
               {!!subtitle && (
                 <Text variant="secondary" color="secondaryText">
                   {subtitle}
                 </Text>
               )}
             </View>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label="Close" onPress={requestClose} />
           </View>
         </View>
       </GestureDetector>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={size === 'collapsed' && styles.hidden}
-        contentContainerStyle={styles.body}
-      >
-        {children}
-      </ScrollView>
+      <SheetBody isHidden={size === 'collapsed'}>{children}</SheetBody>
       {!!footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );
@@ -98,6 +94,8 @@ export function Sheet({
 const useStyles = createStylesHook((colors) => ({
   sheet: {
     flexShrink: 1,
+    outlineWidth: 1,
+    outlineColor: colors.border,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.card,
@@ -119,7 +117,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingRight: SPACING.sm,
   },
   titles: { flex: 1 },
-  hidden: { display: 'none' },
-  body: { gap: SPACING.md, paddingVertical: SPACING.xs, paddingHorizontal: SPACING.sheet },
   footer: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingHorizontal: SPACING.sheet },
 }));

@@ -19,3 +19,7 @@ export function confirmAction({ title, message, confirmLabel, onConfirm }: Confi
     { cancelable: true },
   );
 }
+
+export function confirmDiscard(onConfirm: () => void): void {
+  confirmAction({ title: 'Discard your changes?', confirmLabel: 'Discard', onConfirm });
+}

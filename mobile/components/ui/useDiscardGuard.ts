@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { confirmAction } from './confirmAction';
+import { confirmDiscard } from './confirmAction';
 
 /**
  * Asks for confirmation before the screen closes while `hasChanges` is true.
@@ -14,12 +14,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   usePreventRemove(hasChanges, ({ data }) => {
     const closeScreen = (): void => navigation.dispatch(data.action);
     if (isDisabledRef.current) closeScreen();
-    else
-      confirmAction({
-        title: 'Discard your changes?',
-        confirmLabel: 'Discard',
-        onConfirm: closeScreen,
-      });
+    else confirmDiscard(closeScreen);
   });
 
   return () => {

@@ -38,7 +38,7 @@ export function ReportView({ report, position, nowMs }: ReportViewProps): ReactN
       {hours.length > 0 && <WeekOutlook hours={hours} nowMs={nowMs} />}
       <Text variant="caption" color="secondaryText">
         Model: {conditions.model}, issued {formatAge(conditions.issuedAt, nowMs)}
-        {laterModel && `, then ${laterModel}`}. Times are in this phone’s time zone.
+        {laterModel && `, then ${laterModel}`}. Times are in this phone's time zone.
       </Text>
     </>
   );

@@ -1,7 +1,14 @@
-import { createWeatherReport, formatWind } from '@sidehill/core/weather';
+import { formatCardinalPoint } from '@sidehill/core/units';
+import {
+  createWeatherReport,
+  formatWind,
+  formatWindSpeedValue,
+  WIND_SPEED_UNITS,
+} from '@sidehill/core/weather';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
 import { MapButton } from '@/components/map/MapButton';
 import { Text } from '@/components/ui/Text';
 import { useNowMs } from '@/lib/device/useNowMs';
@@ -30,21 +37,27 @@ function MapCenterWind(): ReactNode {
 
   // The chip shows no age, so it must not show a snapshot whose forecast has run out.
   if (!report || report.hours.length === 0) return null;
-  const wind = formatWind(report.conditions, units);
+  const { conditions } = report;
   return (
     <MapButton
-      label={`Wind ${wind}`}
+      label={`Wind ${formatWind(conditions, units)}`}
       onPress={() => router.navigate({ pathname: '/weather', params: { source: 'map' } })}
     >
       <WindArrow
-        windDeg={report.conditions.windDeg}
+        windDeg={conditions.windDeg}
         upBearingDeg={mapBearingDeg}
         size={22}
         color="onMapControl"
       />
-      <Text variant="strong" color="onMapControl">
-        {wind}
-      </Text>
+      <View>
+        <Text variant="heading" color="onMapControl">
+          {formatCardinalPoint(conditions.windDeg)}{' '}
+          {formatWindSpeedValue(conditions.windKph, units)}
+        </Text>
+        <Text variant="smallest" color="onMapControl">
+          {WIND_SPEED_UNITS[units]} wind
+        </Text>
+      </View>
     </MapButton>
   );
 }

@@ -1,0 +1,39 @@
+import type { MapRef } from '@maplibre/maplibre-react-native';
+import { type Position, toLonLat } from '@sidehill/core/geodesy';
+import { type RefObject, useEffect, useEffectEvent } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { MapMode } from '@/lib/map/mapMode';
+import type { MapState } from '@/lib/map/mapService';
+import { useAccount } from '@/lib/services/hooks';
+import { getCameraPadding } from './cameraPadding';
+
+/** Pans the map when a tapped point, marker or favourite would be hidden by its own sheet. */
+export function useRevealSelection(mapRef: RefObject<MapRef | null>): void {
+  const { map, records } = useAccount();
+  const windowHeight = useWindowDimensions().height;
+
+  function getSelectedPosition(mode: MapMode | null): Position | undefined {
+    if (mode?.name === 'marker' || mode?.name === 'favorite')
+      return records.store.getState()[mode.name].get(mode.id);
+    return mode?.name === 'point' ? mode.position : undefined;
+  }
+
+  const revealSelection = useEffectEvent(async ({ mode, cameraStop, view }: MapState) => {
+    const position = getSelectedPosition(mode);
+    if (!position || !mapRef.current) return;
+    const [, screenY] = await mapRef.current.project(toLonLat(position));
+    const isCovered = screenY > windowHeight - getCameraPadding(mode, windowHeight).bottom;
+    // Search and Saved request their own camera move, right after they open the sheet.
+    const hasCameraMoved = map.store.getState().cameraStop !== cameraStop;
+    if (isCovered && !hasCameraMoved) map.showPosition(position, view.zoom);
+  });
+
+  useEffect(
+    () =>
+      map.store.subscribe((state, previousState) => {
+        // `project` rejects until the native map is ready, and then nothing is on screen to reveal.
+        if (state.mode !== previousState.mode) void Promise.allSettled([revealSelection(state)]);
+      }),
+    [map],
+  );
+}
