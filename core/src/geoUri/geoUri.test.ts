@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { createGeoUri, parseGeoUri } from '.';
 
@@ -29,4 +30,20 @@ it.each([
   'geo:45,-110?q=45,-110(%E0)',
 ])('refuses %s', (text) => {
   expect(parseGeoUri(text)).toBeNull();
+});
+
+it('returns null or a valid position for any damaged URI', () => {
+  const uri = createGeoUri({ lat: 45, lon: -110.25, name: 'Elk camp' });
+  const insertions = fc.string({ unit: fc.constantFrom(...'0189-.,;?&=q()%+🦌') });
+
+  fc.assert(
+    fc.property(fc.nat(uri.length), fc.nat(5), insertions, (index, removedCount, insertion) => {
+      const content = parseGeoUri(
+        uri.slice(0, index) + insertion + uri.slice(index + removedCount),
+      );
+
+      return content === null || (Math.abs(content.lat) <= 90 && Math.abs(content.lon) <= 180);
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { readExifPosition } from '.';
 
@@ -18,4 +19,24 @@ it.each([
   ['a latitude out of range', { GPSLatitude: 145, GPSLongitude: 10 }],
 ])('returns null for %s', (_description, exif) => {
   expect(readExifPosition(exif)).toBeNull();
+});
+
+it('returns null or a valid position for any tag values', () => {
+  const degrees = fc.oneof(fc.double(), fc.double({ min: -200, max: 200 }), fc.anything());
+  const reference = fc.oneof(fc.constantFrom('N', 'S', 'E', 'W'), fc.anything());
+  const tags = fc.record({
+    GPSLatitude: degrees,
+    GPSLongitude: degrees,
+    GPSLatitudeRef: reference,
+    GPSLongitudeRef: reference,
+  });
+
+  fc.assert(
+    fc.property(tags, (exif) => {
+      const position = readExifPosition(exif);
+
+      return position === null || (Math.abs(position.lat) <= 90 && Math.abs(position.lon) <= 180);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });
