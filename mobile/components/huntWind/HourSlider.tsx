@@ -18,6 +18,9 @@ import type { HuntWindSelection } from '@/lib/huntWind/hooks';
 import { useUnits } from '@/lib/profile/hooks';
 import { createStylesHook, useColors } from '@/lib/theme/useTheme';
 
+/** The library fixes the native slider's height, 40 points on iOS, so only a scale enlarges it. */
+const SLIDER_SCALE = TOUCH_TARGETS.minimum / 40;
+
 interface HourSliderProps {
   selection: HuntWindSelection;
   hourOffset: number;
@@ -99,7 +102,12 @@ const useStyles = createStylesHook((colors) => ({
   summary: { flex: 1, textAlign: 'right' },
   controls: { flexDirection: 'row', marginHorizontal: -SPACING.md },
   track: { flex: 1 },
-  slider: { height: TOUCH_TARGETS.minimum },
+  slider: {
+    width: `${100 / SLIDER_SCALE}%`,
+    height: TOUCH_TARGETS.minimum,
+    alignSelf: 'center',
+    transform: [{ scale: SLIDER_SCALE }],
+  },
   timeline: {
     position: 'absolute',
     right: SPACING.md,

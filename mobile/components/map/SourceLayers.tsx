@@ -10,7 +10,7 @@ interface SourceLayersProps extends Pick<GeoJSONSourceProps, 'onPress'> {
   data: GeoJSONSourceProps['data'];
   /** From bottom to top. Keep text in a source of its own: a missing glyph hides a whole source. */
   layers: RecordLayer[];
-  options?: RecordSource['options'];
+  options?: RecordSource['options'] & Pick<GeoJSONSourceProps, 'tolerance'>;
 }
 
 /** Draws one GeoJSON source in `slot`. Every layer that the app adds to the map goes through it. */

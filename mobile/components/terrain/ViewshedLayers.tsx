@@ -11,6 +11,9 @@ import type { ModeProps } from '@/lib/map/mapMode';
 import { useLineOfSight, useViewshed } from '@/lib/terrain/hooks';
 import { useColors } from '@/lib/theme/useTheme';
 
+/** Each row of cells is thinner than MapLibre's default simplification, which would remove it. */
+const SOURCE_OPTIONS = { tolerance: 0 };
+
 export function ViewshedLayers({ mode }: ModeProps<'viewshed'>): ReactNode {
   const colors = useColors();
   const viewshed = useViewshed(mode).data;
@@ -26,6 +29,7 @@ export function ViewshedLayers({ mode }: ModeProps<'viewshed'>): ReactNode {
           id="viewshed"
           slot="analysis"
           data={viewshedJson}
+          options={SOURCE_OPTIONS}
           layers={createViewshedLayers(colors)}
         />
       )}
