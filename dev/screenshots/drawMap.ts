@@ -51,7 +51,7 @@ export async function drawMap(
   const sceneKey = JSON.stringify({ style, camera, size });
   const png =
     pngsBySceneKey.get(sceneKey) ??
-    (await renderMap(browser, { style, camera, size, images: listMapImages() })).png;
+    (await renderMap(browser, { style, camera, size, pixelRatio: 2, images: listMapImages() })).png;
   pngsBySceneKey.set(sceneKey, png);
 
   const annotationOffsets = (mapNode.children as ViewNode[]).map(({ props }) => {

@@ -1,9 +1,11 @@
 /**
  * Draws the phone's screens to `screenshots/`, to review layout and wording. Jest drives the real
  * app through the scenarios and records each view tree, and Chromium lays the trees out. The images
- * are no evidence of behaviour on a phone.
+ * are no evidence of behaviour on a phone. The command fails if a control is too small, unlabelled,
+ * cut off or overlapping.
  *
- * Usage: npm run capture-screenshots -- [SCENARIO...] [--themes light,dark,night] [--small] [--blank-map]
+ * Usage: npm run capture-screenshots -- [SCENARIO...] [--themes light,dark,night] [--small]
+ *   [--blank-map] [--only REGEX]
  */
 import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
@@ -11,13 +13,16 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import type { Page } from 'playwright-core';
 import { prepareDemoRegion } from '../demo/prepareDemoRegion';
 import { launchBrowser } from '../testing/browser';
 import { startTestServer } from '../testing/testServer';
 import { drawMap } from './drawMap';
+import { findLayoutProblems } from './layoutProblems';
 import { findNode, renderViewTree, type ViewNode } from './viewTree';
 
 const OUTPUT_DIRECTORY = 'screenshots';
+const DEMO_REGION_TIME_ZONE = 'America/Denver';
 const SCREENS = {
   usual: { size: { width: 390, height: 844 }, insets: { top: 47, right: 0, bottom: 34, left: 0 } },
   small: { size: { width: 320, height: 568 }, insets: { top: 20, right: 0, bottom: 0, left: 0 } },
@@ -35,6 +40,7 @@ const { values: options, positionals: scenarioNames } = parseArgs({
   allowPositionals: true,
   options: {
     themes: { type: 'string', default: 'light' },
+    only: { type: 'string', default: '' },
     small: { type: 'boolean' },
     'blank-map': { type: 'boolean' },
   },
@@ -49,7 +55,11 @@ function recordViewTrees(treeDirectory: string): void {
     require.resolve('./jest.config.cjs'),
     ...scenarioNames,
   ];
-  const env = { ...process.env, SCREENSHOT_SETTINGS: JSON.stringify(settings) };
+  const env = {
+    ...process.env,
+    TZ: DEMO_REGION_TIME_ZONE,
+    SCREENSHOT_SETTINGS: JSON.stringify(settings),
+  };
   process.exitCode =
     spawnSync(process.execPath, jestArguments, { stdio: 'inherit', env }).status ?? 1;
 }
@@ -62,6 +72,12 @@ function buildStyleSheet(): string {
   return [...fontFaces, readFileSync(require.resolve('./page.css'), 'utf8')].join('\n');
 }
 
+function scrollToEnd(page: Page): Promise<void> {
+  return page
+    .locator('.RCTScrollView')
+    .evaluateAll((views) => views.forEach((view) => view.scrollTo({ top: view.scrollHeight })));
+}
+
 async function drawViewTrees(treeDirectory: string): Promise<void> {
   const mapDataDirectory =
     process.env.MAP_DATA_DIR ?? (await prepareDemoRegion({ size: 'full' })).mapDataDirectory;
@@ -71,11 +87,13 @@ async function drawViewTrees(treeDirectory: string): Promise<void> {
     const page = await browser.newPage({ viewport: screen.size, deviceScaleFactor: 2 });
     page.setDefaultTimeout(0);
     await page.setContent(`<!doctype html><style>${buildStyleSheet()}</style>`);
-    for (const fileName of readdirSync(treeDirectory)) {
-      const tree = JSON.parse(
+    const fileNames = readdirSync(treeDirectory).filter((name) => name.match(options.only));
+    for (const fileName of fileNames) {
+      const { tree, isScrolledToEnd } = JSON.parse(
         readFileSync(path.join(treeDirectory, fileName), 'utf8'),
-      ) as ViewNode[];
+      ) as { tree: ViewNode[]; isScrolledToEnd: boolean };
       await page.evaluate((html) => void (document.body.innerHTML = html), renderViewTree(tree));
+      if (isScrolledToEnd) await scrollToEnd(page);
       const mapNode = findNode(tree, 'Map');
       if (mapNode && !options['blank-map'])
         await drawMap(browser, page.locator('.Map'), mapNode, server.url);
@@ -84,7 +102,9 @@ async function drawViewTrees(treeDirectory: string): Promise<void> {
         fileName.replace('.json', `-${screen.size.width}.png`),
       );
       await page.screenshot({ path: imagePath });
-      console.log(imagePath);
+      const problems = await findLayoutProblems(page);
+      console.log([imagePath, ...problems].join('\n  '));
+      if (problems.length > 0) process.exitCode = 1;
     }
   } finally {
     await browser.close();

@@ -60,7 +60,7 @@ svg {
 }
 .Map {
   flex: 1;
-  background: #d9d6c8 center / cover;
+  background: center / cover;
 }
 .Map > * {
   position: absolute;
@@ -80,13 +80,23 @@ svg {
   width: 27px;
   height: 27px;
   border-radius: 50%;
-  background: white;
+  background: currentColor;
 }
 .RNCSlider {
-  min-height: 40px;
-  background: linear-gradient(gray, gray) center / 100% 4px no-repeat;
+  appearance: none;
+  margin: 0;
+  background: linear-gradient(var(--track-color) 0 100%) center / 100% 4px no-repeat;
 }
-.ActivityIndicator {
+.RNCSlider::-webkit-slider-thumb {
+  appearance: none;
+  width: 20px;
+  height: 20px;
+  border-radius: 50%;
+  background: currentColor;
+}
+.ActivityIndicator::after {
+  content: '';
+  align-self: center;
   width: 20px;
   height: 20px;
   border: 3px dotted gray;

@@ -35,7 +35,7 @@ function convertNode(node: ViewNode | string): ReactNode {
   const { type, props } = node;
   const children = node.children.map(convertNode);
   const style = convertStyle(props.style);
-  const attributes = { className: type, style, role: props.role as string | undefined };
+  const attributes = { ...getCommonAttributes(node), style };
 
   switch (type) {
     case 'Text':
@@ -51,7 +51,22 @@ function convertNode(node: ViewNode | string): ReactNode {
     case 'RCTSwitch':
       return createElement('div', {
         className: `${type} ${String(props.value)}`,
-        style: { background: props.value ? props.onTintColor : props.tintColor },
+        style: {
+          color: props.thumbTintColor,
+          background: props.value ? props.onTintColor : props.tintColor,
+        },
+      });
+    case 'RNCSlider':
+      return createElement('input', {
+        ...attributes,
+        type: 'range',
+        max: props.maximumValue,
+        defaultValue: props.value ?? 0,
+        style: {
+          height: style.height,
+          color: props.thumbTintColor,
+          '--track-color': props.maximumTrackTintColor,
+        },
       });
     case 'RCTScrollView': {
       const flexDirection = props.horizontal ? 'row' : 'column';
@@ -59,7 +74,11 @@ function convertNode(node: ViewNode | string): ReactNode {
       return createElement(
         'div',
         { ...attributes, style: { flexDirection, ...style } },
-        createElement('div', { className: 'ScrollContent', style: contentStyle }, ...children),
+        createElement(
+          'div',
+          { className: `ScrollContent ${flexDirection}`, style: contentStyle },
+          ...children,
+        ),
       );
     }
     default:
@@ -69,14 +88,24 @@ function convertNode(node: ViewNode | string): ReactNode {
   }
 }
 
-function convertTextInput({ props }: ViewNode, style: CSSProperties): ReactNode {
+function getCommonAttributes({ type, props }: ViewNode): Record<string, unknown> {
+  return {
+    className: type,
+    role: props.role,
+    'aria-label': props['aria-label'] ?? props.accessibilityLabel,
+    'aria-hidden': props['aria-hidden'],
+  };
+}
+
+function convertTextInput(node: ViewNode, style: CSSProperties): ReactNode {
+  const { props } = node;
   const value = (props.value ?? '') as string;
   const text = props.secureTextEntry ? '•'.repeat(value.length) : value;
   const color = value ? style.color : props.placeholderTextColor;
   const justifyContent = props.multiline ? 'start' : 'center';
   return createElement(
     'div',
-    { style: { ...style, color, justifyContent } },
+    { ...getCommonAttributes(node), style: { ...style, color, justifyContent } },
     text || (props.placeholder as string),
   );
 }

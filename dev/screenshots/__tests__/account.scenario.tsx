@@ -13,6 +13,7 @@ test('a synced free account', async () => {
   await openTab('Account');
   await screen.findByText('Everything is synced');
   await captureScreen(phone, 'account');
+  await captureScreen(phone, 'account-settings', { isScrolledToEnd: true });
 });
 
 test('an expiring plan with pending and rejected changes', async () => {

@@ -1,3 +1,4 @@
+import { act, screen } from '@testing-library/react-native';
 import { longPressMap, pressFeature } from '@/__tests__/support/map';
 import { createSignedInPhone, HOME, launchPhone } from '@/__tests__/support/phone';
 import { setUpServer } from '@/__tests__/support/server';
@@ -65,4 +66,12 @@ test('denied and empty states', async () => {
   await captureScreen(phone, 'saved-empty');
   await openTab('Offline');
   await captureScreen(phone, 'upgrade');
+});
+
+test('a screen that throws', async () => {
+  const phone = await launchPhone(server);
+  jest.spyOn(console, 'error').mockImplementation(jest.fn());
+  await act(async () => phone.account.map.setMode({ name: 'unknownMode' }));
+  await screen.findByText('Something went wrong');
+  await captureScreen(phone, 'failure');
 });

@@ -20,6 +20,8 @@ test('search', async () => {
   await phone.createMarker({ name: 'Bear sign', icon: 'sign', color: 'orange', lat: 45.01 });
   await pressButton('Search');
   await captureScreen(phone, 'search-blank');
+  await typeText('Place, marker or coordinates', 'granite');
+  await captureScreen(phone, 'search-loading');
 
   async function captureSearch(name, query, expectedText) {
     await typeText('Place, marker or coordinates', query);

@@ -31,6 +31,7 @@ test('Weather', async () => {
   await phone.setNetwork('online');
   await screen.findByText('updated just now');
   await captureScreen(phone, 'weather');
+  await captureScreen(phone, 'weather-outlook', { isScrolledToEnd: true });
 
   await phone.setNetwork('offline');
   await phone.advanceTime(17 * 3_600_000);

@@ -24,14 +24,17 @@ const SVG_TAGS = new Map(
 );
 
 /** Records what `phone` shows, in each requested theme, as a view tree that main.ts draws. */
-export async function captureScreen(phone, name) {
+export async function captureScreen(phone, name, { isScrolledToEnd = false } = {}) {
   // The native map would report the view that the last camera move ended at.
   const { map } = phone.account ?? {};
   await act(async () => map?.saveView({ ...map.store.getState().view, ...getLastCameraStop() }));
   for (const appearance of themeNames) {
     await act(async () => phone.services.preferences.updatePreferences({ appearance }));
     const tree = serializeInstance(screen.UNSAFE_root, phone);
-    writeFileSync(path.join(treeDirectory, `${name}-${appearance}.json`), JSON.stringify(tree));
+    writeFileSync(
+      path.join(treeDirectory, `${name}-${appearance}.json`),
+      JSON.stringify({ tree, isScrolledToEnd }),
+    );
   }
 }
 
