@@ -1,7 +1,7 @@
 import { loadThermalSite } from '@sidehill/core/thermals';
 import { buildPlace } from '@sidehill/dev/testing/placeFixtures';
 import { screen, waitFor } from '@testing-library/react-native';
-import { getSourceFeatures, pressFeature, pressMap } from './support/map';
+import { getSource, getSourceFeatures, pressFeature, pressMap } from './support/map';
 import {
   addArea,
   downloadTestArea,
@@ -101,6 +101,14 @@ describe('in a downloaded area, five days from a signal', () => {
 
     await waitFor(() => expect(readAcres()).toBeGreaterThan(standingAcres));
     expect(getSourceFeatures('viewshed')[0].geometry.coordinates).not.toEqual([]);
+  });
+
+  it('a viewshed is drawn without simplification, which would erase its cells', async () => {
+    await pressMap(FOREST);
+
+    await pressButton('Viewshed');
+
+    await waitFor(() => expect(getSource('viewshed').props.tolerance).toBe(0));
   });
 
   it('a tap in the viewshed checks the line of sight', async () => {

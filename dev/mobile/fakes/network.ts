@@ -37,9 +37,9 @@ export function createFakeNetwork(): FakeNetwork {
         case 'offline':
           return Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
         case 'stalled':
-          return new Promise((_resolve, reject) =>
-            config.signal?.addEventListener?.('abort', reject),
-          );
+          return new Promise((_resolve, reject) => {
+            config.signal?.addEventListener?.('abort', reject);
+          });
         case 'captivePortal':
           return Promise.resolve({
             status: 200,

@@ -71,11 +71,12 @@ export const getLastCameraStop = () => NativeModules.MLRNCameraModule.setStop.mo
 export function getComposedMapStyle() {
   const style = getMapStyle();
   for (const source of screen.UNSAFE_root.findAllByType(GeoJSONSource.type)) {
-    const { id, cluster, clusterRadius, clusterMaxZoom } = source.props;
+    const { id, cluster, clusterRadius, clusterMaxZoom, tolerance } = source.props;
     style.sources[id] = {
       type: 'geojson',
       data: getSourceData(id),
       ...(cluster && { cluster, clusterRadius, clusterMaxZoom }),
+      ...(tolerance !== undefined && { tolerance }),
     };
     for (const { props } of source.findAllByType(Layer)) {
       const { beforeId, ...layer } = props;

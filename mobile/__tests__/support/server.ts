@@ -6,7 +6,7 @@ const PREPARE_REGION_SCRIPT = `
   console.log(JSON.stringify(await prepareDemoRegion({ size: 'test' })));`;
 
 /** Returns the small demo region, built in a child process because Jest cannot load the builder. */
-export function prepareTestRegion() {
+function prepareTestRegion() {
   const args = ['--import', 'tsx', '--input-type', 'module', '--eval', PREPARE_REGION_SCRIPT];
   return JSON.parse(execFileSync(process.execPath, args, { encoding: 'utf8' }));
 }
