@@ -15,6 +15,11 @@ export type RecordLayer =
 /** A GeoJSON source without its data, and its layers from bottom to top. */
 export interface RecordSource {
   id: string;
-  options: { cluster?: boolean; clusterRadius?: number; clusterMaxZoom?: number };
+  options: {
+    cluster?: boolean;
+    clusterRadius?: number;
+    clusterMaxZoom?: number;
+    tolerance?: number;
+  };
   layers: RecordLayer[];
 }

@@ -19,7 +19,9 @@ export function describeViewshed(viewshed: Viewshed | null, units: UnitSystem): 
   if (!viewshed) return 'Unknown: there is no elevation data here.';
   const visibleCount = viewshed.cells.filter((cell) => cell === VISIBILITY.visible).length;
   const summary = `${formatArea(visibleCount * viewshed.cellSizeM ** 2, units)} in view within ${formatDistance(VIEWSHED_RADIUS_M, units)}.`;
-  return viewshed.cells.includes(VISIBILITY.unknown) ? `${summary} Gray is unknown.` : summary;
+  return viewshed.cells.includes(VISIBILITY.unknown)
+    ? `${summary} Dimmed ground is unknown.`
+    : summary;
 }
 
 export function describeLineOfSight(line: LineOfSight, units: UnitSystem): string {
