@@ -1,8 +1,11 @@
 import { type Browser, chromium } from 'playwright-core';
 import { findExecutable } from './executables';
 
-/** Launches the installed Chromium headless, with software WebGL so that maps render. */
-export function launchBrowser(): Promise<Browser> {
+/**
+ * Launches the installed Chromium headless, with software WebGL so that maps render.
+ * @param options.hasGpuCompositing costs more CPU, but keeps compositing off the page's main thread.
+ */
+export function launchBrowser({ hasGpuCompositing = false } = {}): Promise<Browser> {
   const executablePath =
     process.env.CHROMIUM_PATH || findExecutable('chromium', 'chromium-browser', 'google-chrome');
   if (!executablePath) {
@@ -13,7 +16,7 @@ export function launchBrowser(): Promise<Browser> {
     args: [
       '--use-angle=swiftshader',
       '--enable-unsafe-swiftshader',
-      '--disable-gpu-compositing',
+      ...(hasGpuCompositing ? [] : ['--disable-gpu-compositing']),
       '--disable-quic',
     ],
   });
