@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NativeModules, ScrollView, TextInput } from 'react-native';
-import { getLastCameraStop, panMap, pressFeature, pressMap } from './support/map';
+import { getLastCameraStop, longPressMap, panMap, pressFeature, pressMap } from './support/map';
 import { HOME, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import {
@@ -100,6 +100,16 @@ it('keeps a tool open when a tap lands on the recording notice', async () => {
   await act(async () => fireEvent.press(screen.getByText(/^Recording/)));
 
   expect(screen.getByRole('heading', { name: 'Measure' })).toBeOnTheScreen();
+});
+
+it('adds no point to a drawing when a handle is held', async () => {
+  await launchPhone(server);
+  await pressButton('Measure');
+  await pressMap(HOME);
+
+  await longPressMap({ lat: 45.0001, lon: -110 });
+
+  expect(screen.getAllByLabelText(/^Point \d/)).toHaveLength(1);
 });
 
 it("hides the Map's controls while a sheet leaves too little height for them", async () => {

@@ -34,6 +34,9 @@ export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
   }
 
   function handleLongPress(event: NativeSyntheticEvent<PressEvent>): void {
+    // Android also reports the long press that starts the drag of a handle.
+    const modeName = map.store.getState().mode?.name;
+    if (modeName === 'measure' || modeName === 'offlineArea') return;
     adapters.haptics.signalSelection();
     handlePress(event);
   }
