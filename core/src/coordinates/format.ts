@@ -1,7 +1,6 @@
-// Node cannot link named imports from this UMD package; only bundled code calls it.
-import * as mgrs from 'mgrs';
 import type { AccountSettings } from '../account';
 import { type Position, wrapLongitude } from '../geodesy';
+import { mgrs } from './mgrs';
 
 export type CoordFormat = AccountSettings['coordFormat'];
 

@@ -1,5 +1,5 @@
-import * as mgrs from 'mgrs';
 import { type Position, wrapLongitude } from '../geodesy';
+import { mgrs } from './mgrs';
 
 /** Zone 1 to 60, latitude band, 100 km square, then easting and northing of equal length. */
 const MGRS_PATTERN = /^(?:0?[1-9]|[1-5]\d|60)[C-HJ-NP-X][A-HJ-NP-Z][A-HJ-NP-V](?:\d\d){1,5}$/;
