@@ -178,3 +178,11 @@ it.each([
 
   expect(warnings).toMatchObject(expected);
 });
+
+it('warns once for a Folder whose placemarks are imported without it', () => {
+  const { warnings } = parseKml(
+    `<Folder><name>Elk 2024</name>${buildPointPlacemark().repeat(2)}</Folder>`,
+  );
+
+  expect(warnings).toMatchObject([{ kind: 'shortened', subject: 'Elk 2024' }]);
+});

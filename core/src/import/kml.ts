@@ -16,6 +16,7 @@ export function createKmlReader(hasOtherDocuments: boolean): FormatReader {
   const placemarks: Placemark[] = [];
   const sharedStyles = new Map<string, StyleReference>();
   const warnings: ImportWarning[] = [];
+  const flattenedFolders = new Set<XmlElement>();
 
   function skipElement(element: XmlElement, defaultName: string, reason: string): void {
     warnings.push({
@@ -29,6 +30,9 @@ export function createKmlReader(hasOtherDocuments: boolean): FormatReader {
     const data = readExtendedData(element);
     const placemark = readPlacemark(element, data);
     placemarks.push(placemark);
+    // The Folder elements of Sidehill's own exports only group records by type.
+    const isForeignRecord = placemark.geometries.length > 0 && placemark.embeddedRecordJson === '';
+    if (isForeignRecord && element.parent?.name === 'Folder') flattenedFolders.add(element.parent);
     if ([getChildText(element, 'description'), ...data.values()].some(hasImage)) {
       const subject = placemark.name || 'Unnamed';
       warnings.push({ kind: 'shortened', subject, reason: "Its photos aren't imported." });
@@ -71,8 +75,16 @@ export function createKmlReader(hasOtherDocuments: boolean): FormatReader {
         ...feature,
         style: resolveStyle(styleReference, sharedStyles),
       })),
-      warnings,
+      warnings: [...warnings, ...Array.from(flattenedFolders, createFolderWarning)],
     }),
+  };
+}
+
+function createFolderWarning(folder: XmlElement): ImportWarning {
+  return {
+    kind: 'shortened',
+    subject: getChildText(folder, 'name') || 'Unnamed folder',
+    reason: 'Sidehill has no folders, so its contents are imported without it.',
   };
 }
 
