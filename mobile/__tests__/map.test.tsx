@@ -122,6 +122,14 @@ describe('location permission', () => {
     },
   );
 
+  it('when approximate, leaves a prompt for precise location', async () => {
+    await launchWithLocation({ isApproximate: true });
+
+    expect(
+      await screen.findByRole('button', { name: /Turn on precise location/ }),
+    ).toBeOnTheScreen();
+  });
+
   it('reports that location services were switched off while the Map was open', async () => {
     const phone = await launchPhone(server);
     await phone.moveTo(HOME);

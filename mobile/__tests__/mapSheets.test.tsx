@@ -3,6 +3,8 @@ import { NativeModules, ScrollView, TextInput } from 'react-native';
 import { getLastCameraStop, longPressMap, panMap, pressFeature, pressMap } from './support/map';
 import { HOME, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
+import { shareWith, startProPhone, waitForDots } from './support/sharing';
+import { startTracking, stopAndSaveTrack, walkRoute } from './support/tracking';
 import {
   getLastAlert,
   openTab,
@@ -21,7 +23,7 @@ describe('the selected position', () => {
   /** Launches a phone whose native map draws every position `screenY` points from the top. */
   async function launchWithProjection(screenY) {
     NativeModules.MLRNMapViewModule.project.mockResolvedValue([200, screenY]);
-    const phone = await launchPhone(server);
+    const phone = await launchPhone(server, { plan: 'pro' });
     await panMap({ center: [-110, 45.02], zoom: 11 });
     return phone;
   }
@@ -34,6 +36,41 @@ describe('the selected position', () => {
     await phone.createMarker();
 
     await selectPosition();
+
+    expect(getLastCameraStop()).toMatchObject({ center: [-110, 45], zoom: 11 });
+  });
+
+  it('moves above the sheet that would cover the tapped part of a shape', async () => {
+    const phone = await launchWithProjection(700);
+    await phone.createRecord('shape', {
+      name: 'Wallow',
+      type: 'circle',
+      coords: [[-110, 45]],
+      radiusM: 500,
+    });
+
+    await pressFeature('shapes', { lat: 45.002, lon: -110 });
+
+    expect(getLastCameraStop()).toMatchObject({ center: [-110, 45.002], zoom: 11 });
+  });
+
+  it('moves above the sheet that would cover the tapped part of a track', async () => {
+    const phone = await launchWithProjection(700);
+    await startTracking();
+    await walkRoute(phone, 500);
+    await stopAndSaveTrack();
+
+    await pressFeature('tracks', { lat: 45.002, lon: -110 });
+
+    expect(getLastCameraStop()).toMatchObject({ center: [-110, 45.002], zoom: 11 });
+  });
+
+  it('moves above the sheet that would cover a peer', async () => {
+    const owner = await startProPhone(server);
+    await shareWith(owner, [await launchWithProjection(700)]);
+    await waitForDots([HOME]);
+
+    await pressFeature('peers');
 
     expect(getLastCameraStop()).toMatchObject({ center: [-110, 45], zoom: 11 });
   });

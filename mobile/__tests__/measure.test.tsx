@@ -132,6 +132,7 @@ describe('a saved shape', () => {
     await openSavedLine(Array.from({ length: 51 }, (_, index) => [-110, 45 + index / 1000]));
 
     expect(screen.getByRole('button', { name: 'Reshape' })).toBeDisabled();
+    expect(screen.getByText(/Use the desktop app/)).toBeOnTheScreen();
   });
 
   it('can be renamed', async () => {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getSource, getSourceFeatures, pressFeature } from './support/map';
 import { createSignedInPhone, HOME, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
-import { readStoredPoints, startTracking, walkRoute } from './support/tracking';
+import { readStoredPoints, startTracking, stopAndSaveTrack, walkRoute } from './support/tracking';
 import {
   chooseOption,
   getLastAlert,
@@ -21,11 +21,6 @@ async function launchAndStartTracking({ isBackgroundAllowed = true } = {}) {
   await phone.setNetwork('offline');
   await startTracking();
   return phone;
-}
-
-async function stopAndSave() {
-  await pressButton('Stop');
-  await pressButton('Save');
 }
 
 describe('while recording', () => {
@@ -118,7 +113,7 @@ describe('pausing', () => {
     await phone.advanceTime(300_000);
     await pressButton('Resume');
     await walkRoute(phone, 500, { start: calculateDestination(HOME, 5500, 0) });
-    await stopAndSave();
+    await stopAndSaveTrack();
 
     expect(await screen.findByLabelText('Distance: 1.00 km')).toBeOnTheScreen();
     expect(getSourceFeatures('tracks')[0].geometry.coordinates).toHaveLength(2);
@@ -223,7 +218,7 @@ describe('a saved track', () => {
   it('opens with its chart without reading a track point', async () => {
     const phone = await launchAndStartTracking();
     await walkRoute(phone, 500);
-    await stopAndSave();
+    await stopAndSaveTrack();
     phone.device.sqlite.executedSql.length = 0;
 
     await phone.restartApp();
@@ -238,7 +233,7 @@ describe('a saved track', () => {
   it('leads back to its start', async () => {
     const phone = await launchAndStartTracking();
     await phone.moveTo(await walkRoute(phone, 500));
-    await stopAndSave();
+    await stopAndSaveTrack();
 
     await pressButton('Go to start');
 

@@ -6,6 +6,7 @@ export interface FakeLocationProvider extends LocationProvider {
   permission: LocationPermission;
   /** What the user answers if `permission` is undetermined. */
   dialogAnswer: LocationPermission;
+  isApproximate: boolean;
   areServicesEnabled: boolean;
   isWatching(): boolean;
   /** Reports `fix` to current watches, and as the cached position to later ones. */
@@ -19,12 +20,14 @@ export function createFakeLocationProvider(): FakeLocationProvider {
   const fake: FakeLocationProvider = {
     permission: 'granted',
     dialogAnswer: 'granted',
+    isApproximate: false,
     areServicesEnabled: true,
     getPermission: () => Promise.resolve(fake.permission),
     requestPermission() {
       if (fake.permission === 'undetermined') fake.permission = fake.dialogAnswer;
       return fake.getPermission();
     },
+    isPermissionApproximate: () => Promise.resolve(fake.isApproximate),
     hasServicesEnabled: () => Promise.resolve(fake.areServicesEnabled),
     watchPosition(listener) {
       listeners.add(listener);

@@ -37,3 +37,8 @@ export function readStoredPoints(phone) {
     .all();
   return rows.map(({ trackId, pointIndex, ...point }) => point);
 }
+
+export async function stopAndSaveTrack() {
+  await pressButton('Stop');
+  await pressButton('Save');
+}

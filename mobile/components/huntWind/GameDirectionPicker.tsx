@@ -43,7 +43,7 @@ const useStyles = createStylesHook((colors) => ({
   option: {
     flexBasis: '21%',
     flexGrow: 1,
-    minHeight: TOUCH_TARGETS.minimum,
+    minHeight: TOUCH_TARGETS.field,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

@@ -54,8 +54,8 @@ export function DragHandle({
 
 const useStyles = createStylesHook((colors) => ({
   target: {
-    width: TOUCH_TARGETS.minimum,
-    height: TOUCH_TARGETS.minimum,
+    width: TOUCH_TARGETS.field,
+    height: TOUCH_TARGETS.field,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
+import { Linking } from 'react-native';
 import { useStore } from 'zustand';
 import { Notice } from '@/components/ui/Notice';
 import { useRequireLocation } from '@/lib/location/hooks';
@@ -20,12 +21,13 @@ export function SignInNotice(): ReactNode {
   );
 }
 
-/** Asks for location the first time that the Map opens, and says so while it is off. */
+/** Asks for location the first time that the Map opens, and says so while it is off or approximate. */
 export function LocationNotice(): ReactNode {
   const { location } = useServices();
   const requireLocation = useRequireLocation();
   const isDenied = useStore(location.store, (state) => state.permission === 'denied');
   const isUnavailable = useStore(location.store, (state) => state.isUnavailable);
+  const isApproximate = useStore(location.store, (state) => state.isApproximate);
 
   useEffect(() => void location.requestPermissionOnce(), [location]);
 
@@ -38,12 +40,21 @@ export function LocationNotice(): ReactNode {
         onPress={() => requireLocation()}
       />
     );
-  return (
-    isUnavailable && (
+  if (isUnavailable)
+    return (
       <Notice
         tone="warning"
         icon="location-outline"
         message="Location is switched off on this phone"
+      />
+    );
+  return (
+    isApproximate && (
+      <Notice
+        tone="warning"
+        icon="location-outline"
+        message="Turn on precise location to use the GPS tools"
+        onPress={() => void Linking.openSettings()}
       />
     )
   );

@@ -38,8 +38,9 @@ export const RecordSources = memo(function RecordSources({
     event.stopPropagation();
     const { features: pressedFeatures, lngLat } = event.nativeEvent;
     const { recordType, id } = (pressedFeatures[0]?.properties ?? {}) as Partial<RecordProperties>;
-    if (recordType && id) map.setMode({ name: recordType, id });
-    else map.showPosition(toPosition(lngLat), view.zoom + CLUSTER_ZOOM_STEP);
+    const pressedPosition = toPosition(lngLat);
+    if (recordType && id) map.setMode({ name: recordType, id, pressedPosition });
+    else map.showPosition(pressedPosition, view.zoom + CLUSTER_ZOOM_STEP);
   }
 
   return buildSources(themeName).map((source) => (

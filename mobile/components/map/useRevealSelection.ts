@@ -7,15 +7,26 @@ import type { MapState } from '@/lib/map/mapService';
 import { useAccount } from '@/lib/services/hooks';
 import { getCameraPadding } from './cameraPadding';
 
-/** Pans the map when a tapped point, marker or favourite would be hidden by its own sheet. */
+/** Pans the map when a tapped point, record or peer would be hidden by its own sheet. */
 export function useRevealSelection(mapRef: RefObject<MapRef | null>): void {
-  const { map, records } = useAccount();
+  const { map, peers, records } = useAccount();
   const windowHeight = useWindowDimensions().height;
 
   function getSelectedPosition(mode: MapMode | null): Position | undefined {
-    if (mode?.name === 'marker' || mode?.name === 'favorite')
-      return records.store.getState()[mode.name].get(mode.id);
-    return mode?.name === 'point' ? mode.position : undefined;
+    switch (mode?.name) {
+      case 'point':
+        return mode.position;
+      case 'marker':
+      case 'favorite':
+        return records.store.getState()[mode.name].get(mode.id);
+      case 'shape':
+      case 'track':
+        return mode.pressedPosition;
+      case 'peer':
+        return peers.store.getState().peers.find(({ userId }) => userId === mode.userId);
+      default:
+        return undefined;
+    }
   }
 
   const revealSelection = useEffectEvent(async ({ mode, cameraStop, view }: MapState) => {

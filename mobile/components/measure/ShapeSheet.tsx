@@ -41,7 +41,9 @@ export function ShapeSheet({ mode: { id } }: ModeProps<'shape'>): ReactNode {
     >
       <ShapeFigures geometry={shape} />
       {!!shape.notes && <Text selectable>{shape.notes}</Text>}
-      {!canReshape && <Notice message="This shape has too many points to reshape on a phone." />}
+      {!canReshape && (
+        <Notice message="This shape has too many points to reshape on a phone. Use the desktop app." />
+      )}
       {shape.type === 'line' && (
         <LineProfile coords={shape.coords} lengthM={calculatePathLengthM(shape.coords)} />
       )}

@@ -69,7 +69,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   filled: { backgroundColor: colors.accent },
   outlined: { borderWidth: 1, borderColor: colors.strongBorder, backgroundColor: colors.card },
-  text: { minHeight: TOUCH_TARGETS.minimum },
+  text: { backgroundColor: 'transparent' },
   destructive: { borderWidth: 1, borderColor: colors.errorBorder, backgroundColor: colors.card },
   pressed: { backgroundColor: colors.pressed },
   filledPressed: { backgroundColor: colors.accentPressed },

@@ -56,7 +56,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderRadius: RADII.md,
   },
-  button: { minHeight: TOUCH_TARGETS.minimum },
+  button: { minHeight: TOUCH_TARGETS.field },
   pressed: { opacity: 0.8 },
   info: { borderColor: colors.border, backgroundColor: colors.subdued },
   active: { borderColor: colors.accent, backgroundColor: colors.accentTint },

@@ -53,7 +53,7 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: TOUCH_TARGETS.minimum,
-    minHeight: TOUCH_TARGETS.minimum,
+    minHeight: TOUCH_TARGETS.field,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     borderWidth: 1,

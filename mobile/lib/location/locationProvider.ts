@@ -5,8 +5,10 @@ export type LocationPermission = 'undetermined' | 'granted' | 'denied';
 
 export interface LocationProvider {
   getPermission(): Promise<LocationPermission>;
-  /** Shows the system dialog, unless the user has refused for good. */
+  /** Shows the system dialog, unless permission is permanently denied. */
   requestPermission(): Promise<LocationPermission>;
+  /** Resolves with true if the user has allowed only an approximate position. */
+  isPermissionApproximate(): Promise<boolean>;
   /** Resolves with false while location is switched off for the whole phone. */
   hasServicesEnabled(): Promise<boolean>;
   /** Reports raw fixes in the foreground. With location switched off, it succeeds and reports none. */
@@ -17,6 +19,10 @@ export interface LocationProvider {
 export const nativeLocationProvider: LocationProvider = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
+  async isPermissionApproximate() {
+    const { granted, android, ios } = await Location.getForegroundPermissionsAsync();
+    return granted && (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced');
+  },
   hasServicesEnabled: () => Location.hasServicesEnabledAsync(),
   async watchPosition(listener) {
     const subscription = await Location.watchPositionAsync(

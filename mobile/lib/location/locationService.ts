@@ -12,6 +12,8 @@ const FIX_TIMEOUT_MS = 30_000;
 
 export interface LocationState {
   permission: LocationPermission;
+  /** True if permission covers only an approximate position, which is kilometres off. */
+  isApproximate: boolean;
   /** True if location is switched off, or the phone refused to start the GPS. */
   isUnavailable: boolean;
   /** The latest fix, however old. It places the dot and sorts lists, and is never saved. */
@@ -39,6 +41,7 @@ export function createLocationService({
 }: Pick<Adapters, 'appActivity' | 'clock' | 'locationProvider'>): LocationService {
   const store = createStore<LocationState>(() => ({
     permission: 'undetermined',
+    isApproximate: false,
     isUnavailable: false,
     lastFix: null,
     currentFix: null,
@@ -71,11 +74,12 @@ export function createLocationService({
   }
 
   async function updateWatch(): Promise<void> {
-    const [permission, hasServicesEnabled] = await Promise.all([
+    const [permission, isApproximate, hasServicesEnabled] = await Promise.all([
       locationProvider.getPermission(),
+      locationProvider.isPermissionApproximate(),
       locationProvider.hasServicesEnabled(),
     ]);
-    store.setState({ permission, isUnavailable: !hasServicesEnabled });
+    store.setState({ permission, isApproximate, isUnavailable: !hasServicesEnabled });
     if (permission === 'granted' && consumerCount > 0 && appActivity.isInForeground()) {
       stopWatch ??= await locationProvider.watchPosition(handleLocation);
     } else {

@@ -11,8 +11,8 @@ export type MapMode =
   | { name: 'placeMarker'; position: Position; movedMarkerId?: string; photoId?: string }
   | { name: 'favorite'; id: string }
   | { name: 'nameFavorite'; favorite?: Favorite }
-  | { name: 'shape'; id: string }
-  | { name: 'track'; id: string }
+  | { name: 'shape'; id: string; pressedPosition?: Position }
+  | { name: 'track'; id: string; pressedPosition?: Position }
   | { name: 'measure' }
   | { name: 'recorder' }
   | { name: 'navigate' }
