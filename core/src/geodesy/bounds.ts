@@ -31,3 +31,21 @@ export function containsPosition(
 ): boolean {
   return lon >= west && lon <= east && lat >= south && lat <= north;
 }
+
+/** Returns the smallest box that contains all of `boxes`, of which there must be at least one. */
+export function mergeBounds(boxes: readonly BoundingBox[]): BoundingBox {
+  return boxes.reduce((merged, [west, south, east, north]) => [
+    Math.min(merged[0], west),
+    Math.min(merged[1], south),
+    Math.max(merged[2], east),
+    Math.max(merged[3], north),
+  ]);
+}
+
+/** Boxes that only touch do not overlap. One of the two may be a point. */
+export function doBoundsOverlap(
+  [west, south, east, north]: BoundingBox,
+  [otherWest, otherSouth, otherEast, otherNorth]: BoundingBox,
+): boolean {
+  return west < otherEast && east > otherWest && south < otherNorth && north > otherSouth;
+}

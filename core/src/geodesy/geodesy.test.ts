@@ -1,11 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import {
+  type BoundingBox,
   calculateBearingDeg,
   calculateDestination,
   calculateDistanceM,
   calculatePathBounds,
   calculateTurnDeg,
   createCircleRing,
+  doBoundsOverlap,
+  mergeBounds,
   normalizeBearingDeg,
   toPosition,
 } from '.';
@@ -62,5 +65,27 @@ describe('calculatePathBounds', () => {
     ]);
 
     expect(bounds).toEqual([179, 51, 181, 52]);
+  });
+});
+
+describe('mergeBounds', () => {
+  it('spans the gap between separate boxes', () => {
+    const bounds = mergeBounds([
+      [-111, 45, -110, 46],
+      [-107, 39, -106, 40],
+    ]);
+
+    expect(bounds).toEqual([-111, 39, -106, 46]);
+  });
+});
+
+describe('doBoundsOverlap', () => {
+  it.each<[boolean, string, BoundingBox]>([
+    [true, 'a box across a corner', [1, 1, 3, 3]],
+    [true, 'a point inside', [1, 1, 1, 1]],
+    [false, 'a box that shares only an edge', [2, 0, 4, 2]],
+    [false, 'a box to the north', [0, 3, 2, 4]],
+  ])('is %s for %s', (expected, _, otherBounds) => {
+    expect(doBoundsOverlap([0, 0, 2, 2], otherBounds)).toBe(expected);
   });
 });

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import type { BoundingBox } from '@sidehill/core/geodesy';
+import { type BoundingBox, doBoundsOverlap } from '@sidehill/core/geodesy';
 import {
   type AreaDefinition,
   type AreaEstimate,
@@ -89,8 +89,6 @@ function assertCoverage(catalog: TilesetCatalog, { bbox, style }: AreaDefinition
 
 /** The bounds alone are not enough: they also span the gap between two separate regions. */
 function hasDataWithin(tileset: Tileset, bbox: BoundingBox): boolean {
-  const [west, south, east, north] = tileset.bounds;
-  const intersectsBounds = bbox[0] < east && bbox[1] < north && bbox[2] > west && bbox[3] > south;
   const range = getTileRange(bbox, Math.min(COVERAGE_ZOOM, tileset.maxZoom));
-  return intersectsBounds && tileset.hasTiles(range);
+  return doBoundsOverlap(bbox, tileset.bounds) && tileset.hasTiles(range);
 }

@@ -1,5 +1,5 @@
 import { createRoute } from '@hono/zod-openapi';
-import type { BoundingBox } from '@sidehill/core/geodesy';
+import { mergeBounds } from '@sidehill/core/geodesy';
 import { buildMapStyle, type MapInfo, mapInfoSchema } from '@sidehill/core/mapStyle';
 import { MAP_STYLE_NAMES, TILESET_NAMES } from '@sidehill/core/tiles';
 import { describeJsonResponse, ERROR_RESPONSE } from '../http/openApi';
@@ -48,17 +48,8 @@ function readMapInfo(catalog: TilesetCatalog): MapInfo {
   for (const name of TILESET_NAMES) {
     const tileset = catalog.findTileset(name);
     if (!tileset) continue;
-    info.bounds = mergeBounds(info.bounds ?? tileset.bounds, tileset.bounds);
+    info.bounds = mergeBounds([info.bounds ?? tileset.bounds, tileset.bounds]);
     info.attributions[name] = tileset.attribution;
   }
   return info;
-}
-
-function mergeBounds(left: BoundingBox, right: BoundingBox): BoundingBox {
-  return [
-    Math.min(left[0], right[0]),
-    Math.min(left[1], right[1]),
-    Math.max(left[2], right[2]),
-    Math.max(left[3], right[3]),
-  ];
 }
