@@ -3,7 +3,7 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-/** The operating system's default would leave a query to a vanished host waiting for two hours. */
+/** The operating system's default would block a query to an unreachable host for two hours. */
 const KEEP_ALIVE_DELAY_MS = 30_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };

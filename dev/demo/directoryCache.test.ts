@@ -2,7 +2,7 @@ import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { ensureDirectory } from './directoryCache';
+import { buildCachedDirectory } from './directoryCache';
 
 let cacheDirectory;
 let directory;
@@ -16,19 +16,19 @@ beforeEach(async () => {
 const createWriter = (fileName) =>
   vi.fn((stagingDirectory) => writeFile(path.join(stagingDirectory, fileName), ''));
 
-describe('ensureDirectory', () => {
+describe('buildCachedDirectory', () => {
   it('does not build an existing directory again', async () => {
     const writeContents = createWriter('first');
-    await ensureDirectory(directory, writeContents);
+    await buildCachedDirectory(directory, writeContents);
 
-    await ensureDirectory(directory, writeContents);
+    await buildCachedDirectory(directory, writeContents);
 
     expect(writeContents).toHaveBeenCalledOnce();
   });
 
   it('keeps the files of exactly one of two concurrent callers', async () => {
     await Promise.all(
-      ['first', 'second'].map((name) => ensureDirectory(directory, createWriter(name))),
+      ['first', 'second'].map((name) => buildCachedDirectory(directory, createWriter(name))),
     );
 
     expect(await readdir(cacheDirectory)).toEqual(['entry']);
@@ -36,7 +36,7 @@ describe('ensureDirectory', () => {
   });
 
   it('leaves nothing after a failed build', async () => {
-    const result = ensureDirectory(directory, () => Promise.reject(new Error('disk full')));
+    const result = buildCachedDirectory(directory, () => Promise.reject(new Error('disk full')));
 
     await expect(result).rejects.toThrow('disk full');
     expect(await readdir(cacheDirectory)).toEqual([]);

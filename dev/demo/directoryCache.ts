@@ -9,7 +9,7 @@ const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
  * Creates `directory` with `writeContents` unless it exists. It appears in one rename, so no
  * process sees it incomplete. Concurrent callers each build, and the first to finish wins.
  */
-export async function ensureDirectory(
+export async function buildCachedDirectory(
   directory: string,
   writeContents: (stagingDirectory: string) => Promise<void>,
 ): Promise<void> {

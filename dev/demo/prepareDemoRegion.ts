@@ -1,7 +1,7 @@
 import path from 'node:path';
 import type { BoundingBox } from '@sidehill/core/geodesy';
 import { buildDemoRegion, type DemoRegionSettings, PLACES_FILE_NAME } from './buildDemoRegion';
-import { ensureDirectory, hashSourceCode } from './directoryCache';
+import { buildCachedDirectory, hashSourceCode } from './directoryCache';
 import { createGeoreference } from './sources/georeference';
 
 const CACHE_DIRECTORY = path.resolve(import.meta.dirname, '../.cache');
@@ -23,7 +23,7 @@ export interface DemoRegion {
   bounds: BoundingBox;
 }
 
-/** Returns invented country around 45° N, 110° W. It is built once for each version of the code. */
+/** Returns the synthetic region around 45° N, 110° W, built once for each version of the code. */
 export async function prepareDemoRegion({
   size,
 }: {
@@ -34,7 +34,7 @@ export async function prepareDemoRegion({
     CACHE_DIRECTORY,
     `demo-${size}-${await hashSourceCode(CODE_DIRECTORIES)}`,
   );
-  await ensureDirectory(directory, (stagingDirectory) =>
+  await buildCachedDirectory(directory, (stagingDirectory) =>
     buildDemoRegion(stagingDirectory, settings),
   );
   return {

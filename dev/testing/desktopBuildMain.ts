@@ -1,12 +1,12 @@
 /** Builds the production desktop app once for each version of the code, and prints its directory. */
 import path from 'node:path';
 import { build } from 'vite';
-import { ensureDirectory, hashSourceCode } from '../demo/directoryCache';
+import { buildCachedDirectory, hashSourceCode } from '../demo/directoryCache';
 
 const codeHash = await hashSourceCode(['web/src', 'core/src']);
 const outputDirectory = path.resolve(import.meta.dirname, `../.cache/desktop-${codeHash}`);
 
-await ensureDirectory(outputDirectory, async (outDir) => {
+await buildCachedDirectory(outputDirectory, async (outDir) => {
   await build({
     root: path.resolve(import.meta.dirname, '../../web'),
     logLevel: 'warn',

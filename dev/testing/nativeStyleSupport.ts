@@ -25,7 +25,7 @@ type Definitions = Record<string, Definition | undefined>;
 const definitionGroups = specificationJson as unknown as Record<string, Definitions | undefined>;
 const operatorDefinitions: Definitions = specificationJson.expression_name.values;
 
-/** Returns each validation error of `style`, and each thing in it that MapLibre Native lacks. */
+/** Returns each validation error of `style`, and each capability in it that MapLibre Native lacks. */
 export function findStyleProblems(style: StyleSpecification): string[] {
   const unsupportedNames = [
     ...Object.keys(style).filter(

@@ -35,7 +35,7 @@ export async function startServerProcess(
   let child = spawnChild(childOptions);
   const address = await waitForAddress(child);
 
-  async function restart(): Promise<void> {
+  async function restartChild(): Promise<void> {
     child = spawnChild({ ...childOptions, port: address.port });
     await waitForAddress(child);
   }
@@ -55,14 +55,14 @@ export async function startServerProcess(
     importPlaces: bindControl('importPlaces'),
     storeDemoForecast: bindControl('storeDemoForecast'),
     replaceForecastRuns: bindControl('replaceForecastRuns'),
-    restart,
+    restart: restartChild,
     async kill() {
       child.kill('SIGKILL');
       await waitForExit(child);
     },
     async stop() {
       // Only a running child can drop the database.
-      if (child.killed && !options.databaseUrl) await restart();
+      if (child.killed && !options.databaseUrl) await restartChild();
       if (child.connected) child.disconnect();
       await waitForExit(child);
     },

@@ -26,7 +26,7 @@ export async function createTemporaryDatabase(
   const url = getDatabaseUrl(name);
   const database = connectDatabase(url);
 
-  async function drop(): Promise<void> {
+  async function closeAndDropDatabase(): Promise<void> {
     await closeDatabase(database);
     await dropDatabase(name);
   }
@@ -34,8 +34,8 @@ export async function createTemporaryDatabase(
   try {
     await migrateDatabase(database);
   } catch (error) {
-    await drop();
+    await closeAndDropDatabase();
     throw error;
   }
-  return { url, database, drop };
+  return { url, database, drop: closeAndDropDatabase };
 }

@@ -23,7 +23,7 @@ export interface TestAccount extends Session {
   password: string;
 }
 
-/** What a test does to a server outside the API. Arguments and results must be JSON values. */
+/** Test-only operations that bypass the API. Arguments and results must be JSON values. */
 export interface TestControls {
   /** Creates a signed-in account, by default free. A Pro plan lasts a year by default. */
   createAccount(options?: TestAccountOptions): Promise<TestAccount>;

@@ -50,16 +50,19 @@ function startWriters(token: string) {
   }
 
   const writers = Array.from({ length: WRITER_COUNT }, pushMarkers);
-  async function stop() {
-    isStopped = true;
-    await Promise.all(writers);
-  }
-  return { acknowledgedIds, errorCodes, stop };
+  return {
+    acknowledgedIds,
+    errorCodes,
+    async stop() {
+      isStopped = true;
+      await Promise.all(writers);
+    },
+  };
 }
 
-function waitForGrowth(list: unknown[]) {
-  const expectedLength = list.length + WRITER_COUNT;
-  return vi.waitUntil(() => list.length >= expectedLength, WAIT_OPTIONS);
+function waitForMoreResults(results: unknown[]) {
+  const expectedLength = results.length + WRITER_COUNT;
+  return vi.waitUntil(() => results.length >= expectedLength, WAIT_OPTIONS);
 }
 
 describe('PostgreSQL restarts three times under load', () => {
@@ -67,12 +70,12 @@ describe('PostgreSQL restarts three times under load', () => {
 
   beforeAll(async () => {
     writers = startWriters((await server.createAccount()).token);
-    await waitForGrowth(writers.acknowledgedIds);
+    await waitForMoreResults(writers.acknowledgedIds);
     for (let restartCount = 0; restartCount < 3; restartCount++) {
       await proxy.stop();
-      await waitForGrowth(writers.errorCodes);
+      await waitForMoreResults(writers.errorCodes);
       await proxy.restart();
-      await waitForGrowth(writers.acknowledgedIds);
+      await waitForMoreResults(writers.acknowledgedIds);
     }
     await writers.stop();
   });

@@ -48,7 +48,7 @@ export const newPasswordSchema = passwordSchema.min(
 );
 
 /** Accepts a code as people type it: in either case, with spaces or hyphens. */
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase())
   .length(SIGN_IN_CODE_LENGTH, `Enter the ${SIGN_IN_CODE_LENGTH}-character code from the e-mail`);

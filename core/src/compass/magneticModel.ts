@@ -16,7 +16,7 @@ export interface MagneticModel {
 
 /**
  * Evaluates the World Magnetic Model. Past the model's end in November 2029 it extrapolates, since
- * a compass that is slightly off is better than none.
+ * the error grows slowly and the compass needs a value.
  */
 export function calculateMagneticModel(
   { lat, lon }: Position,

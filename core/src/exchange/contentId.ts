@@ -12,7 +12,7 @@ export function normalizeName(name: string): string {
 
 /**
  * Returns the id of an imported record, which is the same in every import and in both formats.
- * @param occurrenceIndex Tells apart records of one file that have the same name and positions.
+ * @param occurrenceIndex Distinguishes records of one file that have the same name and positions.
  */
 export function createContentId(
   name: string,

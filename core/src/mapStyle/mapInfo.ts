@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { ApiClient } from '../api';
 import { type MapStyleName, STYLE_TILESETS, TILESET_NAMES } from '../tiles';
 
-/** What only the server knows about its map data. The phone keeps a copy for use offline. */
+/** The metadata of the server's tilesets. The phone keeps a copy for use offline. */
 export const mapInfoSchema = z.object({
   /** The extent of the map data as west, south, east, north, or null if there is none. */
   bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]).nullable(),

@@ -29,10 +29,10 @@ export function listMapImages(): MapImage[] {
 }
 
 function createImage(name: MapImageName, tone: MapImageTone, content: string): MapImage {
-  const size = `width="${MAP_IMAGE_SIZE_PX}" height="${MAP_IMAGE_SIZE_PX}"`;
+  const sizeAttributes = `width="${MAP_IMAGE_SIZE_PX}" height="${MAP_IMAGE_SIZE_PX}"`;
   return {
     id: getMapImageId(name, tone),
-    svg: `<svg xmlns="http://www.w3.org/2000/svg" ${size} viewBox="${MARKER_ICON_VIEW_BOX}" fill="${MAP_IMAGE_TONES[tone]}">${content}</svg>`,
+    svg: `<svg xmlns="http://www.w3.org/2000/svg" ${sizeAttributes} viewBox="${MARKER_ICON_VIEW_BOX}" fill="${MAP_IMAGE_TONES[tone]}">${content}</svg>`,
   };
 }
 

@@ -89,7 +89,7 @@ export function createPlaceSearch({
   };
 }
 
-/** Coordinates are a secret spot, so they stay on the device even while half typed. */
+/** Coordinates are private, so even a partly typed pair is never sent to the server. */
 function isPlaceName(query: string): boolean {
   return (
     /\p{L}{2}/u.test(query) &&

@@ -75,7 +75,7 @@ export const positionUpdateSchema = z.object({ sessionId: idSchema, ...positionF
 export type PositionUpdate = z.infer<typeof positionUpdateSchema>;
 
 /** The latest position of a user who is sharing with the viewer. */
-export const peerSchema = z.object({
+const peerSchema = z.object({
   userId: idSchema,
   email: z.string(),
   ...positionFields,

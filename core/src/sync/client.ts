@@ -42,13 +42,13 @@ export interface SyncClient {
    */
   setForeground(isForeground: boolean): void;
   /**
-   * Cancels all requests for good, and resolves when storage is no longer in use. Call it before
+   * Cancels all requests permanently, and resolves when storage is no longer in use. Call it before
    * `api` gets another account's token.
    */
   stop(): Promise<void>;
 }
 
-interface Attempts {
+interface RetryState {
   failure: SyncFailure | null;
   failureCount: number;
 }
@@ -66,8 +66,8 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
   // Two tasks, so that a slow photo never delays a record.
   const recordTask = createSerialTask(clock, runRecordSync);
   const attachmentTask = createSerialTask(clock, runAttachmentSync);
-  const recordAttempts: Attempts = { failure: null, failureCount: 0 };
-  const attachmentAttempts: Attempts = { failure: null, failureCount: 0 };
+  const recordRetryState: RetryState = { failure: null, failureCount: 0 };
+  const attachmentRetryState: RetryState = { failure: null, failureCount: 0 };
   let schedule = FOREGROUND_SCHEDULE;
   let isLoaded = false;
   let shouldScanRows = true;
@@ -82,23 +82,23 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
     isLoaded = true;
   }
 
-  async function runAttempt(attempts: Attempts, run: () => Promise<void>): Promise<void> {
+  async function runAttempt(retryState: RetryState, runSync: () => Promise<void>): Promise<void> {
     try {
-      await run().finally(queue.saveEntries);
-      attempts.failure = null;
-      attempts.failureCount = 0;
+      await runSync().finally(queue.saveEntries);
+      retryState.failure = null;
+      retryState.failureCount = 0;
     } catch (error) {
       if (abortController.signal.aborted) return;
-      attempts.failure = classifyFailure(error);
-      attempts.failureCount += 1;
+      retryState.failure = classifyFailure(error);
+      retryState.failureCount += 1;
     }
-    status.setState({ failure: recordAttempts.failure ?? attachmentAttempts.failure });
+    status.setState({ failure: recordRetryState.failure ?? attachmentRetryState.failure });
   }
 
   async function runRecordSync(): Promise<void> {
     hasNewChanges = false;
     status.setState({ isSyncing: true });
-    await runAttempt(recordAttempts, async () => {
+    await runAttempt(recordRetryState, async () => {
       if (!isLoaded) await loadState();
       if (shouldScanRows) await enqueueUnsyncedRecords(context);
       shouldScanRows = false;
@@ -107,25 +107,25 @@ export function createSyncClient(dependencies: SyncDependencies): SyncClient {
       status.setState({ lastSyncedAtMs: clock.getNowMs(), hasUnreadableChanges });
     });
     status.setState({ isSyncing: false });
-    if (recordAttempts.failure !== 'unauthorized') recordTask.runAfter(getNextDelayMs());
+    if (recordRetryState.failure !== 'unauthorized') recordTask.runAfter(getNextDelayMs());
     if (status.getState().failure === null) void attachmentTask.runNow();
   }
 
   function getNextDelayMs(): number {
     if (hasNewChanges) return CHANGE_DEBOUNCE_MS;
-    if (recordAttempts.failureCount === 0) return schedule.pollIntervalMs;
-    return calculateRetryDelayMs(recordAttempts.failureCount, schedule.maxRetryDelayMs);
+    if (recordRetryState.failureCount === 0) return schedule.pollIntervalMs;
+    return calculateRetryDelayMs(recordRetryState.failureCount, schedule.maxRetryDelayMs);
   }
 
   async function runAttachmentSync(): Promise<void> {
-    await runAttempt(attachmentAttempts, () => syncAttachments(context, downloads, canTransfer));
-    const { failureCount } = attachmentAttempts;
+    await runAttempt(attachmentRetryState, () => syncAttachments(context, downloads, canTransfer));
+    const { failureCount } = attachmentRetryState;
     if (failureCount === 0) return;
     attachmentTask.runAfter(calculateRetryDelayMs(failureCount, MAX_ATTACHMENT_RETRY_DELAY_MS));
   }
 
   function canTransfer(): boolean {
-    return !hasNewChanges && recordAttempts.failure === null && !abortController.signal.aborted;
+    return !hasNewChanges && recordRetryState.failure === null && !abortController.signal.aborted;
   }
 
   async function syncNow(): Promise<void> {

@@ -12,7 +12,7 @@ export interface SyncDependencies {
   state: SyncStateStorage;
 }
 
-/** What the steps of a sync share. */
+/** The dependencies and state that every sync step receives. */
 export interface SyncContext extends SyncDependencies {
   queue: SyncQueue;
   serverClock: ServerClock;

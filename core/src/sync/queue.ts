@@ -24,7 +24,7 @@ const storedQueueSchema = z.object({
   rejected: z.array(rejectedChangeSchema),
 });
 
-/** Names something to send. The content is read from storage when it is sent. */
+/** Identifies a record or an attachment. The content is read from storage when it is sent. */
 export type QueueEntry = RecordKey | MissingAttachment;
 export type RejectedChange = QueueEntry & { recordName: string; reason: string };
 

@@ -2,7 +2,7 @@ import { normalizeBearingDeg, type Position, toDegrees } from '../geodesy';
 import { formatCardinalPoint, formatElevation, type UnitSystem } from '../units';
 import type { ElevationSource } from './elevationSource';
 
-/** Below this slope the ground has no direction worth reporting. */
+/** Below this slope the ground counts as level and has no aspect. */
 const MIN_ASPECT_SLOPE_DEG = 2;
 
 export interface PointTerrain {

@@ -8,7 +8,7 @@ import {
   loadPointTerrain,
 } from '../terrain';
 
-/** Air follows the shape of a hillside, not of a boulder. */
+/** Coarse, because thermals depend on the overall slope and not on local relief. */
 const CELL_SIZE_M = 30;
 const HORIZON_RADIUS_M = 7980;
 const HORIZON_EYE_HEIGHT_M = 2;

@@ -108,9 +108,9 @@ function classifyCloudCover(cloudCover: number): Sky {
  */
 function classifyPressureChange(hours: WeatherHour[], thresholdMb: number): PressureTrend | null {
   const changesMb = hours.flatMap(({ model, pressureMb }, index) => {
-    const next = hours[index + 1];
-    if (next?.model !== model || next.pressureMb === null || pressureMb === null) return [];
-    return next.pressureMb - pressureMb;
+    const nextHour = hours[index + 1];
+    if (nextHour?.model !== model || nextHour.pressureMb === null || pressureMb === null) return [];
+    return nextHour.pressureMb - pressureMb;
   });
   if (changesMb.length === 0) return null;
   const changeMb = sumValues(changesMb);

@@ -10,7 +10,7 @@ import {
 } from './schemas';
 import { findCellSnapshot, findStoredForecast, type StoredWeather } from './storedForecast';
 
-/** What the device can say about the weather at one position. */
+/** The conditions and forecast at one position, from the responses stored on the device. */
 export interface WeatherReport {
   /** A snapshot's own values, or the present hour of a stored forecast. */
   kind: 'snapshot' | 'forecast';
@@ -18,7 +18,7 @@ export interface WeatherReport {
   fetchedAt: string;
   /** From the present hour. Empty once the stored forecast has run out. */
   hours: WeatherHour[];
-  /** The last snapshot, where a forecast has taken its place as `conditions`. */
+  /** The last snapshot, where a forecast has replaced it as `conditions`. */
   supersededSnapshot?: WeatherSnapshot;
 }
 

@@ -4,8 +4,8 @@ import {
   createGrid,
   getCellCenter,
   type Grid,
-  interpolate,
-  smoothStep,
+  interpolateLinear,
+  applySmoothstep,
 } from '../landscape/grid';
 import { createFractalNoise } from '../landscape/noise';
 
@@ -48,9 +48,9 @@ export function paintGround(landscape: Landscape, sunlight: Grid): Uint8ClampedA
 
 export function mixColors(from: Color, to: Color, fraction: number): Color {
   return [
-    interpolate(from[0], to[0], fraction),
-    interpolate(from[1], to[1], fraction),
-    interpolate(from[2], to[2], fraction),
+    interpolateLinear(from[0], to[0], fraction),
+    interpolateLinear(from[1], to[1], fraction),
+    interpolateLinear(from[2], to[2], fraction),
   ];
 }
 
@@ -61,16 +61,16 @@ function getGroundColor({ terrain, moisture, canopy }: Landscape, index: number)
   const patch = samplePatches(point) + 0.45 * mottling;
   const wetness = moisture.values[index]!;
   const elevationM = terrain.values[index]! + 90 * patch;
-  const alpine = smoothStep(2750, 3400, elevationM);
+  const alpine = applySmoothstep(2750, 3400, elevationM);
   const rock = mixColors(DARK_ROCK, PALE_ROCK, 0.5 + 0.25 * Math.sin(elevationM / 22) + wetness);
   const covers: [Color, number][] = [
-    [CURED_GRASS, smoothStep(-0.3, 0.7, patch - southRise / 2)],
-    [MEADOW, 0.75 * smoothStep(2150, 2750, elevationM + 500 * southRise)],
-    [TUNDRA, smoothStep(2850, 3150, elevationM)],
-    [rock, smoothStep(0.65, 1, Math.hypot(eastRise, southRise) + 0.6 * alpine + 0.15 * patch)],
-    [BRUSH, 0.55 * smoothStep(-0.3, 1, mottling - 0.9 * patch) * (1 - alpine)],
-    [WILLOW, 0.85 * smoothStep(0, 0.7, wetness + 0.15 * patch)],
-    [SNOW, smoothStep(1.22, 1.3, alpine + southRise + wetness)],
+    [CURED_GRASS, applySmoothstep(-0.3, 0.7, patch - southRise / 2)],
+    [MEADOW, 0.75 * applySmoothstep(2150, 2750, elevationM + 500 * southRise)],
+    [TUNDRA, applySmoothstep(2850, 3150, elevationM)],
+    [rock, applySmoothstep(0.65, 1, Math.hypot(eastRise, southRise) + 0.6 * alpine + 0.15 * patch)],
+    [BRUSH, 0.55 * applySmoothstep(-0.3, 1, mottling - 0.9 * patch) * (1 - alpine)],
+    [WILLOW, 0.85 * applySmoothstep(0, 0.7, wetness + 0.15 * patch)],
+    [SNOW, applySmoothstep(1.22, 1.3, alpine + southRise + wetness)],
     [FOREST_FLOOR, 0.85 * canopy.values[index]! ** 2],
   ];
   return covers.reduce((color, [cover, share]) => mixColors(color, cover, share), SAGE);

@@ -3,9 +3,9 @@ import {
   createGrid,
   getCellSizeM,
   type Grid,
-  interpolate,
+  interpolateLinear,
   sampleGrid,
-  smoothStep,
+  applySmoothstep,
 } from '../landscape/grid';
 import { createFractalNoise } from '../landscape/noise';
 import { type Color, mixColors } from './ground';
@@ -53,7 +53,7 @@ export function addGrain({ pixels }: RgbImage): void {
 export function drawTrees(image: RgbImage, canopy: Grid, sunlight: Grid): void {
   const random = randomLcg(82);
   const aspenShare = createGrid(canopy.size, (point) =>
-    smoothStep(-0.2, 1.1, sampleSpecies(point)),
+    applySmoothstep(-0.2, 1.1, sampleSpecies(point)),
   );
   const pixelSizeM = getCellSizeM(image.size);
   const lastPx = image.size - 2 * TREE_SPACING_PX;
@@ -80,7 +80,11 @@ function drawTree(
   for (const { column, row, opacity } of SHADOW_PIXELS) {
     const offset = 3 * (index + row * size + column);
     for (let channel = 0; channel < 3; channel++) {
-      pixels[offset + channel] = interpolate(pixels[offset + channel]!, SHADOW[channel]!, opacity);
+      pixels[offset + channel] = interpolateLinear(
+        pixels[offset + channel]!,
+        SHADOW[channel]!,
+        opacity,
+      );
     }
   }
   for (const { column, row, brightness } of CROWN_PIXELS) {

@@ -1,13 +1,13 @@
 import { routeDrainage } from './drainage';
 import type { Grid } from './grid';
 import { carveLakes, type Lake } from './lakes';
-import { divideHuntingUnits, type Holding, type HuntingUnit, surveyHoldings } from './land';
+import { generateHuntingUnits, type Parcel, type HuntingUnit, generateParcels } from './land';
 import { buildTown, findLandmarks, findPeaks, type Town } from './places';
-import { layRoutes, type Routes } from './routes';
+import { generateRoutes, type Routes } from './routes';
 import type { Site } from './sites';
 import { type StreamReach, traceStreams } from './streams';
 import { generateTerrain } from './terrain';
-import { growVegetation, type Vegetation } from './vegetation';
+import { generateVegetation, type Vegetation } from './vegetation';
 
 export interface Landscape extends Vegetation, Routes {
   terrain: Grid;
@@ -18,19 +18,19 @@ export interface Landscape extends Vegetation, Routes {
   meadows: Site[];
   ridges: Site[];
   town: Town;
-  holdings: Holding[];
+  parcels: Parcel[];
   huntingUnits: HuntingUnit[];
 }
 
-/** Returns invented mountain country on a grid of `gridSize` cells a side, the same every time. */
+/** Returns a synthetic landscape on a grid of `gridSize` cells a side. It is deterministic. */
 export function generateLandscape(gridSize: number): Landscape {
   const terrain = generateTerrain(gridSize);
   const lakes = carveLakes(terrain);
   const drainage = routeDrainage(terrain);
   const streams = traceStreams(terrain, drainage);
-  const { moisture, canopy } = growVegetation(terrain, drainage);
+  const { moisture, canopy } = generateVegetation(terrain, drainage);
   const peaks = findPeaks(terrain);
-  const { roads, trails } = layRoutes({ terrain, moisture, streams, lakes, peaks });
+  const { roads, trails } = generateRoutes({ terrain, moisture, streams, lakes, peaks });
   const highway = roads[0]!.line;
   return {
     terrain,
@@ -43,7 +43,7 @@ export function generateLandscape(gridSize: number): Landscape {
     trails,
     ...findLandmarks(terrain, drainage, canopy),
     town: buildTown(highway),
-    holdings: surveyHoldings(),
-    huntingUnits: divideHuntingUnits(highway),
+    parcels: generateParcels(),
+    huntingUnits: generateHuntingUnits(highway),
   };
 }

@@ -31,8 +31,8 @@ export function getCellCenter(size: number, index: number): Point {
 
 /** Returns the index of the cell nearest to `point`. */
 export function getCellIndex(size: number, point: Point): number {
-  const column = clamp(Math.floor(point[0] / getCellSizeM(size)), 0, size - 1);
-  const row = clamp(Math.floor(point[1] / getCellSizeM(size)), 0, size - 1);
+  const column = clampValue(Math.floor(point[0] / getCellSizeM(size)), 0, size - 1);
+  const row = clampValue(Math.floor(point[1] / getCellSizeM(size)), 0, size - 1);
   return row * size + column;
 }
 
@@ -55,14 +55,14 @@ export function visitNeighbors(
 
 /** Interpolates bilinearly. Outside the landscape, the edge values continue. */
 export function sampleGrid({ size, values }: Grid, x: number, y: number): number {
-  const column = clamp(x / getCellSizeM(size) - 0.5, 0, size - 1);
-  const row = clamp(y / getCellSizeM(size) - 0.5, 0, size - 1);
+  const column = clampValue(x / getCellSizeM(size) - 0.5, 0, size - 1);
+  const row = clampValue(y / getCellSizeM(size) - 0.5, 0, size - 1);
   const left = Math.min(Math.floor(column), size - 2);
   const top = Math.min(Math.floor(row), size - 2);
   const index = top * size + left;
-  return interpolate(
-    interpolate(values[index]!, values[index + 1]!, column - left),
-    interpolate(values[index + size]!, values[index + size + 1]!, column - left),
+  return interpolateLinear(
+    interpolateLinear(values[index]!, values[index + 1]!, column - left),
+    interpolateLinear(values[index + size]!, values[index + size + 1]!, column - left),
     row - top,
   );
 }
@@ -93,16 +93,16 @@ export function measureDistanceM(from: Point, to: Point): number {
   return Math.sqrt((to[0] - from[0]) ** 2 + (to[1] - from[1]) ** 2);
 }
 
-export function interpolate(from: number, to: number, fraction: number): number {
+export function interpolateLinear(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
 /** Eases from 0 where `value` is at `start` to 1 where it is at `end`, which may be the lower. */
-export function smoothStep(start: number, end: number, value: number): number {
-  const fraction = clamp((value - start) / (end - start), 0, 1);
+export function applySmoothstep(start: number, end: number, value: number): number {
+  const fraction = clampValue((value - start) / (end - start), 0, 1);
   return fraction * fraction * (3 - 2 * fraction);
 }
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(maximum, Math.max(minimum, value));
 }

@@ -3,9 +3,9 @@ import {
   createGrid,
   getCellIndex,
   type Grid,
-  interpolate,
+  interpolateLinear,
   measureDistanceM,
-  smoothStep,
+  applySmoothstep,
 } from './grid';
 import { LAKE_NAMES } from './names';
 import { createFractalNoise } from './noise';
@@ -45,8 +45,8 @@ function carveLake(terrain: Grid, site: Site, radiusM: number): Lake {
     return 1 - radiusRatio * (1 + 0.42 * sampleShoreNoise(point)) - riseM / 110;
   });
   wetness.values.forEach((value, index) => {
-    const blend = smoothStep(0, 1 - BASIN_RADIUS_RATIO, value);
-    terrain.values[index] = interpolate(levelM, terrain.values[index]!, blend);
+    const blend = applySmoothstep(0, 1 - BASIN_RADIUS_RATIO, value);
+    terrain.values[index] = interpolateLinear(levelM, terrain.values[index]!, blend);
   });
   return { ...site, levelM, polygons: tracePolygons(wetness, 0) };
 }

@@ -16,7 +16,7 @@ interface Owner {
   access?: LandAccess;
 }
 
-export interface Holding extends Owner {
+export interface Parcel extends Owner {
   polygons: Polygon[];
 }
 
@@ -39,7 +39,7 @@ const SECTION_OWNERS: Record<string, Owner> = {
 };
 
 /** Ranches hold the valley floor, the BLM some foothills, and the Forest Service the mountains. */
-export function surveyHoldings(): Holding[] {
+export function generateParcels(): Parcel[] {
   const owners = new Set([FOREST, BLM, ...RANCHES, ...Object.values(SECTION_OWNERS)]);
   const size = 4 * Math.round(LANDSCAPE_WIDTH_M / QUARTER_SECTION_WIDTH_M);
   return [...owners].map((owner) => {
@@ -50,14 +50,14 @@ export function surveyHoldings(): Holding[] {
 }
 
 /** The highway divides the landscape into two units. */
-export function divideHuntingUnits(highway: Point[]): HuntingUnit[] {
-  const divide: Point[] = [
+export function generateHuntingUnits(highway: Point[]): HuntingUnit[] {
+  const boundary: Point[] = [
     [0, highway[0]![1]],
     ...highway,
     [LANDSCAPE_WIDTH_M, highway.at(-1)![1]],
   ];
   const closeAlongEdge = (y: number): Polygon => [
-    [...divide, [LANDSCAPE_WIDTH_M, y], [0, y], divide[0]!],
+    [...boundary, [LANDSCAPE_WIDTH_M, y], [0, y], boundary[0]!],
   ];
   return [
     { name: '41', polygons: [closeAlongEdge(0)] },
@@ -80,9 +80,9 @@ function findOwner(point: Point): Owner {
 
 /** Squares the corners that tracing cuts off. */
 function snapToSurveyCorners(ring: Point[]): Point[] {
-  const snap = (axisM: number): number =>
+  const snapCoordinate = (axisM: number): number =>
     Math.round(axisM / QUARTER_SECTION_WIDTH_M) * QUARTER_SECTION_WIDTH_M;
   return ring
-    .map(([x, y]): Point => [snap(x), snap(y)])
+    .map(([x, y]): Point => [snapCoordinate(x), snapCoordinate(y)])
     .filter((corner, index, corners) => corner.join() !== corners[index - 1]?.join());
 }

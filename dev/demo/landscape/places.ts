@@ -55,7 +55,7 @@ export function findLandmarks(
     return selectSites(scores, names, 3000);
   }
   const catchments = catchmentKm2.values;
-  const isGentle = (point: Point): boolean =>
+  const hasLowSlope = (point: Point): boolean =>
     Math.abs(Math.hypot(...calculateGradient(terrain, point)) - 0.14) < 0.06;
   const cellAreaKm2 = (getCellSizeM(terrain.size) / 1000) ** 2;
   return {
@@ -66,11 +66,11 @@ export function findLandmarks(
     meadows: selectWhere(
       MEADOW_NAMES,
       (point, index) =>
-        canopy.values[index]! < 0.15 && catchments[index]! > 0.01 && isGentle(point),
+        canopy.values[index]! < 0.15 && catchments[index]! > 0.01 && hasLowSlope(point),
     ),
     ridges: selectWhere(
       RIDGE_NAMES,
-      (point, index) => catchments[index]! < 1.5 * cellAreaKm2 && isGentle(point),
+      (point, index) => catchments[index]! < 1.5 * cellAreaKm2 && hasLowSlope(point),
     ),
   };
 }

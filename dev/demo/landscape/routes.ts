@@ -41,8 +41,8 @@ interface RouteInputs {
   peaks: Site[];
 }
 
-/** Lays a highway along the river, roads up its largest creeks, and trails to lakes and summits. */
-export function layRoutes({ terrain, moisture, streams, lakes, peaks }: RouteInputs): Routes {
+/** Routes a highway along the river, roads up its largest creeks, and trails to lakes and summits. */
+export function generateRoutes({ terrain, moisture, streams, lakes, peaks }: RouteInputs): Routes {
   const network = createRouteNetwork(
     terrain,
     calculateResistance(terrain, moisture, lakes),

@@ -1,6 +1,6 @@
 import { STREAM_CLASSES, type StreamClass } from '@sidehill/core/tiles';
 import type { Drainage } from './drainage';
-import { getCellCenter, type Grid, type Point, sampleGrid, smoothStep } from './grid';
+import { getCellCenter, type Grid, type Point, sampleGrid, applySmoothstep } from './grid';
 import { STREAM_NAMES } from './names';
 import { createFractalNoise } from './noise';
 
@@ -72,6 +72,6 @@ function locateChannel(terrain: Grid, { receivers }: Drainage, cell: number): Po
     mean[0] += x / SMOOTHING_CELL_COUNT;
     mean[1] += y / SMOOTHING_CELL_COUNT;
   }
-  const meanderM = 75 * smoothStep(2160, 2060, sampleGrid(terrain, ...mean));
+  const meanderM = 75 * applySmoothstep(2160, 2060, sampleGrid(terrain, ...mean));
   return [mean[0] + meanderM * sampleMeanderX(mean), mean[1] + meanderM * sampleMeanderY(mean)];
 }

@@ -6,12 +6,12 @@ import {
   getCellIndex,
   getCellSizeM,
   type Grid,
-  interpolate,
+  interpolateLinear,
   LANDSCAPE_WIDTH_M,
   measureDistanceM,
   type Point,
   sampleGrid,
-  smoothStep,
+  applySmoothstep,
 } from './grid';
 import { createFractalNoise } from './noise';
 
@@ -28,7 +28,7 @@ const sampleCrags = createFractalNoise(5, 520, 4);
 
 /** Returns elevations in metres. `size` must be 96 times a power of two. */
 export function generateTerrain(size: number): Grid {
-  return weatherTerrain(carveValleys(size));
+  return addSurfaceDetail(carveValleys(size));
 }
 
 /** Valleys form on a coarse grid, and each doubling of the resolution adds their tributaries. */
@@ -51,34 +51,35 @@ function calculateInitialElevationM(point: Point): number {
     (outlet) => outlet.elevationM + 0.2 * measureDistanceM(outlet.point, point),
   );
   const riverDistanceM = measureRiverDistanceM(point);
-  const reliefM = 420 * sampleInitialRelief(point) * smoothStep(0, 2500, riverDistanceM);
+  const reliefM = 420 * sampleInitialRelief(point) * applySmoothstep(0, 2500, riverDistanceM);
   return Math.min(riverM + 0.2 * riverDistanceM, ...slopesM) + reliefM;
 }
 
 /** The slope of the hillsides: low on the valley floor, high in hard rock. */
 function calculateSteepness(point: Point): number {
   const hardness = sampleRockHardness(point);
-  const uplift = smoothStep(
+  const uplift = applySmoothstep(
     50,
     1300,
     measureRiverDistanceM(point) * (1 + 0.6 * sampleWarpX(point)),
   );
-  return interpolate(0.02, 0.5 + 0.22 * hardness, uplift);
+  return interpolateLinear(0.02, 0.5 + 0.22 * hardness, uplift);
 }
 
 function measureRiverDistanceM([x, y]: Point): number {
   return Math.abs(y - getRiverY(x));
 }
 
-/** Doubles the resolution, bends the valleys and adds the bumps from which gullies start. */
+/** Doubles the resolution, bends the valleys and adds the noise from which gullies start. */
 function refineTerrain(coarse: Grid): Grid {
   const cellSizeM = getCellSizeM(coarse.size);
-  const sampleBumps = createFractalNoise(coarse.size, 3 * cellSizeM, 2);
+  const sampleRoughness = createFractalNoise(coarse.size, 3 * cellSizeM, 2);
   return createGrid(coarse.size * 2, (point) => {
     const x = point[0] + 0.6 * cellSizeM * sampleWarpX(point);
     const y = point[1] + 0.6 * cellSizeM * sampleWarpY(point);
     return (
-      sampleGrid(coarse, x, y) + 0.2 * calculateSteepness(point) * cellSizeM * sampleBumps(point)
+      sampleGrid(coarse, x, y) +
+      0.2 * calculateSteepness(point) * cellSizeM * sampleRoughness(point)
     );
   });
 }
@@ -95,14 +96,17 @@ function erodeTerrain(terrain: Grid, steepness: Grid): Grid {
     const slope = 0.006 + steepness.values[index]! / Math.sqrt(flow);
     const runM = measureDistanceM(getCellCenter(size, index), getCellCenter(size, receiver));
     const equilibriumM = values[receiver]! + slope * runM;
-    values[index] = interpolate(values[index]!, equilibriumM, 0.75);
+    values[index] = interpolateLinear(values[index]!, equilibriumM, 0.75);
   }
-  const weathered = blurGrid({ size, values }, 1).values;
-  return { size, values: values.map((value, index) => interpolate(value, weathered[index]!, 0.3)) };
+  const blurredM = blurGrid({ size, values }, 1).values;
+  return {
+    size,
+    values: values.map((value, index) => interpolateLinear(value, blurredM[index]!, 0.3)),
+  };
 }
 
 /** Bends the straight lines that erosion leaves, fills valley floors and roughens the heights. */
-function weatherTerrain(carved: Grid): Grid {
+function addSurfaceDetail(carved: Grid): Grid {
   const { size } = carved;
   const bent = createGrid(size, (point) =>
     sampleGrid(carved, point[0] + 95 * sampleWarpY(point), point[1] + 95 * sampleWarpX(point)),
@@ -111,9 +115,9 @@ function weatherTerrain(carved: Grid): Grid {
   return createGrid(size, (point, index) => {
     const roundedM = rounded.values[index]!;
     const filledM = Math.max(bent.values[index]!, roundedM - 4);
-    const ruggedness = smoothStep(2000, 3300, filledM);
+    const ruggedness = applySmoothstep(2000, 3300, filledM);
     const benchM = 11 * ruggedness * Math.sin(filledM / 30 + 5 * sampleRockHardness(point));
     const cragM = 17 * ruggedness * sampleCrags(point);
-    return interpolate(roundedM, filledM, 0.5 + 0.5 * ruggedness) + benchM + cragM;
+    return interpolateLinear(roundedM, filledM, 0.5 + 0.5 * ruggedness) + benchM + cragM;
   });
 }

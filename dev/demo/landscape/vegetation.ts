@@ -1,5 +1,5 @@
 import type { Drainage } from './drainage';
-import { blurGrid, calculateGradient, createGrid, type Grid, smoothStep } from './grid';
+import { blurGrid, calculateGradient, createGrid, type Grid, applySmoothstep } from './grid';
 import { createFractalNoise } from './noise';
 
 const TREELINE_M = 2960;
@@ -15,12 +15,12 @@ export interface Vegetation {
 }
 
 /** Timber fills north faces and draws below the treeline. South faces and the valley are open. */
-export function growVegetation(terrain: Grid, { catchmentKm2 }: Drainage): Vegetation {
+export function generateVegetation(terrain: Grid, { catchmentKm2 }: Drainage): Vegetation {
   const { size } = terrain;
   const flow = createGrid(size, (_point, index) => 1.6 * catchmentKm2.values[index]! ** 0.42);
   const seepage = blurGrid(blurGrid(flow, 1), 2);
   const moisture = createGrid(size, (_point, index) =>
-    smoothStep(0.1, 0.9, seepage.values[index]!),
+    applySmoothstep(0.1, 0.9, seepage.values[index]!),
   );
   const canopy = createGrid(size, (point, index) => {
     const [eastRise, southRise] = calculateGradient(terrain, point);
@@ -33,9 +33,9 @@ export function growVegetation(terrain: Grid, { catchmentKm2 }: Drainage): Veget
       0.3 * eastRise +
       0.7 * stands +
       0.55 * wetness -
-      1.8 * smoothStep(TREELINE_M - 250, TREELINE_M + 250, elevationM) -
-      0.9 * smoothStep(LOWEST_FOREST_M + 150, LOWEST_FOREST_M - 50, elevationM);
-    return smoothStep(-0.25, 0.35, suitability) ** 1.5;
+      1.8 * applySmoothstep(TREELINE_M - 250, TREELINE_M + 250, elevationM) -
+      0.9 * applySmoothstep(LOWEST_FOREST_M + 150, LOWEST_FOREST_M - 50, elevationM);
+    return applySmoothstep(-0.25, 0.35, suitability) ** 1.5;
   });
   return { moisture, canopy };
 }

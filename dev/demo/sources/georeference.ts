@@ -12,7 +12,7 @@ const CENTER: Position = { lat: 45, lon: -110 };
 /** The elevation that scaling leaves unchanged. */
 const DATUM_ELEVATION_M = 2000;
 
-/** Puts the landscape on the Earth. */
+/** Converts landscape coordinates to geographic ones. */
 export interface Georeference {
   bounds: BoundingBox;
   locatePoint(point: Point): LonLat;

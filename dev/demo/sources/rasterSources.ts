@@ -2,7 +2,7 @@ import path from 'node:path';
 import type { Manifest } from '@sidehill/ingest/map/manifest';
 import { renderImagery } from '../imagery/renderImagery';
 import type { Landscape } from '../landscape/generateLandscape';
-import { interpolate } from '../landscape/grid';
+import { interpolateLinear } from '../landscape/grid';
 import type { Georeference } from './georeference';
 import { writeGeoTiff } from './geoTiff';
 
@@ -27,7 +27,7 @@ export async function writeRasterSources(
 
   const pixels = await renderImagery(landscape, imagerySizePx);
   const [west, south, east, north] = bounds;
-  const getLatitude = (row: number): number => interpolate(north, south, row / imagerySizePx);
+  const getLatitude = (row: number): number => interpolateLinear(north, south, row / imagerySizePx);
   for (let top = 0; top < imagerySizePx; top += IMAGERY_ROWS_PER_FILE) {
     const bottom = Math.min(top + IMAGERY_ROWS_PER_FILE, imagerySizePx);
     await writeGeoTiff(path.join(directory, `imagery-${top}.tif`), {

@@ -33,7 +33,7 @@ export function writeVectorSources(
 }
 
 function listVectorFiles(landscape: Landscape): VectorFile[] {
-  const { roads, trails, streams, lakes, holdings, huntingUnits, town, canopy } = landscape;
+  const { roads, trails, streams, lakes, parcels, huntingUnits, town, canopy } = landscape;
   const named = { nameField: 'name' };
   const classified = { ...named, classField: 'class' };
   const toFeatures = (polygons: Polygon[]): LandscapeFeature[] =>
@@ -59,7 +59,7 @@ function listVectorFiles(landscape: Landscape): VectorFile[] {
         accessField: 'access',
         accessMapping: { '': null },
       },
-      holdings,
+      parcels,
     ],
     [{ type: 'huntingUnits', path: 'units.geojson', ...named }, huntingUnits],
   ];

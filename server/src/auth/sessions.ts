@@ -2,14 +2,15 @@ import { randomBytes } from 'node:crypto';
 import type { Session, User } from '@sidehill/core/account';
 import type { Queryable } from '@sidehill/db/connection';
 import { sessions, type UserRow, users } from '@sidehill/db/schema/accounts';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { toUser } from '../account/users';
 import { hashSecret } from './secrets';
 
 const TOKEN_BYTE_COUNT = 32;
-const SESSION_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000;
+const SESSION_LIFETIME_MS = 180 * millisecondsInDay;
 /** A session is extended at most this often, so that most requests write nothing. */
-const EXTENSION_INTERVAL_MS = 60 * 60 * 1000;
+const EXTENSION_INTERVAL_MS = millisecondsInHour;
 
 /** Creates a session for `user` and deletes their expired ones. */
 export async function createSession(

@@ -33,8 +33,8 @@ async function createPlacesFile(
   database: Queryable,
   { x, y }: TileIndex,
 ): Promise<Uint8Array<ArrayBuffer> | null> {
-  const size = 2 ** -BUNDLE_LAYERS.places.z;
-  const tileBox = sql`box(point(${x * size}, ${y * size}), point(${(x + 1) * size}, ${(y + 1) * size}))`;
+  const worldTileSize = 2 ** -BUNDLE_LAYERS.places.z;
+  const tileBox = sql`box(point(${x * worldTileSize}, ${y * worldTileSize}), point(${(x + 1) * worldTileSize}, ${(y + 1) * worldTileSize}))`;
   const rows = await database
     .select(PLACE_COLUMNS)
     .from(places)

@@ -10,8 +10,8 @@ export function createNumberParameterSchema(
   return decimalTextSchema.pipe(schema);
 }
 
-export const latitudeParameterSchema = createNumberParameterSchema(latitudeSchema);
-export const longitudeParameterSchema = createNumberParameterSchema(longitudeSchema);
+const latitudeParameterSchema = createNumberParameterSchema(latitudeSchema);
+const longitudeParameterSchema = createNumberParameterSchema(longitudeSchema);
 
 export const positionQuerySchema = z.object({
   lat: latitudeParameterSchema,

@@ -18,7 +18,7 @@ export async function readPhoto(
   return row?.jpeg;
 }
 
-/** Stores a photo unless `id` is taken. Answers 413 if the account has no room for it. */
+/** Stores a photo unless `id` exists. Answers 413 if it would exceed the account's quota. */
 export async function storePhoto(
   database: Database,
   userId: string,

@@ -11,7 +11,7 @@ import { startTestServer, type TestServer } from '@sidehill/dev/testing/testServ
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import {
   createAcceptedShare,
-  createHunter,
+  createTestUser,
   createPendingShare,
   LAPSED_PLAN,
   START_MS,
@@ -26,10 +26,10 @@ afterAll(() => server.stop());
 
 describe('inviting', () => {
   it('answers alike for a Pro account, a free account and no account', async () => {
-    const owner = await createHunter(server);
-    const proHunter = await createHunter(server);
-    const freeHunter = await createHunter(server, { plan: 'free' });
-    const emails = [proHunter.email, freeHunter.email, 'nobody@example.com'];
+    const owner = await createTestUser(server);
+    const proUser = await createTestUser(server);
+    const freeUser = await createTestUser(server, { plan: 'free' });
+    const emails = [proUser.email, freeUser.email, 'nobody@example.com'];
 
     const contacts = await Promise.all(emails.map((email) => inviteContact(owner.api, { email })));
 
@@ -48,10 +48,10 @@ describe('inviting', () => {
   });
 
   it('reaches an account that is created later, whatever case was typed', async () => {
-    const owner = await createHunter(server);
+    const owner = await createTestUser(server);
     await inviteContact(owner.api, { email: ' Later@Example.com ' });
 
-    const recipient = await createHunter(server, { email: 'later@example.com' });
+    const recipient = await createTestUser(server, { email: 'later@example.com' });
 
     expect(await fetchInvitations(recipient.api)).toMatchObject([
       { ownerEmail: owner.email, isAccepted: false },
@@ -67,7 +67,7 @@ describe('inviting', () => {
   });
 
   it("refuses the owner's own address", async () => {
-    const owner = await createHunter(server);
+    const owner = await createTestUser(server);
 
     await expect(inviteContact(owner.api, { email: owner.email })).rejects.toMatchObject({
       code: 'own_address',
@@ -75,7 +75,7 @@ describe('inviting', () => {
   });
 
   it('refuses a 51st contact', async () => {
-    const owner = await createHunter(server);
+    const owner = await createTestUser(server);
     await Promise.all(
       Array.from({ length: 50 }, (_, index) =>
         inviteContact(owner.api, { email: `${index}@example.com` }),
@@ -93,7 +93,7 @@ describe('inviting', () => {
       rateLimits: { windowSec: 3600, maxAttemptsPerEmail: 1, maxAttemptsPerIpAddress: 1000 },
     });
     onTestFinished(limitedServer.stop);
-    const owner = await createHunter(limitedServer);
+    const owner = await createTestUser(limitedServer);
     await inviteContact(owner.api, { email: 'first@example.com' });
 
     await expect(inviteContact(owner.api, { email: 'second@example.com' })).rejects.toMatchObject({
@@ -131,9 +131,11 @@ describe('declining', () => {
 
 it('lets only the recipient accept', async () => {
   const { contact } = await createPendingShare(server);
-  const stranger = await createHunter(server);
+  const unrelatedUser = await createTestUser(server);
 
-  await expect(acceptInvitation(stranger.api, contact.id)).rejects.toMatchObject({ status: 404 });
+  await expect(acceptInvitation(unrelatedUser.api, contact.id)).rejects.toMatchObject({
+    status: 404,
+  });
 });
 
 describe('removing a contact', () => {

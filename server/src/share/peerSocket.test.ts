@@ -11,7 +11,7 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import {
   createAcceptedShare,
-  createHunter,
+  createTestUser,
   createPendingShare,
   LAPSED_PLAN,
   openPeerSocket,
@@ -38,9 +38,9 @@ describe('the handshake', () => {
     ['a free', { plan: 'free' } as const],
     ['an expired', LAPSED_PLAN],
   ])('answers 403 to %s account', async (_, planStatus) => {
-    const hunter = await createHunter(server, planStatus);
+    const account = await createTestUser(server, planStatus);
 
-    await expect(openPeerSocket(server, hunter)).rejects.toThrow('403');
+    await expect(openPeerSocket(server, account)).rejects.toThrow('403');
   });
 });
 
@@ -94,27 +94,27 @@ describe('the socket', () => {
   });
 
   it('closes with 4401 after sign-out', async () => {
-    const hunter = await createHunter(server);
-    const socket = await openPeerSocket(server, hunter);
+    const account = await createTestUser(server);
+    const socket = await openPeerSocket(server, account);
 
-    await signOut(hunter.api);
+    await signOut(account.api);
     clock.advanceTime(HEARTBEAT_INTERVAL_MS);
 
     await waitUntil(() => expect(socket.closeCode).toBe(4401));
   });
 
   it('closes with 4403 after the plan lapses', async () => {
-    const hunter = await createHunter(server);
-    const socket = await openPeerSocket(server, hunter);
+    const account = await createTestUser(server);
+    const socket = await openPeerSocket(server, account);
 
-    await server.setPlan(hunter.email, LAPSED_PLAN);
+    await server.setPlan(account.email, LAPSED_PLAN);
     clock.advanceTime(HEARTBEAT_INTERVAL_MS);
 
     await waitUntil(() => expect(socket.closeCode).toBe(4403));
   });
 
   it('repeats an unchanged list with each heartbeat', async () => {
-    const socket = await openPeerSocket(server, await createHunter(server));
+    const socket = await openPeerSocket(server, await createTestUser(server));
 
     for (const expectedMessageCount of [2, 3, 4, 5, 6]) {
       clock.advanceTime(HEARTBEAT_INTERVAL_MS);
@@ -124,7 +124,7 @@ describe('the socket', () => {
   });
 
   it('is terminated after three unanswered pings', async () => {
-    const socket = await openPeerSocket(server, await createHunter(server), { autoPong: false });
+    const socket = await openPeerSocket(server, await createTestUser(server), { autoPong: false });
 
     clock.advanceTime(4 * HEARTBEAT_INTERVAL_MS);
 

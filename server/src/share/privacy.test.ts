@@ -15,9 +15,9 @@ import { startTestServer, type TestServer } from '@sidehill/dev/testing/testServ
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
   createAcceptedShare,
-  createHunter,
+  createTestUser,
   createPendingShare,
-  type Hunter,
+  type TestUser,
   LAPSED_PLAN,
   openPeerSocket,
   type RecordingSocket,
@@ -47,7 +47,7 @@ async function waitForHeartbeat(socket: RecordingSocket) {
   );
 }
 
-async function expectNoAccess(viewer: Hunter, socket: RecordingSocket) {
+async function expectNoAccess(viewer: TestUser, socket: RecordingSocket) {
   // The first wait can end on a message that was already in flight.
   await waitForHeartbeat(socket);
   await waitForHeartbeat(socket);
@@ -63,12 +63,12 @@ async function expectNoAccess(viewer: Hunter, socket: RecordingSocket) {
 describe('no position reaches', () => {
   it('an uninvited user', async () => {
     const share = await createAcceptedShare(server);
-    const stranger = await createHunter(server);
-    const socket = await openPeerSocket(server, stranger);
+    const unrelatedUser = await createTestUser(server);
+    const socket = await openPeerSocket(server, unrelatedUser);
 
     await share.publishLatitude(SECRET_LAT);
 
-    await expectNoAccess(stranger, socket);
+    await expectNoAccess(unrelatedUser, socket);
   });
 
   it('a pending viewer', async () => {
@@ -92,7 +92,7 @@ describe('no position reaches', () => {
 
   it('an accepted contact who was not chosen for the session', async () => {
     const share = await createAcceptedShare(server);
-    const friend = await createHunter(server);
+    const friend = await createTestUser(server);
     const contact = await inviteContact(share.owner.api, { email: friend.email });
     await acceptInvitation(friend.api, contact.id);
     const socket = await openPeerSocket(server, friend);
@@ -104,7 +104,7 @@ describe('no position reaches', () => {
 
   it('the sender of an invitation that the owner accepted', async () => {
     const share = await createAcceptedShare(server);
-    const sender = await createHunter(server);
+    const sender = await createTestUser(server);
     const contact = await inviteContact(sender.api, { email: share.owner.email });
     await acceptInvitation(share.owner.api, contact.id);
     const socket = await openPeerSocket(server, sender);

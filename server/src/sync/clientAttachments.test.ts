@@ -8,8 +8,8 @@ import { expect, vi } from 'vitest';
 import { type Device, listServerRecords, type Network, OFFLINE } from './__tests__/device';
 import { it } from './__tests__/fixtures';
 
-const FAILING_UPLOADS: Network = (request, forward) =>
-  request.method === 'PUT' ? OFFLINE(request, forward) : forward();
+const FAILING_UPLOADS: Network = (request, forwardRequest) =>
+  request.method === 'PUT' ? OFFLINE(request, forwardRequest) : forwardRequest();
 
 function savePhotoMarker(device: Device, photo = buildJpegBytes()) {
   const photoId = crypto.randomUUID();
@@ -95,8 +95,8 @@ it('uploads a photo whose queue entry was lost', async ({ phone, desktop }) => {
 it('pushes a record while a photo upload is stalled', async ({ phone, server, account, clock }) => {
   savePhotoMarker(phone);
   const uploadStarted = new Promise<void>((resolve) => {
-    phone.network = (request, forward) => {
-      if (request.method !== 'PUT') return forward();
+    phone.network = (request, forwardRequest) => {
+      if (request.method !== 'PUT') return forwardRequest();
       resolve();
       return new Promise((_, reject) => request.signal?.addEventListener('abort', reject));
     };

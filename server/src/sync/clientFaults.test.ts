@@ -141,9 +141,9 @@ describe('a captive portal', () => {
     desktop.saveMarker(buildMarker({ photoId }));
     await desktop.syncNow();
 
-    await phone.syncThrough((request, forward) => {
+    await phone.syncThrough((request, forwardRequest) => {
       if (request.path.startsWith('/photos')) phone.serverUrl = portalUrl;
-      return forward();
+      return forwardRequest();
     });
 
     expect(phone.storage.photos.size).toBe(0);

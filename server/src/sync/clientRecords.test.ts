@@ -53,10 +53,10 @@ describe('records', () => {
   it('keeps an edit that is made during a push queued', async ({ phone }) => {
     const marker = phone.saveMarker(buildMarker());
 
-    await phone.syncThrough((_request, forward) => {
+    await phone.syncThrough((_request, forwardRequest) => {
       phone.network = ONLINE;
       phone.saveMarker({ ...marker, name: 'Edited' });
-      return forward();
+      return forwardRequest();
     });
 
     expect(phone.listRecords()).toMatchObject([{ name: 'Edited' }]);

@@ -21,16 +21,16 @@ export function sampleForecast(candidates: RunSeries[], timeMs: number): Forecas
 
 function interpolateSteps(steps: RunSeries['steps'], timeMs: number): WeatherValues | null {
   const nextIndex = steps.findIndex(({ validAtMs }) => validAtMs >= timeMs);
-  const previous = steps[nextIndex - 1];
-  const next = steps[nextIndex];
-  if (next?.validAtMs === timeMs) return next.values;
-  if (!previous || !next) return null;
+  const previousStep = steps[nextIndex - 1];
+  const nextStep = steps[nextIndex];
+  if (nextStep?.validAtMs === timeMs) return nextStep.values;
+  if (!previousStep || !nextStep) return null;
 
-  const intervalMs = next.validAtMs - previous.validAtMs;
+  const intervalMs = nextStep.validAtMs - previousStep.validAtMs;
   if (intervalMs > MAX_STEP_INTERVAL_MS) return null;
-  const fraction = (timeMs - previous.validAtMs) / intervalMs;
+  const fraction = (timeMs - previousStep.validAtMs) / intervalMs;
   return interpolateValues([
-    { values: previous.values, weight: 1 - fraction },
-    { values: next.values, weight: fraction },
+    { values: previousStep.values, weight: 1 - fraction },
+    { values: nextStep.values, weight: fraction },
   ]);
 }

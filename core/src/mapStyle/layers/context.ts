@@ -3,7 +3,7 @@ import type { UnitSystem } from '../../units';
 import type { MapOverlays } from '../options';
 import type { MapPalette } from '../palettes';
 
-/** What the layer builders need to know about the style that is being built. */
+/** The style options and palette that every layer builder receives. */
 export interface StyleContext {
   palette: MapPalette;
   themeName: ThemeName;

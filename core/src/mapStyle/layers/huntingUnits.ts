@@ -45,7 +45,7 @@ export function buildHuntingUnitBoundaryLayers({ palette }: StyleContext): Layer
   ];
 }
 
-/** Names each unit once a tile, and close up on its own side of a boundary that is straight enough. */
+/** Labels each unit once per tile, and at high zooms also along the inside of its boundary. */
 export function buildHuntingUnitLabelLayers({ palette }: StyleContext): LayerSpecification[] {
   const name: ExpressionSpecification = ['to-string', ['get', 'name']];
   // Digits sort before letters.

@@ -23,7 +23,7 @@ export function buildLandAreaLayer({
   themeName,
   overlays,
 }: StyleContext): LayerSpecification {
-  // Close up the tint thins, so that timber and openings show through it.
+  // Opacity decreases with zoom, so that land cover stays visible.
   const tintOpacity = interpolateByZoom(
     [10, 1.3 * palette.landOpacity],
     [13, ['case', IS_CLOSED, palette.landOpacity, 0.55 * palette.landOpacity]],

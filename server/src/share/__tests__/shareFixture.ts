@@ -16,21 +16,21 @@ import { type ClientOptions, WebSocket } from 'ws';
 export const START_MS = Date.parse('2027-10-01T12:00:00Z');
 export const LAPSED_PLAN = { plan: 'pro', proExpiresAt: '2027-09-30T00:00:00.000Z' } as const;
 
-export interface Hunter extends TestAccount {
+export interface TestUser extends TestAccount {
   api: ApiClient;
 }
 
-export async function createHunter(
+export async function createTestUser(
   server: TestServer,
   options: TestAccountOptions = { plan: 'pro' },
-): Promise<Hunter> {
+): Promise<TestUser> {
   const account = await server.createAccount(options);
   return { ...account, api: server.createApiClient(account.token) };
 }
 
 /** Returns an owner with a session whose one chosen contact has not answered the invitation. */
 export async function createPendingShare(server: TestServer) {
-  const [owner, viewer] = await Promise.all([createHunter(server), createHunter(server)]);
+  const [owner, viewer] = await Promise.all([createTestUser(server), createTestUser(server)]);
   const contact = await inviteContact(owner.api, { email: viewer.email });
   const session = await startShareSession(owner.api, [contact.id]);
 
@@ -58,7 +58,7 @@ export interface RecordingSocket {
 /** Resolves after the first message. The socket closes when the test ends. */
 export async function openPeerSocket(
   server: TestServer,
-  { token }: Pick<Hunter, 'token'>,
+  { token }: Pick<TestUser, 'token'>,
   options?: ClientOptions,
 ) {
   const headers = { Authorization: `Bearer ${token}` };

@@ -15,16 +15,16 @@ import {
 } from '@sidehill/core/sync';
 import { createMemorySyncStorage } from '@sidehill/dev/testing/memorySyncStorage';
 
-/** Stands between a device and the server. `forward` sends the request and returns the response. */
+/** Intercepts a device's requests. `forwardRequest` sends `request` and returns the response. */
 export type Network = (
   request: ApiRequest<unknown>,
-  forward: () => Promise<unknown>,
+  forwardRequest: () => Promise<unknown>,
 ) => Promise<unknown>;
 
-export const ONLINE: Network = (_request, forward) => forward();
+export const ONLINE: Network = (_request, forwardRequest) => forwardRequest();
 export const OFFLINE: Network = () => Promise.reject(new UnreachableError('No network'));
-export const LOSING_RESPONSES: Network = (request, forward) =>
-  forward().then(() => OFFLINE(request, forward));
+export const LOSING_RESPONSES: Network = (request, forwardRequest) =>
+  forwardRequest().then(() => OFFLINE(request, forwardRequest));
 
 export type Device = ReturnType<typeof createDevice>;
 
@@ -39,11 +39,11 @@ export function createDevice(serverUrl: string, token: string, clock: Clock) {
     baseUrl: serverUrl,
     sendRequest<Result>(request: ApiRequest<Result>) {
       device.requests.push(`${request.method} ${request.path}`);
-      const forward = () =>
+      const forwardRequest = () =>
         createApiClient({ baseUrl: device.serverUrl, getToken: () => device.token }).sendRequest(
           request,
         );
-      return device.network(request, forward) as Promise<Result>;
+      return device.network(request, forwardRequest) as Promise<Result>;
     },
   };
 

@@ -93,15 +93,16 @@ export async function runSimulation(
   async function syncWithFault(device: Device, fault: Fault) {
     let requestIndex = -1;
     if (fault.kind === 'crash') device.remainingWriteCount = fault.writeCount;
-    await device.syncThrough((request, forward) => {
+    await device.syncThrough((request, forwardRequest) => {
       requestIndex += 1;
-      if (fault.kind === 'offline') return OFFLINE(request, forward);
-      if (!('requestIndex' in fault) || fault.requestIndex !== requestIndex) return forward();
-      if (fault.kind === 'lostResponse') return LOSING_RESPONSES(request, forward);
+      if (fault.kind === 'offline') return OFFLINE(request, forwardRequest);
+      if (!('requestIndex' in fault) || fault.requestIndex !== requestIndex)
+        return forwardRequest();
+      if (fault.kind === 'lostResponse') return LOSING_RESPONSES(request, forwardRequest);
       delayedRequests.push(() =>
         server.createApiClient(token).sendRequest({ ...request, signal: undefined }),
       );
-      return OFFLINE(request, forward);
+      return OFFLINE(request, forwardRequest);
     });
     if (fault.kind === 'crash') await relaunchOffline(device);
   }
