@@ -1,5 +1,6 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { formatNumber } from '../units';
 import type { RejectedChange } from './queue';
 import type { SyncFailure, SyncStatus } from './status';
 
@@ -28,7 +29,7 @@ export interface SyncStatusText {
 }
 
 export function formatChangeCount(count: number): string {
-  return count === 1 ? '1 change' : `${count.toLocaleString('en-US')} changes`;
+  return count === 1 ? '1 change' : `${formatNumber(count)} changes`;
 }
 
 /** Returns what the Account screens show for `status`. `nowMs` is the device's time. */

@@ -15,6 +15,7 @@ import {
   type TileRange,
   TILESET_MAX_ZOOMS,
 } from '@sidehill/core/tiles';
+import { formatNumber } from '@sidehill/core/units';
 import { GLYPH_BYTE_COUNT } from '../glyphs/glyphRanges';
 import { HttpError } from '../http/errors';
 import type { Tileset } from './tileset';
@@ -57,8 +58,8 @@ export function assertBundleLimit(bbox: BoundingBox): void {
 function assertTileCount(tileCount: number, advice: string): void {
   if (tileCount > MAX_AREA_TILE_COUNT) {
     const message =
-      `This area has ${tileCount.toLocaleString('en-US')} tiles, and the limit is ` +
-      `${MAX_AREA_TILE_COUNT.toLocaleString('en-US')}. ${advice}`;
+      `This area has ${formatNumber(tileCount)} tiles, and the limit is ` +
+      `${formatNumber(MAX_AREA_TILE_COUNT)}. ${advice}`;
     throw new HttpError(422, 'too_many_tiles', message);
   }
 }

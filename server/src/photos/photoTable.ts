@@ -2,7 +2,7 @@ import type { Database, Queryable } from '@sidehill/db/connection';
 import { photos, records } from '@sidehill/db/schema/sync';
 import { and, eq, ne, notExists, sum } from 'drizzle-orm';
 import { HttpError } from '../http/errors';
-import { lockAccount } from '../sync/accountLock';
+import { lockAccount } from '../account/accountLock';
 
 const MAX_ACCOUNT_PHOTO_BYTES = 5_000_000_000;
 

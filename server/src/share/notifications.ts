@@ -11,7 +11,6 @@ import type { AppDependencies } from '../dependencies';
 
 const CHANNEL = 'share_peers';
 const RECONNECT_DELAY_MS = 1000;
-const KEEP_ALIVE_DELAY_MS = 30_000;
 
 export async function notifyUser(database: Queryable, userId: string): Promise<void> {
   await database.execute(sql`select pg_notify(${CHANNEL}, ${userId})`);
@@ -40,10 +39,7 @@ export function listenForNotifications(
   let client = connectClient();
 
   function connectClient(): pg.Client {
-    const newClient = new pg.Client({
-      ...database.$client.options,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    });
+    const newClient = new pg.Client(database.$client.options);
     const handleError = (error: unknown): void => {
       logger.warn({ err: error }, 'The LISTEN connection failed');
       void newClient.end();

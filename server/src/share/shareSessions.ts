@@ -3,6 +3,7 @@ import type { Queryable } from '@sidehill/db/connection';
 import { users } from '@sidehill/db/schema/accounts';
 import { shareSessions } from '@sidehill/db/schema/share';
 import { and, eq, exists, gt, lt, not, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { lockAccount } from '../account/accountLock';
 
 /** The condition that a session is under 12 hours old and that its owner has an active Pro plan. */
 export function isSessionActive(database: Queryable, now: Date | Placeholder): SQL {
@@ -23,7 +24,7 @@ export function createShareSession(
 ): Promise<ShareSession> {
   return database.transaction(async (transaction) => {
     // The lock serializes two phones that start at the same time.
-    await transaction.select().from(users).where(eq(users.id, values.ownerId)).for('no key update');
+    await lockAccount(transaction, values.ownerId);
     await transaction.delete(shareSessions).where(eq(shareSessions.ownerId, values.ownerId));
     const [session] = await transaction.insert(shareSessions).values(values).returning();
     const { id, ownerId, viewerIds, startedAt } = session!;

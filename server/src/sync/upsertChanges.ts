@@ -8,7 +8,7 @@ import {
 import type { Database, Queryable } from '@sidehill/db/connection';
 import { records } from '@sidehill/db/schema/sync';
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { lockAccount } from './accountLock';
+import { lockAccount } from '../account/accountLock';
 import { readLastSequence } from './cursor';
 
 /**
