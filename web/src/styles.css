@@ -83,6 +83,6 @@
   }
 
   .maplibregl-ctrl-scale {
-    @apply mr-3 mb-9 border-text bg-map-panel text-[11px] leading-4 text-text;
+    @apply mr-3 mb-9 border-text bg-map-panel text-[11px] leading-4 text-text @max-2xl:mb-26;
   }
 }

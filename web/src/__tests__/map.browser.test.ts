@@ -44,6 +44,18 @@ describe('the map', () => {
     await expect(page).toHaveURL(/\/45\/-110$/);
   });
 
+  it('explains a satellite map for which the server has no imagery', async () => {
+    const page = await createPage({ session: await server.createAccount() });
+    const json = { bounds: [-101, 39, -99, 41], attributions: { topo: 'USGS' } };
+    await page.route('**/map-info', (route) => route.fulfill({ json }));
+    await page.goto(BLANK_PATH);
+
+    await clickButton(page, 'Layers');
+    await chooseOption(page, 'Satellite');
+
+    await expect(page.getByText('No satellite imagery yet.')).toBeVisible();
+  });
+
   it('loads all three styles from its own host only', async () => {
     const page = await createPage({ session: await server.createAccount() });
     const urls: URL[] = [];

@@ -5,7 +5,7 @@ import type { MapStyleName } from '@sidehill/core/tiles';
 import { createStore, type StoreApi } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-const MIN_WIDTH_FOR_SIDEBAR_PX = 800;
+const MIN_WIDTH_FOR_SIDEBAR_PX = 1000;
 
 /** This browser's display choices. They hold no location, so accounts share them. */
 export interface Preferences {

@@ -23,7 +23,7 @@ export function MapButton({
         aria-label={label}
         aria-keyshortcuts={shortcut}
         className={clsx(
-          'flex min-h-10 min-w-10 items-center justify-center rounded-sm font-semibold outline-offset-0 outline-on-map-control hover:bg-map-control-border aria-expanded:bg-accent aria-pressed:bg-accent',
+          'flex min-h-10 min-w-10 items-center justify-center rounded-sm font-semibold outline-offset-0 outline-on-map-control hover:bg-map-control-border aria-expanded:bg-accent aria-expanded:text-on-accent aria-pressed:bg-accent aria-pressed:text-on-accent',
           className,
         )}
         {...buttonProps}

@@ -14,7 +14,7 @@ export function Switch({ label, isOn, onChange }: SwitchProps): ReactNode {
       <RadixSwitch.Root
         checked={isOn}
         onCheckedChange={onChange}
-        className="h-6 w-10 shrink-0 rounded-pill bg-tertiary-text p-0.5 aria-checked:bg-accent"
+        className="h-6 w-10 shrink-0 rounded-pill bg-tertiary-text p-0.5 aria-checked:bg-accent night:not-aria-checked:bg-strong-border"
       >
         <RadixSwitch.Thumb className="block size-5 rounded-pill bg-on-accent transition-transform data-[state=checked]:translate-x-4" />
       </RadixSwitch.Root>

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { type ComponentProps, type ReactNode, useId } from 'react';
 
 const CONTROL_CLASSES =
-  'w-full rounded-sm border border-strong-border bg-card px-3 -outline-offset-1 placeholder:text-tertiary-text aria-invalid:border-error-border';
+  'w-full rounded-sm border border-input-border bg-card px-3 -outline-offset-1 placeholder:text-tertiary-text aria-invalid:border-error-border';
 
 interface LabelProps {
   label: string;

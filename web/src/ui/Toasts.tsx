@@ -13,7 +13,7 @@ export function Toasts(): ReactNode {
             'control-plate flex min-h-12.5 w-full items-center gap-2 bg-map-control pl-4 font-sans backdrop-blur-lg',
           content: 'flex-1 py-2 pr-3',
           actionButton:
-            'h-10 rounded-sm bg-map-control-border px-3.5 font-semibold hover:bg-accent',
+            'h-10 rounded-sm bg-map-control-border px-3.5 font-semibold hover:bg-accent hover:text-on-accent',
         },
       }}
     />

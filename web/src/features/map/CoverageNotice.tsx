@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { useAppServices } from '../../services/context';
+import { usePreferences } from '../../services/hooks';
 import { Button } from '../../ui/Button';
 import { doBoundsOverlap } from '../records/bounds';
 import { FLIGHT_DURATION_MS } from './camera';
@@ -6,22 +8,45 @@ import { useMapInstance } from './hooks';
 import { useMapInfo } from './useMapInfo';
 import { useViewBounds } from './useViewBounds';
 
-/** Explains a blank base map, and leads back to the server's coverage. */
+/** Explains a blank base map, and leads back to what the server has. */
 export function CoverageNotice(): ReactNode {
+  const { preferences } = useAppServices();
+  const { styleName } = usePreferences();
   const map = useMapInstance();
   const viewBounds = useViewBounds();
-  const coverage = useMapInfo().data?.bounds;
+  const mapInfo = useMapInfo().data;
 
-  if (!coverage || !viewBounds || doBoundsOverlap(coverage, viewBounds)) return null;
+  if (!mapInfo || !viewBounds) return null;
+  const { bounds: coverage, attributions } = mapInfo;
+  if (!coverage || !doBoundsOverlap(coverage, viewBounds)) {
+    return (
+      <MapNotice message="No map of this area yet.">
+        {coverage && (
+          <Button
+            variant="text"
+            onClick={() => map.fitBounds(coverage, { duration: FLIGHT_DURATION_MS })}
+          >
+            Show what's mapped
+          </Button>
+        )}
+      </MapNotice>
+    );
+  }
+  if (styleName === 'topo' || 'satellite' in attributions) return null;
   return (
-    <div className="surface absolute right-3 bottom-26 flex items-center gap-1 p-1 pl-4">
-      No map of this area yet.
-      <Button
-        variant="text"
-        onClick={() => map.fitBounds(coverage, { duration: FLIGHT_DURATION_MS })}
-      >
-        Show what's mapped
+    <MapNotice message="No satellite imagery yet.">
+      <Button variant="text" onClick={() => preferences.setState({ styleName: 'topo' })}>
+        Switch to Topo
       </Button>
+    </MapNotice>
+  );
+}
+
+function MapNotice({ message, children }: { message: string; children: ReactNode }): ReactNode {
+  return (
+    <div className="surface absolute right-3 bottom-32 flex items-center p-1">
+      <p className="px-3 py-2.5">{message}</p>
+      {children}
     </div>
   );
 }

@@ -39,7 +39,8 @@ export function VisibleArea({ observer, eyeHeightM }: VisibleAreaProps): ReactNo
       <p className="font-semibold">{summary}</p>
       {features && (
         <SourceLayers
-          sources={[{ id: 'viewshed', options: {}, layers }]}
+          // Simplification would drop the rectangles, which are one cell high.
+          sources={[{ id: 'viewshed', options: { tolerance: 0 }, layers }]}
           data={features}
           beforeId={LOWEST_RECORD_LAYER_ID}
         />
