@@ -48,6 +48,12 @@ describe('loadSources', () => {
     expect(await loadSources([manifestPath])).toMatchObject(sources);
   });
 
+  it('names the encoding when a manifest is not UTF-8', async () => {
+    const manifestPath = writeFile('utf16.json', Buffer.from('\uFEFF{}', 'utf16le'));
+
+    await expect(loadSources([manifestPath])).rejects.toThrow('not valid for encoding utf-8');
+  });
+
   it("changes the hash when only a shapefile's attributes change", async () => {
     const manifestPath = writeManifest([{ type: 'water', path: writeFile('lakes.shp', '') }]);
     writeFile('lakes.dbf', 'first');

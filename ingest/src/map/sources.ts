@@ -49,7 +49,8 @@ async function findFiles(pattern: string, directory: string): Promise<string[]> 
 
 async function loadManifestSources(manifestPath: string): Promise<Source[]> {
   const sources: Source[] = [];
-  for (const entry of parseManifest(new TextDecoder().decode(await readFile(manifestPath)))) {
+  const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(manifestPath));
+  for (const entry of parseManifest(text)) {
     for (const filePath of await findFiles(entry.path, path.dirname(manifestPath))) {
       const fileEntry = { ...entry, path: filePath };
       sources.push({ ...fileEntry, hash: hashSource(fileEntry) });

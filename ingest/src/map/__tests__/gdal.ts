@@ -10,6 +10,11 @@ export function runProgram(program: string, args: (string | number)[], input?: s
   return execFileSync(program, args.map(String), { input, maxBuffer: Infinity, stdio: 'pipe' });
 }
 
+export function hasGdalVersion(minimumVersion: string): boolean {
+  const [, version = ''] = runProgram('gdalinfo', ['--version']).toString().split(' ');
+  return version.localeCompare(minimumVersion, 'en', { numeric: true }) >= 0;
+}
+
 /** Runs a program that prints a FeatureCollection. */
 export function runForFeatures(program: string, args: (string | number)[]): Feature[] {
   return (JSON.parse(runProgram(program, args).toString()) as FeatureCollection).features;

@@ -4,7 +4,7 @@ import { getReferencePath, hasReferenceData } from '@sidehill/dev/testing/refere
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createTestDirectory } from '../__tests__/fixtures';
-import { runProgram, warpTileWithGdal } from '../__tests__/gdal';
+import { hasGdalVersion, readGdalValues, runProgram, warpTileWithGdal } from '../__tests__/gdal';
 import { locateTile, readColor, readTileAt, readTiles } from '../__tests__/readTilesets';
 
 const ZONE_18_PATH = getReferencePath('geodata/imagery/m_3607717_sw_18_1_20160620_subset.tif');
@@ -57,6 +57,15 @@ describe.skipIf(!hasReferenceData)('four-band NAIP', () => {
     const color = await readColor(mapDirectory, position, TOP_ZOOM);
 
     const differences = expectedColor.map((value, band) => Math.abs(color[band]! - value));
+    expect(Math.max(...differences)).toBeLessThan(15);
+  });
+
+  it('has the reference color when GDAL reads the MBTiles file', ({ skip }) => {
+    skip(!hasGdalVersion('3.13'), 'needs GDAL 3.13 or later, for 512 px WebP tiles');
+
+    const [color] = readGdalValues(`${mapDirectory}/satellite.mbtiles`, [ZONE_18_POSITION]);
+
+    const differences = [111, 134, 108].map((value, band) => Math.abs(color![band]! - value));
     expect(Math.max(...differences)).toBeLessThan(15);
   });
 
