@@ -1,12 +1,12 @@
 import { fetchAccount } from '@sidehill/core/account';
 import { screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { getPhotoPath } from '@/lib/photos/photoPath';
 import { launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import { createOtherDeviceClient, waitUntilSynced } from './support/sync';
 import { chooseOption, getLastAlert, openTab, pressAlertButton, pressButton } from './support/user';
 
-const DAY_MS = 86_400_000;
 const server = setUpServer();
 
 async function openAccount(accountOptions) {
@@ -17,7 +17,10 @@ async function openAccount(accountOptions) {
 }
 
 function buildProPlan(remainingDays) {
-  return { plan: 'pro', proExpiresAt: new Date(Date.now() + remainingDays * DAY_MS).toISOString() };
+  return {
+    plan: 'pro',
+    proExpiresAt: new Date(Date.now() + remainingDays * millisecondsInDay).toISOString(),
+  };
 }
 
 async function listAccountKeys({ device, login }) {
@@ -34,9 +37,14 @@ describe('plan', () => {
     expect(await screen.findByText('Sidehill Pro')).toBeOnTheScreen();
   });
 
+  it('says when a lapsed plan ended', async () => {
+    await openAccount(buildProPlan(-1));
+
+    expect(screen.getByText(/^Pro ended/)).toBeOnTheScreen();
+  });
+
   it('restores a purchase for a lapsed plan', async () => {
     const phone = await openAccount(buildProPlan(-1));
-    expect(screen.getByText(/^Pro ended/)).toBeOnTheScreen();
     phone.billingSettings.storePlan = buildProPlan(300);
 
     await pressButton('Restore purchase');

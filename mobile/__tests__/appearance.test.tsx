@@ -1,14 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
+import { getMapStyle } from './support/map';
+import { restartOfflineAfterFiveDays } from './support/offlineAreas';
 import { launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import { chooseOption, openTab, pressButton } from './support/user';
 
 const server = setUpServer();
+let phone;
 
 beforeEach(async () => {
   jest.spyOn(Appearance, 'setColorScheme');
-  await launchPhone(server);
+  phone = await launchPhone(server);
   await openTab('Account');
 });
 
@@ -35,4 +38,16 @@ it('shows no photo thumbnail in the night theme', async () => {
 
   expect(await screen.findByRole('button', { name: 'View photo' })).toBeOnTheScreen();
   expect(screen.queryByTestId('photo-preview')).toBeNull();
+});
+
+it('draws the map in the night theme after five days with no signal', async () => {
+  const dayLayers = getMapStyle().layers;
+  await chooseOption('Night');
+  await openTab('Map');
+  const expectedLayers = getMapStyle().layers;
+
+  await restartOfflineAfterFiveDays(phone);
+
+  expect(expectedLayers).not.toEqual(dayLayers);
+  expect(getMapStyle().layers).toEqual(expectedLayers);
 });

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { panMap } from './support/map';
 import { downloadTestArea, getAreas } from './support/offlineAreas';
 import { openTab, pressAlertButton, pressButton } from './support/user';
@@ -11,7 +12,6 @@ import {
   storeForecast,
 } from './support/weather';
 
-const HOUR_MS = 3_600_000;
 /** Within the area's forecast grid, in a cell that the phone has never requested. */
 const STAND_POSITION = { lat: 45.03, lon: -110.03 };
 
@@ -53,7 +53,7 @@ describe('five days later, with the server stopped', () => {
   it.each(['offline', 'stalled'])(
     'Weather shows the present hour while the network is %s',
     async (condition) => {
-      await restartLater(phone, 120 * HOUR_MS, condition);
+      await restartLater(phone, 120 * millisecondsInHour, condition);
       await showStandPosition();
 
       await openTab('Weather');
@@ -67,7 +67,7 @@ describe('five days later, with the server stopped', () => {
   it.each(['offline', 'stalled'])(
     'HuntWind rates a new stand while the network is %s',
     async (condition) => {
-      await restartLater(phone, 120 * HOUR_MS, condition);
+      await restartLater(phone, 120 * millisecondsInHour, condition);
       await showStandPosition();
       await phone.createMarker({ ...STAND_POSITION, approachBearingDeg: 0 });
 
@@ -92,7 +92,7 @@ describe("an offline area's forecast", () => {
 
   it('refreshes when the signal returns', async () => {
     const phone = await launchPhoneWithArea();
-    await restartLater(phone, 2 * HOUR_MS, 'offline');
+    await restartLater(phone, 2 * millisecondsInHour, 'offline');
 
     await phone.setNetwork('online');
 
@@ -105,7 +105,7 @@ describe("an offline area's forecast", () => {
     const phone = await launchPhoneWithArea();
     phone.device.network.requests.length = 0;
     await server.replaceForecastRuns([]);
-    await restartLater(phone, 2 * HOUR_MS, 'online');
+    await restartLater(phone, 2 * millisecondsInHour, 'online');
     await waitFor(() => expect(phone.device.network.requests).toContain('GET /weather/grid'));
     await showStandPosition();
 

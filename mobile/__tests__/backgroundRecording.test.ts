@@ -27,6 +27,17 @@ async function restartServices(phone) {
 
 const saveTrack = (phone) => phone.account.recorder.saveRecording({ name: 'Hunt', color: 'red' });
 
+/** Records `pointCount` points 25 m apart, and returns the SQL that stores one more. */
+async function listStatementsOfNextFix(pointCount) {
+  const phone = await startRecordingPhone();
+  const { locationUpdates, sqlite } = phone.device;
+  const fixes = createRoute(phone, 25 * pointCount, { speedMps: 5, bearingDeg: 180 });
+  await locationUpdates.deliverFixes(fixes.slice(0, -1));
+  sqlite.executedSql.length = 0;
+  await locationUpdates.deliverFixes(fixes.slice(-1));
+  return [...sqlite.executedSql];
+}
+
 describe('recording in the background', () => {
   it('gives the same track for a reordered batch with duplicates as for single fixes', async () => {
     const [singlePhone, batchPhone] = [await startRecordingPhone(), await startRecordingPhone()];
@@ -49,7 +60,7 @@ describe('recording in the background', () => {
     expect(saveTrack(phone).distanceM).toBeCloseTo(1000);
   });
 
-  it('writes nothing while the user sits still', async () => {
+  it('writes nothing while the user is stationary', async () => {
     const phone = await startRecordingPhone();
     const start = await walkRoute(phone, 100);
     phone.device.sqlite.executedSql.length = 0;
@@ -57,6 +68,15 @@ describe('recording in the background', () => {
     await deliverFixes(phone, simulateStop(600, { start, startMs: start.timeMs }));
 
     expect(phone.device.sqlite.executedSql).toEqual([]);
+  });
+
+  it('stores a fix with the same statements after 100,000 points as after 100', async () => {
+    const expectedStatements = await listStatementsOfNextFix(100);
+
+    const statements = await listStatementsOfNextFix(100_000);
+
+    expect(expectedStatements).not.toEqual([]);
+    expect(statements).toEqual(expectedStatements);
   });
 
   it('stores the points from a full disk once there is space', async () => {
@@ -124,7 +144,7 @@ describe('the location task', () => {
   it('names both purposes in one notification', async () => {
     const { device, services } = await startRecordingPhone();
 
-    services.backgroundLocation.acquire('sharing', SHARING);
+    services.backgroundLocation.acquireUpdates('sharing', SHARING);
 
     await waitFor(() =>
       expect(device.serviceNotification.title).toBe('Recording your track · Sharing your position'),
@@ -133,7 +153,7 @@ describe('the location task', () => {
 
   it('keeps running for sharing after the track is saved', async () => {
     const phone = await startRecordingPhone();
-    phone.services.backgroundLocation.acquire('sharing', SHARING);
+    phone.services.backgroundLocation.acquireUpdates('sharing', SHARING);
 
     saveTrack(phone);
 

@@ -97,13 +97,20 @@ describe('the compass on the Map', () => {
     expect(screen.getByRole('button', { name: 'Compass' })).toHaveTextContent(/270° W/);
   });
 
-  it('runs the sensors only in the foreground', async () => {
+  it('stops the sensors in the background', async () => {
     const phone = await launchPhone(server);
 
     await phone.setInForeground(false);
+
     expect(phone.device.compassSensors.isRunning()).toBe(false);
+  });
+
+  it('restarts the sensors on return to the foreground', async () => {
+    const phone = await launchPhone(server);
+    await phone.setInForeground(false);
 
     await phone.setInForeground(true);
+
     expect(phone.device.compassSensors.isRunning()).toBe(true);
   });
 

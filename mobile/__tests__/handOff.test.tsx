@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import decodeQrCode from 'jsqr';
 import { pressFeature } from './support/map';
-import { restartInTheField } from './support/offlineAreas';
+import { restartOfflineAfterFiveDays } from './support/offlineAreas';
 import { launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import { pressButton } from './support/user';
@@ -12,14 +12,14 @@ const MARKER = { name: 'Peña (6+6) 100%', lat: 45.00412, lon: -110.00345 };
 
 const server = setUpServer();
 
-async function launchPhoneInTheField() {
+async function launchOfflinePhone() {
   const phone = await launchPhone(server);
-  await restartInTheField(phone);
+  await restartOfflineAfterFiveDays(phone);
   return phone;
 }
 
 async function openHandOff() {
-  const phone = await launchPhoneInTheField();
+  const phone = await launchOfflinePhone();
   await phone.createMarker(MARKER);
   await pressFeature('markers');
   await pressButton('Hand off');
@@ -51,7 +51,7 @@ it("saves a partner's marker from its code with no signal", async () => {
   const sender = await openHandOff();
   const code = readShownCode();
   sender.terminateApp();
-  const receiver = await launchPhoneInTheField();
+  const receiver = await launchOfflinePhone();
 
   await scanCode(code);
   await pressButton('Save');

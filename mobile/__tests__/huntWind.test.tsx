@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { pressMap } from './support/map';
 import { HOME } from './support/phone';
 import { listServerRecords, waitUntilSynced } from './support/sync';
@@ -100,7 +101,7 @@ describe('HuntWind', () => {
       expect(phone.account.weather.grids.store.getState().entries).toHaveLength(2),
     );
     await phone.setNetwork('offline');
-    await phone.advanceTime(24 * 3_600_000);
+    await phone.advanceTime(millisecondsInDay);
     await phone.restartApp();
 
     await openHuntWind();

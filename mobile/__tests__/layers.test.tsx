@@ -43,7 +43,13 @@ describe('the Layers sheet', () => {
 
   it('has a legend while land ownership is on', async () => {
     await openLayers();
+
     expect(await screen.findByText('Bureau of Land Management')).toBeOnTheScreen();
+  });
+
+  it('removes the legend when land ownership is switched off', async () => {
+    await openLayers();
+    await screen.findByText('Bureau of Land Management');
 
     await toggleSwitch('Land ownership');
 

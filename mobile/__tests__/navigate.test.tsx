@@ -50,7 +50,7 @@ describe('choosing a target', () => {
     expect(screen.getByText('90° E true')).toBeOnTheScreen();
   });
 
-  it('draws a line to a long-pressed spot', async () => {
+  it('draws a line to a long-pressed position', async () => {
     await launchAtHome();
 
     await longPressMap({ lat: 45.01, lon: -110.02 });

@@ -6,7 +6,7 @@ import {
   addArea,
   downloadTestArea,
   getAreas,
-  restartInTheField,
+  restartOfflineAfterFiveDays,
   waitForAreaState,
 } from './support/offlineAreas';
 import { chooseOption, pressButton, typeText } from './support/user';
@@ -51,7 +51,7 @@ describe('in a downloaded area, five days from a signal', () => {
     await waitFor(() =>
       expect([...phone.device.files.contents.keys()].join()).toContain('forecast'),
     );
-    await restartInTheField(phone);
+    await restartOfflineAfterFiveDays(phone);
   });
 
   it('a tap shows the owner, unit, source and terrain', async () => {

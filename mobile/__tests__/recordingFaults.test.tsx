@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { HOME, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import { createRoute, startTracking, walkRoute } from './support/tracking';
@@ -9,8 +10,6 @@ jest.mock('@/components/measure/MeasureSheet', () => ({
     throw new Error('Injected rendering fault');
   },
 }));
-
-const HOUR_MS = 3_600_000;
 
 const server = setUpServer();
 
@@ -90,8 +89,8 @@ describe('location that is switched off at Start', () => {
 });
 
 describe.each([
-  ['ahead', HOUR_MS],
-  ['behind', -HOUR_MS],
+  ['ahead', millisecondsInHour],
+  ['behind', -millisecondsInHour],
 ])('a phone clock that is an hour %s', (_direction, clockErrorMs) => {
   async function walkWithSatelliteTime(phone, distanceM) {
     for (const fix of createRoute(phone, distanceM)) {

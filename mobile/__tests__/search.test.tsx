@@ -6,7 +6,7 @@ import { setUpServer } from './support/server';
 import { pressButton, typeText } from './support/user';
 
 const SUMMIT = buildPlace('Mount Abundance', 8.5, { kind: 'Summit' });
-const TYPING_PAUSE_MS = 500;
+const DEBOUNCE_MS = 500;
 const server = setUpServer();
 
 beforeAll(() =>
@@ -26,7 +26,7 @@ async function openSearch() {
 
 async function typeQuery(phone, query) {
   await typeText('Place, marker or coordinates', query);
-  await phone.advanceTime(TYPING_PAUSE_MS);
+  await phone.advanceTime(DEBOUNCE_MS);
 }
 
 it('lists places nearest first, with kind, county and distance', async () => {
@@ -88,7 +88,7 @@ it('retries a failed search', async () => {
   await phone.setNetwork('online');
 
   await pressButton('Try again');
-  await phone.advanceTime(TYPING_PAUSE_MS);
+  await phone.advanceTime(DEBOUNCE_MS);
 
   expect(await screen.findByText('Mount Abundance')).toBeOnTheScreen();
 });

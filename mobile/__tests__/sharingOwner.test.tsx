@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import {
@@ -10,8 +11,7 @@ import {
 } from './support/sharing';
 import { pressAlertButton, pressButton, toggleSwitch, typeText } from './support/user';
 
-const HOUR_MS = 3_600_000;
-const SECRET_SPOT = { lat: 45.01, lon: -110 };
+const PRIVATE_POSITION = { lat: 45.01, lon: -110 };
 const EXPIRED_PLAN = { plan: 'pro', proExpiresAt: '2020-01-01T00:00:00Z' };
 
 const server = setUpServer();
@@ -91,7 +91,7 @@ describe('the Map', () => {
   it('says that sharing stopped after 12 hours', async () => {
     const { owner } = await startSharing();
     owner.terminateApp();
-    await owner.advanceTime(12 * HOUR_MS);
+    await owner.advanceTime(12 * millisecondsInHour);
 
     await owner.launchApp();
 
@@ -103,7 +103,7 @@ describe('the Map', () => {
     await owner.launchApp();
     await server.setPlan(owner.login.email, EXPIRED_PLAN);
 
-    await moveAfter(owner, 15_000, SECRET_SPOT);
+    await moveAfter(owner, 15_000, PRIVATE_POSITION);
 
     expect(await screen.findByText('Sharing stopped because Pro ended')).toBeOnTheScreen();
   });
@@ -127,7 +127,8 @@ describe('publishing', () => {
   it('sends only the newest position after 6 hours without a signal', async () => {
     const { owner, viewer } = await startSharing();
     await owner.setNetwork('offline');
-    for (const lat of [45.1, 45.2, 45.3]) await moveAfter(owner, 2 * HOUR_MS, { lat, lon: -110 });
+    for (const lat of [45.1, 45.2, 45.3])
+      await moveAfter(owner, 2 * millisecondsInHour, { lat, lon: -110 });
     const initialCount = countPositionRequests(owner);
 
     await owner.setNetwork('online');
@@ -141,14 +142,21 @@ describe('publishing', () => {
     await owner.account.share.inviteContact({ email: 'sam@example.com' });
     await startSession(owner);
 
-    await owner.moveTo({ ...SECRET_SPOT, timeMs: owner.device.clock.getNowMs() - HOUR_MS });
+    await owner.moveTo({
+      ...PRIVATE_POSITION,
+      timeMs: owner.device.clock.getNowMs() - millisecondsInHour,
+    });
 
     expect(countPositionRequests(owner)).toBe(0);
   });
 
   it('continues after a fix that is stamped in the future', async () => {
     const { owner, viewer } = await startSharing();
-    await owner.moveTo({ lat: 45.1, lon: -110, timeMs: owner.device.clock.getNowMs() + HOUR_MS });
+    await owner.moveTo({
+      lat: 45.1,
+      lon: -110,
+      timeMs: owner.device.clock.getNowMs() + millisecondsInHour,
+    });
 
     await moveAfter(owner, 1000, { lat: 45.2, lon: -110 });
     await owner.advanceTime(15_000);
@@ -175,7 +183,7 @@ describe('publishing', () => {
     const { owner } = await startSharing();
     expect(owner.device.serviceNotification.title).toBe('Sharing your position');
 
-    await owner.advanceTime(12 * HOUR_MS);
+    await owner.advanceTime(12 * millisecondsInHour);
 
     await waitFor(() => expect(owner.device.serviceNotification.title).toBeNull());
     expect(owner.device.locationUpdates.activeOptions).toBeNull();
@@ -209,12 +217,12 @@ describe('without a signal', () => {
       await pressButton('Share');
       await removeViewer(removedViewer.login.email);
       await owner.restartApp();
-      await moveAfter(owner, 15_000, SECRET_SPOT);
+      await moveAfter(owner, 15_000, PRIVATE_POSITION);
       await owner.setNetwork('online');
 
-      await waitForLatitudes(keptViewer, [SECRET_SPOT.lat]);
+      await waitForLatitudes(keptViewer, [PRIVATE_POSITION.lat]);
       await waitFor(() => expect(store.getState().peers).toEqual([]));
-      expect(receivedLatitudes).not.toContain(SECRET_SPOT.lat);
+      expect(receivedLatitudes).not.toContain(PRIVATE_POSITION.lat);
     },
   );
 
@@ -225,7 +233,7 @@ describe('without a signal', () => {
     const initialCount = countPositionRequests(owner);
 
     share.removeContact(share.store.getState().contacts[0].id);
-    await moveAfter(owner, 15_000, SECRET_SPOT);
+    await moveAfter(owner, 15_000, PRIVATE_POSITION);
 
     expect(countPositionRequests(owner)).toBe(initialCount);
   });
@@ -258,9 +266,9 @@ describe('without a signal', () => {
 
     await owner.setNetwork('online');
     await owner.launchApp();
-    await moveAfter(owner, 15_000, SECRET_SPOT);
+    await moveAfter(owner, 15_000, PRIVATE_POSITION);
 
     expect(screen.queryByText(/^Sharing with/)).toBeNull();
-    expect(await fetchLatitudes(viewer)).not.toContain(SECRET_SPOT.lat);
+    expect(await fetchLatitudes(viewer)).not.toContain(PRIVATE_POSITION.lat);
   });
 });

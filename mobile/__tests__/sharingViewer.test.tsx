@@ -1,12 +1,12 @@
 import { fetchInvitations } from '@sidehill/core/share';
 import { screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { getSourceData, getSourceFeatures, pressFeature } from './support/map';
 import { HOME, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import { shareWith, startProPhone, waitForDots } from './support/sharing';
 import { pressAlertButton, pressButton } from './support/user';
 
-const MINUTE_MS = 60_000;
 const MOVED = { lat: 45.01, lon: -110 };
 
 const server = setUpServer();
@@ -42,7 +42,7 @@ describe("a peer's dot", () => {
     const { viewer } = await startViewing();
     await viewer.setNetwork('offline');
 
-    await viewer.advanceTime(5 * MINUTE_MS);
+    await viewer.advanceTime(5 * millisecondsInMinute);
 
     expect(getSourceFeatures('peers')).toMatchObject([
       { properties: { isStale: true, lastSeenText: 'Stale, last seen 5 min ago' } },
@@ -63,7 +63,7 @@ describe("a peer's dot", () => {
     await viewer.setNetwork('offline');
     viewer.terminateApp();
 
-    await viewer.advanceTime(13 * 60 * MINUTE_MS);
+    await viewer.advanceTime(13 * millisecondsInHour);
     await viewer.launchApp();
 
     expect(getSourceFeatures('peers')).toEqual([]);

@@ -169,10 +169,17 @@ describe('after a 401', () => {
     expect(getSourceFeatures('markers')).toEqual([]);
   });
 
+  it('keeps the queue after "Continue offline"', async () => {
+    await pressButton('Continue offline');
+
+    await openTab('Account');
+
+    expect(screen.getByText('1 change waiting to sync')).toBeOnTheScreen();
+  });
+
   it('leads from Account back to Sign-in after "Continue offline"', async () => {
     await pressButton('Continue offline');
     await openTab('Account');
-    expect(screen.getByText('1 change waiting to sync')).toBeOnTheScreen();
 
     await pressButton('Sign in to sync');
 

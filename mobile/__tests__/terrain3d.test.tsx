@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { panMap } from './support/map';
-import { downloadTestArea, restartInTheField, TEST_AREA } from './support/offlineAreas';
+import { downloadTestArea, restartOfflineAfterFiveDays, TEST_AREA } from './support/offlineAreas';
 import { HOME, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import { pressButton } from './support/user';
@@ -20,7 +20,7 @@ describe('in a downloaded area, five days from a signal', () => {
   beforeEach(async () => {
     phone = await launchPhone(server, { plan: 'pro' });
     await downloadTestArea(phone);
-    await restartInTheField(phone);
+    await restartOfflineAfterFiveDays(phone);
   });
 
   it('the scene has raised ground, the markers and the position', async () => {
@@ -48,7 +48,7 @@ describe('in a downloaded area, five days from a signal', () => {
   });
 });
 
-it('gives up on a snapshot that never completes', async () => {
+it('times out on a snapshot that never completes', async () => {
   const phone = await launchPhone(server, { plan: 'pro' });
   const { renderImage } = phone.device.mapSnapshot;
   renderImage.mockReturnValue(new Promise(jest.fn()));

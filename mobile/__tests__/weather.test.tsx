@@ -1,5 +1,6 @@
 import { calculateDeclinationDeg } from '@sidehill/core/compass';
 import { act, screen } from '@testing-library/react-native';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { parse } from 'date-fns/parse';
 import { panMap } from './support/map';
@@ -12,8 +13,6 @@ import {
   storeForecast,
 } from './support/weather';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 const OUTSIDE_FORECAST = { lat: 39.6, lon: -90.9 };
 const NO_FORECAST_MESSAGE = 'There is no forecast for this location and hour.';
 
@@ -70,12 +69,19 @@ describe('Weather', () => {
     expect(getArrowRotationDeg(screen.getByLabelText('Wind dial: In your face'))).toBe(180);
   });
 
-  it('refreshes the cell after ten minutes and not before', async () => {
+  it('keeps the cached cell for nine minutes', async () => {
     const phone = await openLoadedWeather();
-    await phone.advanceTime(9 * MINUTE_MS);
-    expect(screen.getByText('updated 9 min ago')).toBeOnTheScreen();
 
-    await phone.advanceTime(MINUTE_MS);
+    await phone.advanceTime(9 * millisecondsInMinute);
+
+    expect(screen.getByText('updated 9 min ago')).toBeOnTheScreen();
+  });
+
+  it('refreshes the cell once, after ten minutes', async () => {
+    const phone = await openLoadedWeather();
+    await phone.advanceTime(9 * millisecondsInMinute);
+
+    await phone.advanceTime(millisecondsInMinute);
 
     await screen.findByText('updated just now');
     expect(
@@ -127,7 +133,7 @@ describe('Weather with no signal', () => {
   it('shows the present hour as a forecast beside a snapshot that is over an hour old', async () => {
     const phone = await openLoadedWeather();
     await phone.setNetwork('offline');
-    await phone.advanceTime(5 * HOUR_MS);
+    await phone.advanceTime(5 * millisecondsInHour);
     await phone.restartApp();
 
     await openTab('Weather');

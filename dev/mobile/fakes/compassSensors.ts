@@ -21,7 +21,7 @@ export function createFakeCompassSensors(): FakeCompassSensors {
   const fake: FakeCompassSensors = {
     hasMagnetometer: true,
     isAvailable: () => Promise.resolve(fake.hasMagnetometer),
-    subscribe(listener) {
+    watchSamples(listener) {
       listeners.add(listener);
       if (currentSample) listener(currentSample);
       return () => listeners.delete(listener);

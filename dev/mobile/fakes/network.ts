@@ -62,7 +62,7 @@ export function createFakeNetwork(): FakeNetwork {
       if (condition !== 'online') socket.terminate();
       return { close: () => socket.close() };
     },
-    subscribe(listener) {
+    watchLink(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

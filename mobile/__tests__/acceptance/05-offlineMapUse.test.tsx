@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { panMap } from '../support/map';
 import { downloadAreaThroughScreens } from '../support/offlineAreas';
 import { launchPhone } from '../support/phone';
@@ -6,7 +7,6 @@ import { renderOfflineMap } from '../support/renderOfflineMap';
 import { setUpServer } from '../support/server';
 import { chooseOption, pressButton } from '../support/user';
 
-const THIRTY_DAYS_MS = 30 * 24 * 60 * 60 * 1000;
 const CAMERAS = [
   { center: [-110, 45], zoom: 14.5 },
   { center: [-109.995, 45.003], zoom: 15.4 },
@@ -23,7 +23,7 @@ test('Offline map use', async () => {
   phone.terminateApp();
   await server.kill();
   await phone.setNetwork('offline');
-  await phone.advanceTime(THIRTY_DAYS_MS);
+  await phone.advanceTime(30 * millisecondsInDay);
 
   await phone.launchApp();
   await phone.createMarker({ name: 'Peña Ridge' });

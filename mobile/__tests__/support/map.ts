@@ -1,4 +1,4 @@
-/** Plays the native map's part: sends its events, and reads what the app gave it to draw. */
+/** Simulates the native map: sends its events, and reads what the app gave it to draw. */
 import { GeoJSONSource, Layer } from '@maplibre/maplibre-react-native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { panMap } from './map';
 import { openTab, pressButton } from './user';
 
@@ -43,9 +44,9 @@ export async function downloadTestArea(phone) {
  * Restarts the app five days later on a link over which no request ever completes, so a feature
  * that waited for the server would hang.
  */
-export async function restartInTheField(phone) {
+export async function restartOfflineAfterFiveDays(phone) {
   phone.terminateApp();
   await phone.setNetwork('stalled');
-  await phone.advanceTime(5 * 24 * 60 * 60 * 1000);
+  await phone.advanceTime(5 * millisecondsInDay);
   await phone.launchApp();
 }

@@ -29,8 +29,8 @@ export function createProcessBoundary(device) {
     return mapValues(adapter, (member, name) => {
       if (typeof member !== 'function') return member;
       // An axios request config holds functions that are not listeners.
-      const guard = name === 'httpAdapter' ? (config) => config : guardArgument;
-      return (...args) => guardResult(adapter[name](...args.map(guard)));
+      const convertArgument = name === 'httpAdapter' ? (config) => config : guardArgument;
+      return (...args) => guardResult(adapter[name](...args.map(convertArgument)));
     });
   }
 

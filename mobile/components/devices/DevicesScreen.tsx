@@ -35,7 +35,7 @@ function DeviceList(): ReactNode {
 
   useEffect(() => {
     void access.requestPermission();
-    return access.acquire();
+    return access.acquireBluetooth();
   }, [access]);
 
   return (

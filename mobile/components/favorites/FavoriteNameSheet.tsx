@@ -15,7 +15,7 @@ import { useAccount } from '@/lib/services/hooks';
 /** Renames `mode.favorite`, or saves the map's current view as a new favourite. */
 export function FavoriteNameSheet({ mode: { favorite } }: ModeProps<'nameFavorite'>): ReactNode {
   const { adapters, map, records } = useAccount();
-  const save = useSave();
+  const saveChange = useSave();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(favoriteSchema.pick({ name: true })),
     defaultValues: {
@@ -33,7 +33,7 @@ export function FavoriteNameSheet({ mode: { favorite } }: ModeProps<'nameFavorit
   }
 
   const submitForm = handleSubmit(({ name }) => {
-    if (save(() => writeFavorite(name), 'Favourite saved')) map.closeMode();
+    if (saveChange(() => writeFavorite(name), 'Favourite saved')) map.closeMode();
   });
 
   return (

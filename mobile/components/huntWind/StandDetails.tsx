@@ -25,14 +25,16 @@ export function StandDetails({
   onSelectHour,
 }: StandDetailsProps): ReactNode {
   const { records } = useAccount();
-  const save = useSave();
+  const saveChange = useSave();
   const [isChangingDirection, setIsChangingDirection] = useState(false);
   const { stand } = plan;
   const direction =
     stand.approachBearingDeg === null ? null : formatGameDirection(stand.approachBearingDeg);
 
   function saveDirection(approachBearingDeg: number): void {
-    const isSaved = save(() => records.updateRecord('marker', stand.id, { approachBearingDeg }));
+    const isSaved = saveChange(() =>
+      records.updateRecord('marker', stand.id, { approachBearingDeg }),
+    );
     if (isSaved) setIsChangingDirection(false);
   }
 

@@ -35,7 +35,7 @@ interface MarkerEditorProps {
 
 export function MarkerEditor({ marker }: MarkerEditorProps): ReactNode {
   const { map, records } = useAccount();
-  const save = useSave();
+  const saveChange = useSave();
   const deleteRecord = useDeleteRecord();
   const { id, name, icon, color, notes = null, photoId = null } = marker;
   const { control, formState, handleSubmit } = useForm({
@@ -62,7 +62,7 @@ export function MarkerEditor({ marker }: MarkerEditorProps): ReactNode {
       id
         ? records.updateRecord('marker', id, fields)
         : records.createRecord('marker', { ...marker, ...fields });
-    if (save(writeMarker, 'Marker saved')) closeEditor();
+    if (saveChange(writeMarker, 'Marker saved')) closeEditor();
   }
 
   return (

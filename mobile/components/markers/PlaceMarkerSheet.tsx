@@ -16,7 +16,7 @@ import { openNewMarkerEditor } from './openMarkerEditor';
 export function PlaceMarkerSheet({ mode }: ModeProps<'placeMarker'>): ReactNode {
   const { map, records } = useAccount();
   const requireFix = useRequireFix();
-  const save = useSave();
+  const saveChange = useSave();
   const { position, movedMarkerId, photoId } = mode;
   useMapPress(setPosition);
 
@@ -33,7 +33,9 @@ export function PlaceMarkerSheet({ mode }: ModeProps<'placeMarker'>): ReactNode 
 
   function confirmPosition(): void {
     if (!movedMarkerId) openNewMarkerEditor(position, { photoId });
-    else if (save(() => records.updateRecord('marker', movedMarkerId, position), 'Marker moved'))
+    else if (
+      saveChange(() => records.updateRecord('marker', movedMarkerId, position), 'Marker moved')
+    )
       map.closeMode();
   }
 

@@ -12,11 +12,11 @@ import { useAccount } from '@/lib/services/hooks';
 export function QuickMarkButton(): ReactNode {
   const { adapters, records } = useAccount();
   const requireFix = useRequireFix();
-  const save = useSave();
+  const saveChange = useSave();
 
   function saveMarker(position: Position): void {
     const fields = createMarkerFields(position, adapters.clock.getNowMs());
-    save(() => records.createRecord('marker', fields), `Saved "${fields.name}"`);
+    saveChange(() => records.createRecord('marker', fields), `Saved "${fields.name}"`);
   }
 
   return (

@@ -27,7 +27,7 @@ import { ShapeFigures } from './ShapeFigures';
 export function MeasureSheet(): ReactNode {
   const { adapters, measure, records } = useAccount();
   const { drawing, editedShapeId } = useStore(measure.store);
-  const save = useSave();
+  const saveChange = useSave();
   const geometry = getDrawingGeometry(drawing);
   const hasChanges = drawing.undoSteps.length > 0;
 
@@ -51,7 +51,7 @@ export function MeasureSheet(): ReactNode {
     if (editedShapeId === null) return router.navigate('/shape/new');
     const updateShape = (): unknown =>
       records.updateRecord('shape', editedShapeId, getShapeFields(drawing));
-    if (save(updateShape, 'Shape saved')) measure.closeDrawing();
+    if (saveChange(updateShape, 'Shape saved')) measure.closeDrawing();
   }
 
   const footer = (

@@ -21,7 +21,7 @@ export function NavigateButton({
       variant={variant}
       icon="navigate-outline"
       label={label}
-      onPress={() => requireLocation(() => navigation.start(target))}
+      onPress={() => requireLocation(() => navigation.startNavigation(target))}
     />
   );
 }

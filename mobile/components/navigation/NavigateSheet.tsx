@@ -38,8 +38,8 @@ export function NavigateSheet(): ReactNode {
     return (
       <Sheet
         title={target.name}
-        onClose={navigation.stop}
-        footer={<Button label="Done" onPress={navigation.stop} />}
+        onClose={navigation.stopNavigation}
+        footer={<Button label="Done" onPress={navigation.stopNavigation} />}
       >
         <ArrivalPanel guidance={guidance} />
       </Sheet>
@@ -48,7 +48,7 @@ export function NavigateSheet(): ReactNode {
 
   const footer = (
     <Row>
-      <Button variant="outlined" label="End" onPress={navigation.stop} />
+      <Button variant="outlined" label="End" onPress={navigation.stopNavigation} />
       {lockedLine ? (
         <Button label="Unlock" onPress={() => navigation.setLockedLine(null)} />
       ) : (

@@ -30,7 +30,7 @@ export function TargetPickerScreen(): ReactNode {
   );
 
   function chooseTarget(record: Marker | Favorite): void {
-    navigation.start(record);
+    navigation.startNavigation(record);
     router.back();
   }
 

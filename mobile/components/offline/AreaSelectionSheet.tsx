@@ -35,7 +35,7 @@ const formSchema = z.object({ name: nameSchema });
 export function AreaSelectionSheet({ mode }: ModeProps<'offlineArea'>): ReactNode {
   const { adapters, map, offlineAreas } = useAccount();
   const units = useUnits();
-  const save = useSave();
+  const saveChange = useSave();
   // A hybrid area holds the tiles of all three styles.
   const [style, setStyle] = useState<MapStyleName>('hybrid');
   const [minZoom, setMinZoom] = useState(0);
@@ -56,7 +56,7 @@ export function AreaSelectionSheet({ mode }: ModeProps<'offlineArea'>): ReactNod
   const submitForm = handleSubmit(({ name }) => {
     if (
       !estimate ||
-      !save(() => offlineAreas.addArea({ ...area, name, estimatedBytes: estimate.byteCount }))
+      !saveChange(() => offlineAreas.addArea({ ...area, name, estimatedBytes: estimate.byteCount }))
     )
       return;
     map.closeMode();

@@ -35,7 +35,7 @@ export function RecordDetailsSheet({
   successMessage,
   removal,
 }: RecordDetailsSheetProps): ReactNode {
-  const save = useSave();
+  const saveChange = useSave();
   const { name, color, notes = null } = initialValues;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(detailsSchema),
@@ -49,7 +49,7 @@ export function RecordDetailsSheet({
   }
 
   function saveDetails(details: RecordDetails): void {
-    if (save(() => onSave({ ...details, notes: details.notes || null }), successMessage))
+    if (saveChange(() => onSave({ ...details, notes: details.notes || null }), successMessage))
       closeSheet();
   }
 

@@ -12,14 +12,14 @@ type DeleteRecord = (
 /** Returns a function that deletes a record after the user confirms. */
 export function useDeleteRecord(): DeleteRecord {
   const { records } = useAccount();
-  const save = useSave();
+  const saveChange = useSave();
   return (type, { id, name }, onDeleted) =>
     confirmAction({
       title: `Delete "${name}"?`,
       message: 'It will be deleted from all your devices.',
       confirmLabel: 'Delete',
       onConfirm: () => {
-        if (save(() => records.deleteRecord(type, id))) onDeleted?.();
+        if (saveChange(() => records.deleteRecord(type, id))) onDeleted?.();
       },
     });
 }

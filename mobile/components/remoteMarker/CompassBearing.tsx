@@ -14,7 +14,7 @@ export function CompassBearingButton({
 }): ReactNode {
   const { heading } = useServices();
   const hasHeading = useStore(heading.store, ({ magneticDeg }) => magneticDeg !== null);
-  useFocusEffect(heading.acquire);
+  useFocusEffect(heading.acquireSensors);
   return (
     <Button
       variant="outlined"

@@ -44,7 +44,7 @@ export function RangefinderLink({ draft, onReading }: RangefinderLinkProps): Rea
   });
 
   useEffect(
-    () => (needsBluetooth ? rangefinders.access.acquire() : undefined),
+    () => (needsBluetooth ? rangefinders.access.acquireBluetooth() : undefined),
     [needsBluetooth, rangefinders],
   );
   useEffect(

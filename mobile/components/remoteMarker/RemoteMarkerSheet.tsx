@@ -33,7 +33,7 @@ export function RemoteMarkerSheet({ mode: { draft } }: ModeProps<'remoteMarker'>
   const { adapters, map, records } = useAccount();
   const units = useUnits();
   const requirePro = useRequirePro();
-  const save = useSave();
+  const saveChange = useSave();
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const { source, sighting } = useRemoteTarget(draft);
 
@@ -57,7 +57,7 @@ export function RemoteMarkerSheet({ mode: { draft } }: ModeProps<'remoteMarker'>
     if (!source || !sighting) return;
     const fields = createRemoteMarkerFields(source, sighting, adapters.clock.getNowMs());
     const id = adapters.createId();
-    if (!save(() => records.createRecord('marker', fields, id), 'Marker saved')) return;
+    if (!saveChange(() => records.createRecord('marker', fields, id), 'Marker saved')) return;
     map.setMode({ name: 'marker', id });
     map.showBounds(calculatePathBounds(createErrorRing(source, sighting)));
   }

@@ -39,7 +39,7 @@ export function SearchEmptyState({ search }: { search: Search }): ReactNode {
           icon="cloud-offline-outline"
           title="Couldn't search places"
           message={search.errorMessage ?? ''}
-          action={{ label: 'Try again', onPress: search.retry }}
+          action={{ label: 'Try again', onPress: search.retrySearch }}
         />
       );
   }

@@ -43,7 +43,7 @@ export function SearchScreen(): ReactNode {
             tone="warning"
             icon="cloud-offline-outline"
             message="Couldn't search all places. Tap to try again."
-            onPress={search.retry}
+            onPress={search.retrySearch}
           />
         )}
       </View>

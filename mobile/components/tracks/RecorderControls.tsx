@@ -10,7 +10,7 @@ import { useAccount } from '@/lib/services/hooks';
 export function RecorderControls({ recording }: { recording: Recording | null }): ReactNode {
   const { backgroundLocation, recorder } = useAccount();
   const requireLocation = useRequireLocation();
-  const save = useSave();
+  const saveChange = useSave();
 
   function startRecording(): void {
     // Recording starts first, so it does not wait for the user to answer a system dialog.
@@ -21,7 +21,7 @@ export function RecorderControls({ recording }: { recording: Recording | null })
   /** The recording stays paused until it is saved or discarded, so leaving the form loses nothing. */
   function stopRecording(): void {
     if (recording?.pointCount === 0) {
-      save(recorder.discardRecording, 'Nothing was recorded');
+      saveChange(recorder.discardRecording, 'Nothing was recorded');
     } else {
       recorder.pauseRecording();
       router.navigate('/track/new');

@@ -12,7 +12,7 @@ import { useRecording } from '@/lib/tracks/useRecording';
 export function SaveTrackSheet(): ReactNode {
   const { map, recorder } = useAccount();
   const units = useUnits();
-  const save = useSave();
+  const saveChange = useSave();
   // Kept in state because saving clears the recording before this sheet has closed.
   const [recording] = useState(useRecording());
   if (!recording) return <Redirect href="/" />;
@@ -28,7 +28,7 @@ export function SaveTrackSheet(): ReactNode {
       message: "You can't get it back.",
       confirmLabel: 'Discard',
       onConfirm: () => {
-        if (save(recorder.discardRecording)) closeSheet();
+        if (saveChange(recorder.discardRecording)) closeSheet();
       },
     });
   }

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ControlLabel, type ControlLabelProps } from './ControlLabel';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-interface StepperProps {
-  label: string;
-  description?: string;
+interface StepperProps extends ControlLabelProps {
   value: number;
   min: number;
   max: number;
@@ -24,14 +23,7 @@ export function Stepper({
 }: StepperProps): ReactNode {
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
-        <Text variant="strong">{label}</Text>
-        {!!description && (
-          <Text variant="secondary" color="secondaryText">
-            {description}
-          </Text>
-        )}
-      </View>
+      <ControlLabel label={label} description={description} />
       <IconButton
         icon="remove-circle-outline"
         label={`Decrease ${label}`}
@@ -53,6 +45,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1 },
   value: { minWidth: 24, textAlign: 'center' },
 });

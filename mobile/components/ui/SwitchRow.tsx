@@ -2,11 +2,9 @@ import { SPACING, TOUCH_TARGETS } from '@sidehill/core/theme';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { useColors } from '@/lib/theme/useTheme';
-import { Text } from './Text';
+import { ControlLabel, type ControlLabelProps } from './ControlLabel';
 
-interface SwitchRowProps {
-  label: string;
-  description?: string;
+interface SwitchRowProps extends ControlLabelProps {
   value: boolean;
   onChange: (value: boolean) => void;
 }
@@ -23,14 +21,7 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
       onPress={() => onChange(!value)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <View style={styles.text}>
-        <Text variant="strong">{label}</Text>
-        {!!description && (
-          <Text variant="secondary" color="secondaryText">
-            {description}
-          </Text>
-        )}
-      </View>
+      <ControlLabel label={label} description={description} />
       <View aria-hidden style={styles.switch}>
         <Switch
           value={value}
@@ -51,6 +42,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   pressed: { opacity: 0.7 },
-  text: { flex: 1 },
   switch: { pointerEvents: 'none' },
 });

@@ -1,13 +1,13 @@
 import { getErrorMessage } from '@sidehill/core/api';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
-/** Returns a handler that validates `form` and calls `submit`, whose failure becomes `errors.root`. */
+/** Returns a handler that validates `form` and calls `submitValues`, whose failure becomes `errors.root`. */
 export function createSubmitHandler<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-  submit: (values: Output) => Promise<void>,
+  submitValues: (values: Output) => Promise<void>,
 ): () => void {
   const handleSubmit = form.handleSubmit((values) =>
-    submit(values).catch((error: unknown) =>
+    submitValues(values).catch((error: unknown) =>
       form.setError('root', { message: getErrorMessage(error) }),
     ),
   );

@@ -3,16 +3,16 @@ import { useServices } from '@/lib/services/hooks';
 import { getSaveFailureMessage } from '@/lib/storage/saveFailure';
 
 /**
- * Returns a function that runs the local write `write` and tells the user the outcome. It returns
- * false if `write` threw, so that the caller keeps the user's input on screen.
+ * Returns a function that calls `writeChange` and tells the user the outcome. It returns false
+ * if `writeChange` threw, so that the caller keeps the user's input on screen.
  */
-export function useSave(): (write: () => unknown, successMessage?: string) => boolean {
+export function useSave(): (writeChange: () => unknown, successMessage?: string) => boolean {
   const toast = useToast();
   const { haptics } = useServices().adapters;
 
-  return (write, successMessage) => {
+  return (writeChange, successMessage) => {
     try {
-      write();
+      writeChange();
     } catch (error) {
       toast.show(getSaveFailureMessage(error), { type: 'danger' });
       return false;

@@ -29,7 +29,7 @@ export interface BackgroundLocationState {
 export interface BackgroundLocationService {
   store: ReadonlyStore<BackgroundLocationState>;
   /** Delivers fixes to `consumer`, with no screen mounted, until the result is called. */
-  acquire(purpose: LocationPurpose, consumer: LocationConsumer): Unsubscribe;
+  acquireUpdates(purpose: LocationPurpose, consumer: LocationConsumer): Unsubscribe;
   /** Asks for "always". Call it on a user's action, after the foreground permission is granted. */
   requestPermission(): Promise<void>;
 }
@@ -106,7 +106,7 @@ export function createBackgroundLocationService(
 
   return {
     store,
-    acquire(purpose, consumer) {
+    acquireUpdates(purpose, consumer) {
       consumers.set(purpose, consumer);
       void enqueueUpdate();
       return () => {

@@ -8,7 +8,7 @@ export type AccountDatabase = ExpoSQLiteDatabase;
 
 export async function openAccountDatabase(sqlite: Sqlite, name: string): Promise<AccountDatabase> {
   const connection = sqlite.openDatabase(name);
-  // synchronous = FULL flushes each commit, so a flat battery loses nothing that was saved.
+  // synchronous = FULL flushes each commit, so a power failure loses nothing that was saved.
   connection.execSync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
   const database = drizzle(connection, { casing: 'snake_case' });
   await migrate(database, migrations);

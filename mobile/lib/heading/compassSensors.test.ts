@@ -9,7 +9,7 @@ jest.mock('expo-sensors', () => ({
 
 test('up points out of the screen of a phone that lies face up', () => {
   const listener = jest.fn();
-  nativeCompassSensors.subscribe(listener);
+  nativeCompassSensors.watchSamples(listener);
 
   Accelerometer.addListener.mock.lastCall[0]({
     x: 0,

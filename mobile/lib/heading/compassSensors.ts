@@ -9,13 +9,13 @@ const UP_SIGN = Platform.OS === 'ios' ? -1 : 1;
 
 export interface CompassSensors {
   isAvailable(): Promise<boolean>;
-  subscribe(listener: (sample: CompassSample) => void): Unsubscribe;
+  watchSamples(listener: (sample: CompassSample) => void): Unsubscribe;
 }
 
 // expo-location's heading is not used: it is wrong by up to 180° on an upright Android phone.
 export const nativeCompassSensors: CompassSensors = {
   isAvailable: () => Magnetometer.isAvailableAsync(),
-  subscribe(listener) {
+  watchSamples(listener) {
     let up: Vector3 | undefined;
     Accelerometer.setUpdateInterval(SAMPLE_INTERVAL_MS);
     Magnetometer.setUpdateInterval(SAMPLE_INTERVAL_MS);

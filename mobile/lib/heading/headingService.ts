@@ -30,7 +30,7 @@ export interface HeadingState {
 export interface HeadingService {
   store: ReadonlyStore<HeadingState>;
   /** Runs the sensors until the result is called, except while the app is in the background. */
-  acquire(): Unsubscribe;
+  acquireSensors(): Unsubscribe;
 }
 
 export interface HeadingAdapters {
@@ -83,7 +83,7 @@ export function createHeadingService(
   function updateSensors(): void {
     const shouldRun = consumers.size > 0 && appActivity.isInForeground();
     if (shouldRun && !stopSensors) {
-      stopSensors = compassSensors.subscribe(handleSample);
+      stopSensors = compassSensors.watchSamples(handleSample);
       void compassSensors.isAvailable().then((isAvailable) => {
         if (!isAvailable) store.setState({ status: 'unavailable' });
       });
@@ -98,7 +98,7 @@ export function createHeadingService(
 
   return {
     store,
-    acquire() {
+    acquireSensors() {
       const consumer = Symbol();
       consumers.add(consumer);
       updateSensors();

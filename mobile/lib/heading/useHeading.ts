@@ -11,7 +11,7 @@ import type { HeadingState } from './headingService';
  */
 export function useHeading(): HeadingState {
   const { heading } = useServices();
-  useFocusEffect(heading.acquire);
+  useFocusEffect(heading.acquireSensors);
   return useStore(heading.store, useShallow(roundHeadings));
 }
 

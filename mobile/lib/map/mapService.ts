@@ -62,7 +62,7 @@ export interface MapService {
   setPressHandler(pressHandler: MapState['pressHandler']): void;
   /** Records the view that the map reports while it moves. */
   updateView(view: ViewState): void;
-  /** Records the view that the map came to rest at, and stores it for the next launch. */
+  /** Records the view at the end of a move, and stores it for the next launch. */
   saveView(view: ViewState): void;
 }
 

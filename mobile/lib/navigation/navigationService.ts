@@ -36,8 +36,8 @@ export interface NavigationService {
   /** Continues the navigation of an earlier launch. Call it once, when the account opens. */
   restoreTarget(): Promise<void>;
   /** Replaces any current target and opens the Navigate sheet. */
-  start(target: NavigationTarget): void;
-  stop(): void;
+  startNavigation(target: NavigationTarget): void;
+  stopNavigation(): void;
   /** Has no effect unless `id` is the current target's. */
   moveTarget(id: string, position: Position): void;
   /** Has no effect unless `id` is the current target's. */
@@ -69,7 +69,7 @@ export function createNavigationService(
     }
   }
 
-  function stop(): void {
+  function stopNavigation(): void {
     store.setState({ target: null, lockedLine: null });
     if (map.store.getState().mode?.name === 'navigate') map.closeMode();
   }
@@ -83,20 +83,20 @@ export function createNavigationService(
       const storedState = await readJsonItem(keyValueStorage, STORAGE_KEY, stateSchema);
       if (storedState) store.setState(storedState);
     },
-    start({ id, name, lat, lon }) {
+    startNavigation({ id, name, lat, lon }) {
       isArrivalSignalled = false;
       store.setState({ target: { id, name, lat, lon }, lockedLine: null });
       map.setMode({ name: 'navigate' });
       const { currentFix } = location.store.getState();
       if (currentFix) map.followPosition(currentFix);
     },
-    stop,
+    stopNavigation,
     moveTarget(id, { lat, lon }) {
       const { target } = store.getState();
       if (target?.id === id) store.setState({ target: { ...target, lat, lon } });
     },
     removeTarget(id) {
-      if (store.getState().target?.id === id) stop();
+      if (store.getState().target?.id === id) stopNavigation();
     },
     setLockedLine: (lockedLine) => store.setState({ lockedLine }),
   };

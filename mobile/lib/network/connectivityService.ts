@@ -56,7 +56,7 @@ export function createConnectivityService(
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  network.subscribe((hasLink) => (hasLink ? probeApi() : reportReachability(false)));
+  network.watchLink((hasLink) => (hasLink ? probeApi() : reportReachability(false)));
   appActivity.subscribe(probeInForeground);
   probeInForeground();
 

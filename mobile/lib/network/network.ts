@@ -21,7 +21,7 @@ export interface Network {
     listeners: WebSocketListeners,
   ): WebSocketConnection;
   /** Reports changes of the phone's link. A link does not imply that the API is reachable. */
-  subscribe(listener: (hasLink: boolean) => void): Unsubscribe;
+  watchLink(listener: (hasLink: boolean) => void): Unsubscribe;
 }
 
 /** React Native's WebSocket takes request headers, which the DOM type does not declare. */
@@ -39,7 +39,7 @@ export const nativeNetwork: Network = {
     socket.onclose = (event) => onClose(event.code);
     return socket;
   },
-  subscribe(listener) {
+  watchLink(listener) {
     let lastState: NetworkState | undefined;
     const subscription = addNetworkStateListener((state) => {
       // Android repeats the same state whenever a capability such as the bandwidth changes.

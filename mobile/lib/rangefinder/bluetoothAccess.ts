@@ -6,7 +6,7 @@ import type { BluetoothState } from './bluetooth';
 export interface BluetoothAccess {
   /** `unknown` while nothing has acquired Bluetooth, and in the background. */
   store: ReadonlyStore<{ state: BluetoothState }>;
-  acquire(): Unsubscribe;
+  acquireBluetooth(): Unsubscribe;
   requestPermission(): Promise<void>;
 }
 
@@ -33,7 +33,7 @@ export function createBluetoothAccess({
 
   return {
     store,
-    acquire() {
+    acquireBluetooth() {
       const unsubscribe = appActivity.subscribe(() => void updateWatch());
       consumerCount += 1;
       void updateWatch();

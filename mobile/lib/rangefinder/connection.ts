@@ -30,17 +30,17 @@ interface ConnectionOptions {
 export function maintainConnection(options: ConnectionOptions): () => void {
   let cancelCurrentStep: () => void;
 
-  function connect(): void {
+  function attemptConnection(): void {
     cancelCurrentStep = openConnection(options, scheduleReconnect);
   }
 
   function scheduleReconnect(): void {
     options.onStatus({ state: 'connecting', batteryPercent: null });
-    cancelCurrentStep = options.clock.startTimer(connect, RECONNECT_DELAY_MS);
+    cancelCurrentStep = options.clock.startTimer(attemptConnection, RECONNECT_DELAY_MS);
   }
 
   options.onStatus({ state: 'connecting', batteryPercent: null });
-  connect();
+  attemptConnection();
   return () => {
     cancelCurrentStep();
     options.onStatus({ state: 'disconnected', batteryPercent: null });
@@ -53,7 +53,7 @@ function openConnection(options: ConnectionOptions, onFailure: () => void): () =
   const cleanups: (() => void)[] = [];
   let isClosed = false;
 
-  function close(): void {
+  function closeConnection(): void {
     isClosed = true;
     for (const cleanup of cleanups) cleanup();
     void peripheral.disconnect();
@@ -61,7 +61,7 @@ function openConnection(options: ConnectionOptions, onFailure: () => void): () =
 
   function handleFailure(): void {
     if (isClosed) return;
-    close();
+    closeConnection();
     onFailure();
   }
 
@@ -97,5 +97,5 @@ function openConnection(options: ConnectionOptions, onFailure: () => void): () =
   }
 
   peripheral.connect(CONNECT_OPTIONS).then(handleConnected).catch(handleFailure);
-  return close;
+  return closeConnection;
 }

@@ -22,13 +22,13 @@ export function createMarkerFields(
   nowMs: number,
   { name, photoId }: NewMarkerOptions = {},
 ): NewRecordByType['marker'] {
-  const common = {
+  const commonFields = {
     lat,
     lon,
     name: name ?? generateRecordName(photoId ? 'Photo' : 'Marker', nowMs),
     color: DEFAULT_RECORD_COLOR,
   };
   return photoId
-    ? { ...common, kind: 'photo', icon: 'camera', photoId }
-    : { ...common, kind: 'manual', icon: DEFAULT_MARKER_ICON };
+    ? { ...commonFields, kind: 'photo', icon: 'camera', photoId }
+    : { ...commonFields, kind: 'manual', icon: DEFAULT_MARKER_ICON };
 }

@@ -24,7 +24,7 @@ export type SearchResult =
 export interface Search extends Pick<PlaceSearchState, 'status' | 'errorMessage'> {
   /** Typed coordinates, then the user's records, then places. */
   results: SearchResult[];
-  retry(): void;
+  retrySearch(): void;
 }
 
 export function useSearch(query: string, origin: Position): Search {
@@ -56,7 +56,10 @@ function useMatchingSavedItems(query: string, origin: Position): SavedItem[] {
   );
 }
 
-function usePlaceSearch(query: string, origin: Position): PlaceSearchState & { retry(): void } {
+function usePlaceSearch(
+  query: string,
+  origin: Position,
+): PlaceSearchState & { retrySearch(): void } {
   const { api, adapters, terrain } = useAccount();
   const { data: storedPlaces } = useQuery({
     queryKey: ['storedPlaces'],
@@ -76,5 +79,5 @@ function usePlaceSearch(query: string, origin: Position): PlaceSearchState & { r
     placeSearch.search(query, origin);
     return placeSearch.cancel;
   }, [placeSearch, query, origin]);
-  return { ...useStore(placeSearch.store), retry: () => placeSearch.search(query, origin) };
+  return { ...useStore(placeSearch.store), retrySearch: () => placeSearch.search(query, origin) };
 }

@@ -22,15 +22,19 @@ export function createContactActions(
   return {
     async refreshLists() {
       await queue.flushCommands();
-      const before = store.getState();
+      const previousState = store.getState();
       const [contacts, invitations] = await Promise.all([
         shareApi.fetchContacts(api),
         shareApi.fetchInvitations(api),
       ]);
-      const after = store.getState();
+      const currentState = store.getState();
       // The response would undo a change that the user made while it was in flight.
-      if (after.contacts !== before.contacts || after.invitations !== before.invitations) return;
-      const viewerIds = after.viewerIds.filter((viewerId) =>
+      if (
+        currentState.contacts !== previousState.contacts ||
+        currentState.invitations !== previousState.invitations
+      )
+        return;
+      const viewerIds = currentState.viewerIds.filter((viewerId) =>
         contacts.some(({ id }) => id === viewerId),
       );
       store.setState({ contacts, invitations, viewerIds });

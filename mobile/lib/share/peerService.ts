@@ -31,7 +31,7 @@ export async function loadPeerService(
   const { adapters, connectivity, keyValueStorage, session, addCleanup } = context;
   const storedState = await readJsonItem(keyValueStorage, STORAGE_KEY, peerListSchema);
   const store = createStore(() => storedState ?? { peers: [] });
-  let socket: { token: string; close: Unsubscribe } | null = null;
+  let socket: { token: string; closeSocket: Unsubscribe } | null = null;
 
   function listFollowedUserIds(): string[] {
     const invitations = profile.store.getState().isPro ? share.store.getState().invitations : [];
@@ -65,14 +65,14 @@ export async function loadPeerService(
       listFollowedUserIds().length > 0;
     const token = isNeeded ? session.store.getState().token : null;
     if (token === socket?.token) return;
-    socket?.close();
+    socket?.closeSocket();
     const listeners = { onPeers: setPeers, onPlanLapsed: profile.refreshProfile };
     socket =
-      token === null ? null : { token, close: maintainPeerSocket(context, token, listeners) };
+      token === null ? null : { token, closeSocket: maintainPeerSocket(context, token, listeners) };
   }
 
   addCleanup(() => Promise.allSettled([keyValueStorage.removeItem(STORAGE_KEY)]));
-  addCleanup(() => socket?.close());
+  addCleanup(() => socket?.closeSocket());
   addCleanup(startInterval(adapters.clock, applyAccountState, millisecondsInMinute));
   for (const source of [
     adapters.appActivity,

@@ -31,7 +31,7 @@ export function maintainPeerSocket(
   let isStopped = false;
   let cancelCurrentStep: Unsubscribe;
 
-  function connect(): void {
+  function attemptConnection(): void {
     cancelCurrentStep = openPeerSocket(context, token, handlePeers, () => void handleFailure());
   }
 
@@ -51,10 +51,10 @@ export function maintainPeerSocket(
     if (isStopped) return;
     failureCount += 1;
     const delayMs = calculateRetryDelayMs(failureCount, MAX_RECONNECT_DELAY_MS);
-    cancelCurrentStep = context.adapters.clock.startTimer(connect, delayMs);
+    cancelCurrentStep = context.adapters.clock.startTimer(attemptConnection, delayMs);
   }
 
-  connect();
+  attemptConnection();
   return () => {
     isStopped = true;
     cancelCurrentStep();

@@ -7,7 +7,7 @@ import type { Unsubscribe } from '@/lib/services/store';
 import type { CommandQueue } from './commandQueue';
 import type { EndReason, LocalSession } from './shareStore';
 
-/** The system's first fix can be a cached one from a spot that the user never meant to share. */
+/** The system's first fix can be a cached one from before the user started sharing. */
 const MAX_FIX_AGE_AT_START_MS = 20_000;
 const END_REASONS_BY_ERROR_CODE: Partial<Record<string, EndReason>> = {
   pro_required: 'planLapsed',
@@ -94,7 +94,7 @@ export function startPositionPublisher(
   }
 
   const cleanups = [
-    backgroundLocation.acquire('sharing', {
+    backgroundLocation.acquireUpdates('sharing', {
       intervalMs: POSITION_INTERVALS_MS.foreground,
       onFixes: (fixes) => handleFix(fixes.at(-1)),
     }),

@@ -6,7 +6,7 @@ const FIX_INTERVAL_MS = 5000;
 const BATTERY_SAVER_FIX_INTERVAL_MS = 30_000;
 
 export interface FixSubscriptionDependencies {
-  backgroundLocation: Pick<BackgroundLocationService, 'acquire'>;
+  backgroundLocation: Pick<BackgroundLocationService, 'acquireUpdates'>;
   preferences: { store: ReadonlyStore<{ isBatterySaverOn: boolean }> };
   addCleanup(cleanup: () => void): void;
 }
@@ -16,27 +16,27 @@ export function createFixSubscription(
   { backgroundLocation, preferences, addCleanup }: FixSubscriptionDependencies,
   onFixes: FixListener,
 ): { setIsActive(isActive: boolean): void } {
-  let release: Unsubscribe | null = null;
+  let releaseUpdates: Unsubscribe | null = null;
 
-  function subscribe(): void {
+  function subscribeToFixes(): void {
     const { isBatterySaverOn } = preferences.store.getState();
     const intervalMs = isBatterySaverOn ? BATTERY_SAVER_FIX_INTERVAL_MS : FIX_INTERVAL_MS;
-    release ??= backgroundLocation.acquire('tracking', { intervalMs, onFixes });
+    releaseUpdates ??= backgroundLocation.acquireUpdates('tracking', { intervalMs, onFixes });
   }
 
-  function unsubscribe(): void {
-    release?.();
-    release = null;
+  function unsubscribeFromFixes(): void {
+    releaseUpdates?.();
+    releaseUpdates = null;
   }
 
-  addCleanup(unsubscribe);
+  addCleanup(unsubscribeFromFixes);
   addCleanup(
     preferences.store.subscribe((current, previous) => {
-      if (!release || current.isBatterySaverOn === previous.isBatterySaverOn) return;
-      unsubscribe();
-      subscribe();
+      if (!releaseUpdates || current.isBatterySaverOn === previous.isBatterySaverOn) return;
+      unsubscribeFromFixes();
+      subscribeToFixes();
     }),
   );
 
-  return { setIsActive: (isActive) => (isActive ? subscribe() : unsubscribe()) };
+  return { setIsActive: (isActive) => (isActive ? subscribeToFixes() : unsubscribeFromFixes()) };
 }

@@ -83,7 +83,7 @@ export function createRecorderService(dependencies: RecorderDependencies): Recor
     }
     if (!state.recording) return;
     const { recording, points } = recordFixes(state.recording, fixes, clock.getNowMs());
-    // Nothing is written while the user sits still.
+    // Nothing is written while the user is stationary.
     if (points.length > 0 || state.hasWriteFailed) commitRecording(recording, points);
     else updateState({ recording });
   }
