@@ -70,10 +70,11 @@ describe('recording in the background', () => {
     expect(phone.device.sqlite.executedSql).toEqual([]);
   });
 
-  it('stores a fix with the same statements after 100,000 points as after 100', async () => {
+  it('stores a fix with the same statements after 100,100 points as after 100', async () => {
+    // Neither count is a multiple of 250, at which a fix also writes the track summary.
     const expectedStatements = await listStatementsOfNextFix(100);
 
-    const statements = await listStatementsOfNextFix(100_000);
+    const statements = await listStatementsOfNextFix(100_100);
 
     expect(expectedStatements).not.toEqual([]);
     expect(statements).toEqual(expectedStatements);
