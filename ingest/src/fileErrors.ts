@@ -5,7 +5,7 @@ export function createFileError(filePath: string, cause: unknown): Error {
 }
 
 /** Runs `action`, and starts the message of any error with `filePath`. */
-export async function nameFileInErrors<Result>(
+export async function runWithFilePathInErrors<Result>(
   filePath: string,
   action: () => Promise<Result> | Result,
 ): Promise<Result> {

@@ -3,7 +3,7 @@ import { existsSync, statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { glob } from 'tinyglobby';
-import { nameFileInErrors } from '../fileErrors';
+import { runWithFilePathInErrors } from '../fileErrors';
 import { type ManifestSource, parseManifest } from './manifest';
 import { findSidecarFiles } from './vector/sidecarFiles';
 
@@ -63,7 +63,9 @@ async function loadManifestSources(manifestPath: string): Promise<Source[]> {
 export async function loadSources(manifestPaths: string[]): Promise<Source[]> {
   const sourcesByHash = new Map<string, Source>();
   for (const manifestPath of manifestPaths) {
-    const sources = await nameFileInErrors(manifestPath, () => loadManifestSources(manifestPath));
+    const sources = await runWithFilePathInErrors(manifestPath, () =>
+      loadManifestSources(manifestPath),
+    );
     for (const source of sources) sourcesByHash.set(source.hash, source);
   }
   return [...sourcesByHash.values()];

@@ -3,7 +3,7 @@ import { isGeoNamesFile, readGeoNamesPlaces } from './geoNames';
 import { readGnisFeatures } from './gnis';
 import { getGnisKind } from './kinds';
 
-/** Streams the places of a GNIS or GeoNames file, which it tells apart by content. */
+/** Streams the places of a GNIS or GeoNames file, detecting the format from the content. */
 export async function* readGazetteer(filePath: string): AsyncGenerator<Place> {
   const readPlaces = (await isGeoNamesFile(filePath)) ? readGeoNamesPlaces : readGnisPlaces;
   yield* readPlaces(filePath);

@@ -22,8 +22,8 @@ export function parseIndexFile(text: string): MessageRange[] {
   return records.flatMap(({ offset, name, time }, index) => {
     const parameter = GRIB_PARAMETERS.find(({ indexName }) => indexName === name);
     if (!parameter || !INSTANTANEOUS_TIME_PATTERN.test(time)) return [];
-    const next = records[index + 1];
-    return { parameter, firstByte: offset, lastByte: next && next.offset - 1 };
+    const nextRecord = records[index + 1];
+    return { parameter, firstByte: offset, lastByte: nextRecord && nextRecord.offset - 1 };
   });
 }
 

@@ -1,6 +1,5 @@
-import type { BoundingBox } from '@sidehill/core/geodesy';
+import { type BoundingBox, mergeBounds } from '@sidehill/core/geodesy';
 import type { TilesetName, VectorLayerName, VectorLayerProperties } from '@sidehill/core/tiles';
-import { mergeBounds } from '../bounds';
 import { combineHashes } from '../sources';
 
 type FieldType = 'String' | 'Number' | 'Boolean';

@@ -1,4 +1,4 @@
-/** What worker threads run. Modules load on first use, because each thread pays for its own. */
+/** The worker thread tasks. Modules load on first use, because each thread loads its own copy. */
 import type { BoundingBox } from '@sidehill/core/geodesy';
 import type { TerrainTask } from '../elevation/terrain';
 import { type PyramidTask, renderPyramidTile } from '../raster/renderPyramidTile';

@@ -3,7 +3,7 @@ import { copyFile, rename } from 'node:fs/promises';
 import path from 'node:path';
 import type { TilesetName } from '@sidehill/core/tiles';
 import Database from 'libsql';
-import { nameFileInErrors } from '../../fileErrors';
+import { runWithFilePathInErrors } from '../../fileErrors';
 import { openTileStore, type TileStore } from './tileStore';
 
 /**
@@ -56,7 +56,7 @@ export function openWorkspace(outputDirectory: string): Workspace {
     path.resolve(outputDirectory, `${name}.mbtiles`);
   const getDraftPath = (name: TilesetName): string => path.join(buildDirectory, `${name}.mbtiles`);
   const readPublishedHash: Workspace['readPublishedHash'] = (name) =>
-    nameFileInErrors(getPublishedPath(name), () => readInputHash(getPublishedPath(name)));
+    runWithFilePathInErrors(getPublishedPath(name), () => readInputHash(getPublishedPath(name)));
 
   return {
     elevationCachePath: path.join(buildDirectory, 'elevation.mbtiles'),

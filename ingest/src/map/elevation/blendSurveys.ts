@@ -3,16 +3,16 @@ import { BLEND_WIDTH_PX } from '../raster/rasterFile';
 /** Returns each pixel's Manhattan distance to the nearest one with no data, up to BLEND_WIDTH_PX. */
 function measureEdgeDistances(elevationsM: Float32Array, size: number): Float32Array {
   const distances = elevationsM.map((value) => (Number.isNaN(value) ? 0 : BLEND_WIDTH_PX));
-  const propagate = (index: number, neighborIndex: number): void => {
+  const propagateDistance = (index: number, neighborIndex: number): void => {
     distances[index] = Math.min(distances[index]!, distances[neighborIndex]! + 1);
   };
   for (let index = 0; index < distances.length; index++) {
-    if (index % size > 0) propagate(index, index - 1);
-    if (index >= size) propagate(index, index - size);
+    if (index % size > 0) propagateDistance(index, index - 1);
+    if (index >= size) propagateDistance(index, index - size);
   }
   for (let index = distances.length - 1; index >= 0; index--) {
-    if (index % size < size - 1) propagate(index, index + 1);
-    if (index + size < distances.length) propagate(index, index + size);
+    if (index % size < size - 1) propagateDistance(index, index + 1);
+    if (index + size < distances.length) propagateDistance(index, index + size);
   }
   return distances;
 }

@@ -29,7 +29,7 @@ export interface GeometryIndex {
 export function createGeometryIndex(filePath: string): GeometryIndex {
   const database = new Database(filePath);
   database.exec(SCHEMA);
-  // Rows travel as JSON arrays, because one call per row would take most of the time.
+  // Rows are batched as JSON arrays, because one call per row would take most of the time.
   const insertNodes = database.prepare(
     'INSERT OR REPLACE INTO nodes SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
   );

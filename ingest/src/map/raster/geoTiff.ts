@@ -55,15 +55,15 @@ export async function openGeoTiff(filePath: string): Promise<GeoTiffFile> {
   const tiff = await fromFile(filePath).catch((error: Error) => {
     throw new Error(`not a readable TIFF file (${error.message})`, { cause: error });
   });
-  const close = async (): Promise<void> => {
+  const closeFile = async (): Promise<void> => {
     await tiff.close();
   };
   try {
     const image = await tiff.getImage();
     await assertNotTruncated(filePath, image);
-    return { image, mask: await findMask(tiff), close };
+    return { image, mask: await findMask(tiff), close: closeFile };
   } catch (error) {
-    await close();
+    await closeFile();
     throw error;
   }
 }

@@ -1,4 +1,4 @@
-import { nameFileInErrors } from '../../fileErrors';
+import { runWithFilePathInErrors } from '../../fileErrors';
 import type { PixelWindow } from './blocks';
 import type { RasterFile } from './rasterFile';
 
@@ -51,7 +51,7 @@ export async function readMosaicWindows<Image>(
     const left = window.left - Math.round(columns);
     const top = window.top - Math.round(rows);
     images.push(
-      await nameFileInErrors(file.path, () => readWindow(file, { ...window, left, top })),
+      await runWithFilePathInErrors(file.path, () => readWindow(file, { ...window, left, top })),
     );
   }
   return images;

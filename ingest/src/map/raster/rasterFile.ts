@@ -2,14 +2,15 @@ import {
   type BoundingBox,
   calculateDistanceM,
   calculatePathBounds,
+  doBoundsOverlap,
   type LonLat,
   toPosition,
 } from '@sidehill/core/geodesy';
 import type { GeoTIFFImage } from 'geotiff';
-import { intersectsBounds } from '../bounds';
-import { convertGeoKeysToCrs, createProjection } from '../crs';
-import { nameFileInErrors } from '../../fileErrors';
+import { createProjection } from '../crs';
+import { runWithFilePathInErrors } from '../../fileErrors';
 import type { RasterSource } from '../sources';
+import { type Georeference, readGeoreference } from './georeference';
 import { openGeoTiff } from './geoTiff';
 import { groupIntoMosaics } from './mosaic';
 import { calculateZoomForResolution, getGridBounds, padGrid, type PixelGrid } from './pixelGrid';
@@ -19,20 +20,9 @@ export const KERNEL_RADIUS_PX = 2;
 /** A file affects the map this far beyond its edge, in map pixels, through blending. */
 export const BLEND_WIDTH_PX = 16;
 
-const PIXEL_IS_POINT = 2;
 const OUTLINE_SEGMENT_COUNT = 16;
 /** Losing up to 10% of a file's resolution is better than storing four times the tiles. */
 const ZOOM_TOLERANCE = 0.15;
-
-interface Georeference {
-  crs: string;
-  /** The outer corner of the first pixel, in the units of `crs`. */
-  originX: number;
-  originY: number;
-  pixelWidth: number;
-  /** Negative when the first row is the northernmost. */
-  pixelHeight: number;
-}
 
 interface Footprint {
   bounds: BoundingBox;
@@ -42,48 +32,6 @@ interface Footprint {
 }
 
 export type RasterFile = RasterSource & Georeference & Footprint;
-
-function readGeoTransform({ fileDirectory }: GeoTIFFImage): Omit<Georeference, 'crs'> | undefined {
-  const matrix = fileDirectory.getValue('ModelTransformation');
-  if (matrix) {
-    if (matrix[1] || matrix[4]) throw new Error('the image is rotated; resample it with gdalwarp');
-    return {
-      originX: matrix[3]!,
-      originY: matrix[7]!,
-      pixelWidth: matrix[0]!,
-      pixelHeight: matrix[5]!,
-    };
-  }
-  const [pixelWidth, scaleY] = fileDirectory.getValue('ModelPixelScale') ?? [];
-  const [column = 0, row = 0, , x, y] = fileDirectory.getValue('ModelTiepoint') ?? [];
-  if (!pixelWidth || !scaleY || x === undefined || y === undefined) return undefined;
-  return {
-    originX: x - column * pixelWidth,
-    originY: y + row * scaleY,
-    pixelWidth,
-    pixelHeight: -scaleY,
-  };
-}
-
-function readGeoreference(image: GeoTIFFImage): Georeference {
-  const transform = readGeoTransform(image);
-  if (!transform) {
-    throw new Error(
-      'the file is not georeferenced: it has no origin or pixel size; if it has a world file (.tfw), embed that with gdal_translate -a_srs',
-    );
-  }
-  const geoKeys = image.getGeoKeys();
-  if (!geoKeys?.ProjectedCSTypeGeoKey && !geoKeys?.GeographicTypeGeoKey) {
-    throw new Error('the file is not georeferenced: it has no coordinate system');
-  }
-  const originOffsetPx = geoKeys.GTRasterTypeGeoKey === PIXEL_IS_POINT ? 0.5 : 0;
-  return {
-    ...transform,
-    crs: convertGeoKeysToCrs(geoKeys),
-    originX: transform.originX - originOffsetPx * transform.pixelWidth,
-    originY: transform.originY - originOffsetPx * transform.pixelHeight,
-  };
-}
 
 function measureFootprint(image: GeoTIFFImage, georeference: Georeference): Footprint {
   const { crs, originX, originY, pixelWidth, pixelHeight } = georeference;
@@ -147,7 +95,7 @@ async function inspectRasterFile(source: RasterSource): Promise<RasterFile> {
 export async function inspectRasterFiles(sources: RasterSource[]): Promise<RasterFile[]> {
   const files: RasterFile[] = [];
   for (const source of sources) {
-    files.push(await nameFileInErrors(source.path, () => inspectRasterFile(source)));
+    files.push(await runWithFilePathInErrors(source.path, () => inspectRasterFile(source)));
   }
   files.sort((first, second) => first.resolutionM - second.resolutionM);
   // With each mosaic's files together, two mosaics overlap in the same order in every tile.
@@ -157,5 +105,5 @@ export async function inspectRasterFiles(sources: RasterSource[]): Promise<Raste
 /** Returns those of `files` that can affect a pixel of `grid`. */
 export function selectFilesForGrid(files: RasterFile[], grid: PixelGrid): RasterFile[] {
   const bounds = getGridBounds(padGrid(grid, BLEND_WIDTH_PX));
-  return files.filter((file) => intersectsBounds(file.bounds, bounds));
+  return files.filter((file) => doBoundsOverlap(file.bounds, bounds));
 }

@@ -1,9 +1,8 @@
-import type { BoundingBox, LonLat } from '@sidehill/core/geodesy';
+import { type BoundingBox, type LonLat, mergeBounds } from '@sidehill/core/geodesy';
 import { type TileCoordinates, TILESET_MAX_ZOOMS } from '@sidehill/core/tiles';
 import { bbox } from '@turf/bbox';
 import { coordAll } from '@turf/meta';
 import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
-import { mergeBounds } from '../bounds';
 import { getChildTiles } from '../raster/pixelGrid';
 import type { VectorSource } from '../sources';
 import { readMapFeatures } from '../vector/readMapFeatures';
