@@ -9,11 +9,13 @@ import type { Page } from 'playwright-core';
 import { afterAll } from 'vitest';
 import { createPageFactory } from './pages';
 
-/** Playwright's assertions, which retry until the page agrees. */
+/** Playwright's assertions, which retry until they pass or time out. */
 export const expect = playwrightExpect.configure({ timeout: 60_000 });
 
 /** Centred on the fixtures' default position. One pixel is 3.374 m. */
 export const DEFAULT_PATH = '/#map=14/45/-110';
+/** 100 pixels east of -110° at zoom 14: 100 × 360° / (512 × 2^14). */
+export const LON_AT_100_PX = -109.99571;
 
 interface OpenAppOptions extends DesktopPageOptions {
   account?: TestAccountOptions;

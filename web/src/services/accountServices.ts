@@ -69,7 +69,7 @@ export function createAccountServices(
   const profile = createProfileService({ api, billing, clock, session }, { token, user });
   const stopRefreshTriggers = startRefreshTriggers(clock, sync, profile);
 
-  async function close(): Promise<void> {
+  async function closeServices(): Promise<void> {
     stopRefreshTriggers();
     await sync.stop();
     recordCache.close();
@@ -83,7 +83,7 @@ export function createAccountServices(
   }
 
   async function deleteLocalData(): Promise<void> {
-    await close();
+    await closeServices();
     await database.delete();
   }
 
@@ -100,11 +100,11 @@ export function createAccountServices(
     placeSearch: createPlaceSearch({ api, clock }),
     weather: createWeatherService({ api, clock, storage: createWeatherStorage(database) }),
     workspace: createWorkspaceService(),
-    close,
+    close: closeServices,
     async signOut() {
       if (await isFullySynced()) await deleteLocalData();
-      else await close();
-      // The browser forgets the token even if the server cannot be told to revoke it.
+      else await closeServices();
+      // The token is removed locally even if the request to revoke it fails.
       session.endSession();
       await Promise.allSettled([signOut(api)]);
     },

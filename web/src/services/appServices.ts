@@ -9,7 +9,7 @@ import { type AccountServices, createAccountServices } from './accountServices';
 import { createPreferencesStore, type Preferences } from './preferences';
 import { createSessionService, type SessionService } from './session';
 
-/** What an entry point chooses. */
+/** The dependencies that an entry point supplies. */
 export interface AppAdapters {
   clock: Clock;
   createBilling: (api: ApiClient) => Billing;

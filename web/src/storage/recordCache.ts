@@ -20,7 +20,7 @@ export interface RecordCacheState {
   trackGeometries: ReadonlyMap<string, TrackGeometry>;
 }
 
-/** The copy in memory of what the list and the map show. All tabs of an account stay in step. */
+/** The in-memory records that the list and the map show, synchronized across tabs. */
 export interface RecordCache {
   store: StoreApi<RecordCacheState>;
   publishRows(rows: LocalRecord[]): void;

@@ -1,14 +1,14 @@
+import { doBoundsOverlap } from '@sidehill/core/geodesy';
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../services/context';
 import { usePreferences } from '../../services/hooks';
 import { Button } from '../../ui/Button';
-import { doBoundsOverlap } from '../records/bounds';
 import { FLIGHT_DURATION_MS } from './camera';
 import { useMapInstance } from './hooks';
 import { useMapInfo } from './useMapInfo';
 import { useViewBounds } from './useViewBounds';
 
-/** Explains a blank base map, and leads back to what the server has. */
+/** Explains a blank base map, and offers to move to the server's coverage. */
 export function CoverageNotice(): ReactNode {
   const { preferences } = useAppServices();
   const { styleName } = usePreferences();

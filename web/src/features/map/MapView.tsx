@@ -59,7 +59,7 @@ export function MapView({ children }: { children: ReactNode }): ReactNode {
       attributionControl={false}
       onLoad={({ target }) => setIsTilted(target.getPitch() > 0)}
       onPitch={({ target }) => setIsTilted(target.getPitch() > 0)}
-      // An error with a target concerns one resource, such as a tile, and the map carries on.
+      // An error with a target concerns one resource, such as a tile, and is not fatal.
       onError={({ target, error }) => (target ? console.error(error) : setHasStartFailed(true))}
     >
       <Plus className="keyboard-crosshair" />

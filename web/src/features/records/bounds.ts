@@ -28,10 +28,3 @@ export function calculateCombinedBounds(
     ]);
   return corners.length > 0 ? calculatePathBounds(corners) : null;
 }
-
-export function doBoundsOverlap(
-  [west, south, east, north]: BoundingBox,
-  [otherWest, otherSouth, otherEast, otherNorth]: BoundingBox,
-): boolean {
-  return west <= otherEast && east >= otherWest && south <= otherNorth && north >= otherSouth;
-}

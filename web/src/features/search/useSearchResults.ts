@@ -26,7 +26,7 @@ export type SearchResult = {
   { savedRecord: SavedRecord } | { savedRecord?: undefined; position: Position; placeName?: string }
 );
 
-/** Returns the position that `query` spells out, or else the matching records and then places. */
+/** Returns `query` parsed as coordinates, or else the matching records and then places. */
 export function useSearchResults(query: SearchQuery): SearchResult[] {
   const { coordFormat } = useUser();
   const recordResults = useRecordResults(query);

@@ -1,4 +1,4 @@
-import { toLonLat, toPosition } from '@sidehill/core/geodesy';
+import { doBoundsOverlap, toLonLat, toPosition } from '@sidehill/core/geodesy';
 import { addUndoStep, type Drawing, moveHandle } from '@sidehill/core/measure';
 import { Marker } from '@vis.gl/react-maplibre';
 import { Move, Plus } from 'lucide-react';
@@ -6,7 +6,6 @@ import { Fragment, type ReactNode } from 'react';
 import { DragHandle } from '../map/DragHandle';
 import { useMapInstance } from '../map/hooks';
 import { useViewBounds } from '../map/useViewBounds';
-import { doBoundsOverlap } from '../records/bounds';
 import {
   calculateDrawingCenter,
   calculatePathCenter,

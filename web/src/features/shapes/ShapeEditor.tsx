@@ -27,7 +27,7 @@ import { useShortcut } from '../shell/useShortcut';
 import { DrawingOverlay } from './DrawingOverlay';
 import { ShapeStats } from './ShapeStats';
 
-/** A quick distance check closes without a question. */
+/** A short unsaved measurement closes without confirmation. */
 const MAX_DISPOSABLE_HANDLE_COUNT = 2;
 
 const START_HINTS: Record<Shape['type'], string> = {

@@ -1,7 +1,7 @@
-import type { BoundingBox } from '@sidehill/core/geodesy';
+import { type BoundingBox, doBoundsOverlap } from '@sidehill/core/geodesy';
 import { MARKER_ICON_LABELS, type RecordType } from '@sidehill/core/records';
 import type { RecordCacheState, SavedRecord } from '../../storage/recordCache';
-import { calculateRecordBounds, doBoundsOverlap } from '../records/bounds';
+import { calculateRecordBounds } from '../records/bounds';
 
 export interface RecordFilter {
   /** Each word must occur in the name, the notes, the icon's label or the colour. */

@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Notice } from '../../ui/Notice';
 
-/** Stands in for the result of a terrain query that is loading or has failed. */
+/** The placeholder for a terrain query that is loading or has failed. */
 export function TerrainStatus({ query }: { query: UseQueryResult }): ReactNode {
   if (!query.error) return <p className="text-secondary-text">Reading the terrain…</p>;
   return (
