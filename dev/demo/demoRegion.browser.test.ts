@@ -17,10 +17,10 @@ beforeAll(async () => {
 
 afterAll(() => Promise.all([browser?.close(), server?.stop()]));
 
-function renderRegion(options) {
+function renderRegion(options, camera = { center: [-110, 45], zoom: 13 }) {
   return renderMap(browser, {
     style: buildMapStyle({ apiUrl: server.url, ...options }),
-    camera: { center: [-110, 45], zoom: 13 },
+    camera,
     size: { width: 580, height: 580 },
   });
 }
@@ -37,7 +37,6 @@ describe('the demo region in the topo style', () => {
 
   it.each([
     'contour',
-    'contour-label',
     'landcover',
     'building',
     'water',
@@ -54,6 +53,16 @@ describe('the demo region in the topo style', () => {
   ])('draws the %s layer', (layerId) => {
     expect(new Set(map.features.map((feature) => feature.layerId))).toContain(layerId);
   });
+});
+
+// At zoom 13, the names of this quarter-scale region leave no room for contour labels.
+it('labels index contours at zoom 14.5', async () => {
+  const { features } = await renderRegion(
+    { styleName: 'topo' },
+    { center: [-110, 45.008], zoom: 14.5 },
+  );
+
+  expect(features.map(({ layerId }) => layerId)).toContain('contour-label');
 });
 
 describe("the demo region's imagery", () => {

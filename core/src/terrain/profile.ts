@@ -21,13 +21,11 @@ export async function loadGroundProfile(
   path: Position[],
   maxStepCount: number,
 ): Promise<ElevationSample[]> {
-  const legs = path
-    .slice(1)
-    .map((end, index) => ({
-      start: path[index]!,
-      end,
-      lengthM: calculateDistanceM(path[index]!, end),
-    }));
+  const legs = path.slice(1).map((end, index) => ({
+    start: path[index]!,
+    end,
+    lengthM: calculateDistanceM(path[index]!, end),
+  }));
   const lengthM = legs.reduce((sum, leg) => sum + leg.lengthM, 0);
   const stepCount = Math.max(1, Math.min(maxStepCount, Math.ceil(lengthM / MIN_SPACING_M)));
   const layer = lengthM <= MAX_FINE_LENGTH_M ? 'fineElevation' : 'coarseElevation';

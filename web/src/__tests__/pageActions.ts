@@ -48,13 +48,11 @@ export async function addMarker(page: Page, name: string): Promise<void> {
 
 export async function chooseImportFile(page: Page, text: string): Promise<void> {
   await clickButton(page, 'Import');
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'season.gpx',
-      mimeType: 'application/gpx+xml',
-      buffer: Buffer.from(text),
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: 'season.gpx',
+    mimeType: 'application/gpx+xml',
+    buffer: Buffer.from(text),
+  });
 }
 
 export async function clickMap(page: Page, ...offsets: MapOffset[]): Promise<void> {
