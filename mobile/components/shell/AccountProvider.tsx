@@ -3,8 +3,12 @@ import { type ReactNode, useState } from 'react';
 import type { AccountServices } from '@/lib/services/accountServices';
 import { AccountServicesContext } from '@/lib/services/hooks';
 
-// A failure shows at once with a retry button, and whatever must outlive a screen is in a service.
-const QUERY_DEFAULTS = { retry: false, gcTime: 0, networkMode: 'always' } as const;
+const DEFAULT_OPTIONS = {
+  // A failure shows at once with a retry button, and whatever must outlive a screen is in a service.
+  queries: { retry: false, gcTime: 0, networkMode: 'always' },
+  // With a finite gcTime, a pending mutation whose screen has closed restarts its timer forever.
+  mutations: { gcTime: Infinity, networkMode: 'always' },
+} as const;
 
 interface AccountProviderProps {
   account: AccountServices;
@@ -12,10 +16,7 @@ interface AccountProviderProps {
 }
 
 export function AccountProvider({ account, children }: AccountProviderProps): ReactNode {
-  const [queryClient] = useState(
-    () =>
-      new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS, mutations: QUERY_DEFAULTS } }),
-  );
+  const [queryClient] = useState(() => new QueryClient({ defaultOptions: DEFAULT_OPTIONS }));
   return (
     <AccountServicesContext value={account}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
