@@ -18,9 +18,13 @@ export type Router = OpenAPIHono<AppEnv>;
 export function createRouter(): Router {
   return new OpenAPIHono<AppEnv>({
     defaultHook(result) {
-      if (!result.success) throw new HttpError(400, 'invalid_request', formatIssues(result.error));
+      if (!result.success) throw createValidationError(result.error);
     },
   });
+}
+
+export function createValidationError(error: ZodError): HttpError {
+  return new HttpError(400, 'invalid_request', formatIssues(error));
 }
 
 /** Returns one line that names the first invalid fields and the reason for each. */

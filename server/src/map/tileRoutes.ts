@@ -5,7 +5,7 @@ import type { Context } from 'hono';
 import Negotiator from 'negotiator';
 import { z } from 'zod';
 import { ERROR_RESPONSE } from '../http/openApi';
-import { createRouter, type Router } from '../http/router';
+import { createRouter, createValidationError, type Router } from '../http/router';
 import type { TileFormat, Tileset } from './tileset';
 import type { TilesetCatalog } from './tilesetCatalog';
 
@@ -53,8 +53,11 @@ const tileRoute = createRoute({
 export function createTileRoutes(catalog: TilesetCatalog): Router {
   const router = createRouter();
 
-  router.openapi(tileRoute, (context) => {
-    const parameters = context.req.valid('param');
+  // The handler validates, which spares the busiest route the middleware that router.openapi adds.
+  router.openAPIRegistry.registerPath(tileRoute);
+  router.get(tileRoute.getRoutingPath(), (context) => {
+    const { data: parameters, error } = tileRoute.request.params.safeParse(context.req.param());
+    if (error) throw createValidationError(error);
     const tilesetName = parameters.style === 'hybrid' ? 'topo' : parameters.style;
     const tileset = catalog.findTileset(tilesetName);
     const tile = tileset?.readTile(parameters);

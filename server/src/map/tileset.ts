@@ -2,11 +2,11 @@ import { pathToFileURL } from 'node:url';
 import type { BoundingBox } from '@sidehill/core/geodesy';
 import { flipTileRow, type TileCoordinates, type TileRange } from '@sidehill/core/tiles';
 import SqliteDatabase from 'libsql';
-import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { boundingBoxParameterSchema, createNumberParameterSchema } from '../http/querySchemas';
 
-const MAX_CACHE_BYTE_COUNT = 32_000_000;
+/** SQLite maps at most 2 GB of a file, and reads the rest with system calls. */
+const MAPPED_BYTE_COUNT = 2 ** 31;
 const IN_RANGE = 'zoom_level = ? and tile_column between ? and ? and tile_row between ? and ?';
 
 const metadataSchema = z.object({
@@ -26,7 +26,7 @@ export interface Tileset {
   bounds: BoundingBox;
   maxZoom: number;
   attribution?: string;
-  /** Returns the stored bytes, gzipped for a vector tile. They are cached, so do not modify them. */
+  /** Returns the stored bytes, gzipped for a vector tile. */
   readTile(tile: TileCoordinates): Buffer<ArrayBuffer> | undefined;
   hasTiles(range: TileRange): boolean;
   /** Returns the total size of the stored tiles in `range`. */
@@ -47,6 +47,7 @@ export function openTileset(filePath: string, version: string): Tileset {
 }
 
 function createTileset(database: SqliteDatabase.Database, version: string): Tileset {
+  database.exec(`pragma mmap_size = ${MAPPED_BYTE_COUNT}`);
   const metadataRows = database.prepare('select name, value from metadata').raw().all();
   const { maxzoom, ...metadata } = metadataSchema.parse(
     Object.fromEntries(metadataRows as [string, string][]),
@@ -61,17 +62,8 @@ function createTileset(database: SqliteDatabase.Database, version: string): Tile
     .prepare(`select total(length(tile_data)) from tiles where ${IN_RANGE}`)
     .raw();
 
-  const recentTiles = new LRUCache<string, Buffer<ArrayBuffer>>({
-    maxSize: MAX_CACHE_BYTE_COUNT,
-    sizeCalculation: (tile, key) => tile.length + key.length,
-  });
-
   function readTile({ z, x, y }: TileCoordinates): Buffer<ArrayBuffer> | undefined {
-    const key = `${z}/${x}/${y}`;
-    const recentTile = recentTiles.get(key);
-    if (recentTile) return recentTile;
     const row = tileStatement.get([z, x, flipTileRow(z, y)]) as [Buffer<ArrayBuffer>] | undefined;
-    if (row) recentTiles.set(key, row[0]);
     return row?.[0];
   }
 
