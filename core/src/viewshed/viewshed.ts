@@ -34,6 +34,8 @@ interface Quadrant {
   sightHeightsM: Float64Array;
   /** By column, the share of that sight line that has passed over cells with no data. */
   unknownShares: Float64Array;
+  /** `1 / index`, which saves two divisions a cell. */
+  reciprocals: Float64Array;
 }
 
 /** Resolves with null if there is no elevation data at `observer`. */
@@ -62,6 +64,7 @@ export function calculateViewshed(grid: ElevationGrid, eyeHeightM: number): View
 
   const cells = new Uint8Array(elevationsM.length);
   const sideCount = getSideCellCount(grid);
+  const reciprocals = Float64Array.from({ length: sideCount }, (_, index) => 1 / index);
   for (const rowStride of [sideCount, -sideCount]) {
     for (const columnStride of [1, -1]) {
       const sightHeightsM = new Float64Array(grid.radiusCellCount + 1);
@@ -73,6 +76,7 @@ export function calculateViewshed(grid: ElevationGrid, eyeHeightM: number): View
         columnStride,
         sightHeightsM,
         unknownShares,
+        reciprocals,
       };
       for (let row = 0; row <= grid.radiusCellCount; row++) sweepRow(quadrant, row, cells);
     }
@@ -82,7 +86,8 @@ export function calculateViewshed(grid: ElevationGrid, eyeHeightM: number): View
 
 /** Classifies one row of `quadrant` into `cells`. `row` and `column` count from the observer. */
 function sweepRow(quadrant: Quadrant, row: number, cells: Uint8Array): void {
-  const { eyeElevationM, rowStride, columnStride, sightHeightsM, unknownShares } = quadrant;
+  const { eyeElevationM, rowStride, columnStride, sightHeightsM, unknownShares, reciprocals } =
+    quadrant;
   const { cellSizeM, elevationsM, radiusCellCount } = quadrant.grid;
   const dropPerCell2M = CURVATURE_DROP_PER_M2 * cellSizeM * cellSizeM;
   const lastColumn = Math.floor(Math.sqrt(radiusCellCount ** 2 - row ** 2));
@@ -97,9 +102,10 @@ function sweepRow(quadrant: Quadrant, row: number, cells: Uint8Array): void {
     let unknownShare = 0;
     if (ring > 1) {
       const neighbor = column > row ? column - 1 : column;
-      const weight = (column + row - ring) / ring;
+      const weight = (column + row - ring) * reciprocals[ring]!;
       horizonM =
-        (diagonalHeightM * weight + sightHeightsM[neighbor]! * (1 - weight)) * (ring / (ring - 1));
+        (diagonalHeightM * weight + sightHeightsM[neighbor]! * (1 - weight)) *
+        (ring * reciprocals[ring - 1]!);
       unknownShare = diagonalShare * weight + unknownShares[neighbor]! * (1 - weight);
     }
 
