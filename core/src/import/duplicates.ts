@@ -8,6 +8,10 @@ export function excludeExistingRecords(
   hasRecord: (key: RecordKey) => boolean,
 ): ImportResult {
   const warnings = [...result.warnings];
+  // An earlier import may have converted a line to a track.
+  const existingIds = new Set(
+    result.lineTracks.map(({ id }) => id).filter((id) => hasRecord({ type: 'track', id })),
+  );
 
   function keepNewRecords<Item extends { id: string; name: string }>(
     type: RecordType,
@@ -15,7 +19,8 @@ export function excludeExistingRecords(
   ): Item[] {
     const newRecords: Item[] = [];
     for (const record of records) {
-      if (hasRecord({ type, id: record.id })) {
+      if (existingIds.has(record.id) || hasRecord({ type, id: record.id })) {
+        existingIds.add(record.id);
         warnings.push({ kind: 'skipped', subject: record.name, reason: 'You already have it.' });
       } else {
         newRecords.push(record);
@@ -24,11 +29,16 @@ export function excludeExistingRecords(
     return newRecords;
   }
 
-  return {
+  const newRecordLists = {
     markers: keepNewRecords('marker', result.markers),
     tracks: keepNewRecords('track', result.tracks),
     shapes: keepNewRecords('shape', result.shapes),
     favorites: keepNewRecords('favorite', result.favorites),
+  };
+  return {
+    ...newRecordLists,
+    lineTracks: result.lineTracks.filter(({ id }) => !existingIds.has(id)),
+    photos: result.photos.filter(({ markerId }) => !existingIds.has(markerId)),
     warnings,
   };
 }

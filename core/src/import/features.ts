@@ -25,6 +25,8 @@ export interface SourceFeature {
   notes: string;
   style: SourceStyle;
   geometries: SourceGeometry[];
+  /** The `src` of each image in the description and the attributes. */
+  imageUrls: string[];
   /** The text of `sidehill:record`, or ''. */
   embeddedRecordJson: string;
 }

@@ -1,5 +1,6 @@
 import { MAX_SHAPE_VERTEX_COUNT, MAX_TRACK_POINT_COUNT, MIN_SHAPE_VERTEX_COUNTS } from '../records';
 import type { SourceGeometry, SourcePoint } from './features';
+import { LINE_ELEVATION_REASON } from './lineTracks';
 
 function hasValidPosition({ lat, lon }: SourcePoint): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
@@ -9,18 +10,22 @@ function listAllPoints({ points, holes = [] }: SourceGeometry): SourcePoint[] {
   return points.concat(holes.flat());
 }
 
+/** An altitude of 0 is what apps write for a point on the ground. */
+export function hasElevationsOrTimes(points: SourcePoint[]): boolean {
+  return points.some(({ altM, t }) => altM || t);
+}
+
 /** Returns a sentence for each kind of data in `geometry` that its record will not hold. */
 export function listLossReasons(geometry: SourceGeometry): string[] {
   const points = listAllPoints(geometry);
-  const isShape = geometry.type === 'line' || geometry.type === 'polygon';
   const invalidCount = points.filter((point) => !hasValidPosition(point)).length;
   const reasons: string[] = [];
   if (invalidCount > 0) {
     reasons.push(`The coordinates of ${invalidCount} of its points aren't valid.`);
   }
-  // An altitude of 0 is what apps write for a point on the ground.
-  if (isShape && points.some(({ altM, t }) => altM || t)) {
-    reasons.push("Only tracks keep elevations and times, so its own aren't imported.");
+  if (geometry.type === 'line' && hasElevationsOrTimes(points)) reasons.push(LINE_ELEVATION_REASON);
+  if (geometry.type === 'polygon' && hasElevationsOrTimes(points)) {
+    reasons.push("An area has no elevations or times, so its own aren't imported.");
   }
   return reasons;
 }

@@ -90,6 +90,15 @@ describe('a route', () => {
     ]);
   });
 
+  it('lists its labelled points in its notes, except those that are waypoints too', () => {
+    const { shapes } = parseGpx(`${buildWaypoint('<name>Truck</name>')}<rte><desc>Way in</desc>
+      <rtept lat="45" lon="-110"><name>Truck</name></rtept>
+      <rtept lat="46" lon="-110"><name>Creek crossing</name><cmt>Waders</cmt></rtept>
+    </rte>`);
+
+    expect(shapes[0]!.notes).toBe('Way in\nPoint 2: Creek crossing – Waders');
+  });
+
   it('becomes a polygon if onX marks it as an area', () => {
     expect(parseGpx(`<rte><type>Area</type>${points}</rte>`).shapes).toMatchObject([
       {
@@ -138,17 +147,6 @@ describe('a track', () => {
     expect(tracks[0]!.points).toHaveLength(2);
     expect(warnings).toMatchObject([{ kind: 'shortened', subject: 'Stalk' }]);
   });
-});
-
-it.each([
-  ['<time>2025-10-03T12:00:00Z</time>', 'elevations and times'],
-  ['<name>Creek crossing</name>', 'names and notes'],
-])("warns that a route point's %s is left out", (content, expectedText) => {
-  const { warnings } = parseGpx(
-    `<rte><rtept lat="45" lon="-110">${content}</rtept><rtept lat="46" lon="-110"/></rte>`,
-  );
-
-  expect(warnings).toMatchObject([{ reason: expect.stringContaining(expectedText) }]);
 });
 
 it('warns of text that is invalid in the declared encoding', () => {

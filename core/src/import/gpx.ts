@@ -1,6 +1,5 @@
 import type { FormatReader, SourceFeature, SourceGeometry, SourcePoint } from './features';
 import { extractOnxNotes } from './notes';
-import type { ImportWarning } from './result';
 import { parseDecimal, parseMagnitude, parseTimestamp } from './values';
 import {
   findChild,
@@ -10,17 +9,37 @@ import {
   type XmlElement,
 } from './xml';
 
+interface RoutePointLabel {
+  index: number;
+  name: string;
+  notes: string;
+}
+
 /** Reads GPX 1.0 and 1.1. Points are converted as they arrive, so no tree of them is built. */
 export function createGpxReader(): FormatReader {
   const features: SourceFeature[] = [];
-  const routePointNames = new Set<string>();
+  const labelsByRoute = new Map<SourceFeature, RoutePointLabel[]>();
+  let labels: RoutePointLabel[] = [];
   let points: SourcePoint[] = [];
   let segmentIndex = 0;
 
   function addFeature(element: XmlElement, type: SourceGeometry['type']): void {
-    features.push(readFeature(element, { type, points, holes: readHoles(element) }));
+    const feature = readFeature(element, { type, points, holes: readHoles(element) });
+    features.push(feature);
+    labelsByRoute.set(feature, labels);
+    labels = [];
     points = [];
     segmentIndex = 0;
+  }
+
+  function addRoutePoint(element: XmlElement): void {
+    const label = {
+      index: points.length,
+      name: getChildText(element, 'name'),
+      notes: readNotes(element),
+    };
+    if (label.name || label.notes) labels.push(label);
+    points.push(readPoint(element, 0));
   }
 
   return {
@@ -30,8 +49,7 @@ export function createGpxReader(): FormatReader {
           points.push(readPoint(element, segmentIndex));
           return true;
         case 'rtept':
-          points.push(readPoint(element, 0));
-          routePointNames.add(getChildText(element, 'name'));
+          addRoutePoint(element);
           return true;
         case 'trkseg':
           if (points.at(-1)?.segmentIndex === segmentIndex) segmentIndex += 1;
@@ -50,19 +68,28 @@ export function createGpxReader(): FormatReader {
           return false;
       }
     },
-    finishDocument: () => ({ features, warnings: listLostNameWarnings(routePointNames, features) }),
+    finishDocument: () => ({ features: addRoutePointNotes(features, labelsByRoute), warnings: [] }),
   };
 }
 
-/** Garmin and others repeat each named point of a route as a waypoint, which keeps its name. */
-function listLostNameWarnings(
-  routePointNames: Set<string>,
+/**
+ * Adds a line to the notes of each route for each of its labelled points, except those that the file
+ * repeats as a waypoint, as Garmin and others do.
+ */
+function addRoutePointNotes(
   features: SourceFeature[],
-): ImportWarning[] {
-  const featureNames = new Set(features.map(({ name }) => name));
-  if ([...routePointNames].every((name) => name === '' || featureNames.has(name))) return [];
-  const reason = "The names and notes of their points aren't imported.";
-  return [{ kind: 'shortened', subject: 'Routes', reason }];
+  labelsByRoute: Map<SourceFeature, RoutePointLabel[]>,
+): SourceFeature[] {
+  const featureNames = new Set(features.map(({ name }) => name).filter(Boolean));
+  return features.map((feature) => {
+    const lines = (labelsByRoute.get(feature) ?? [])
+      .filter(({ name }) => !featureNames.has(name))
+      .map(
+        ({ index, name, notes }) =>
+          `Point ${index + 1}: ${[name, notes].filter(Boolean).join(' – ')}`,
+      );
+    return { ...feature, notes: [feature.notes, ...lines].join('\n') };
+  });
 }
 
 function readPoint(element: XmlElement, segmentIndex: number): SourcePoint {
@@ -91,6 +118,14 @@ function readHoles(element: XmlElement): SourcePoint[][] {
   return [...ringsByIndex.values()];
 }
 
+function readNotes(element: XmlElement): string {
+  const notes = new Set([
+    extractOnxNotes(getChildText(element, 'desc')),
+    getChildText(element, 'cmt'),
+  ]);
+  return [...notes].join('\n').trim();
+}
+
 function readFeature(element: XmlElement, geometry: SourceGeometry): SourceFeature {
   const extensions = findChild(element, 'extensions');
   const symbol = getChildText(element, 'sym');
@@ -99,19 +134,16 @@ function readFeature(element: XmlElement, geometry: SourceGeometry): SourceFeatu
     getDescendantText(extensions, 'color') || getDescendantText(extensions, 'DisplayColor');
   // Garmin puts a waypoint's colour in its symbol, as in "Flag, Blue".
   const [, symbolColor = ''] = symbol.split(', ');
-  const notes = new Set([
-    extractOnxNotes(getChildText(element, 'desc')),
-    getChildText(element, 'cmt'),
-  ]);
   return {
     name: getChildText(element, 'name'),
-    notes: [...notes].join('\n').trim(),
+    notes: readNotes(element),
     style: {
       icon: getChildText(extensions, 'icon') || symbol,
       pointColor: color || symbolColor,
       lineColor: color,
     },
     geometries: [geometry],
+    imageUrls: [],
     embeddedRecordJson: getChildText(extensions, 'record'),
   };
 }

@@ -139,6 +139,16 @@ describe('notes', () => {
     expect(marker.notes).toBe('Unit 12\ngate code: 4471');
   });
 
+  it("end with the path of the placemark's Folder", () => {
+    const placemark = buildPointPlacemark('<description>Fresh rubs</description>');
+
+    const { markers } = parseKml(
+      `<Folder><name>Elk 2024</name><Folder>${placemark}<name>Stands</name></Folder></Folder>`,
+    );
+
+    expect(markers[0]!.notes).toBe('Fresh rubs\nFolder: Elk 2024 / Stands');
+  });
+
   it('list the attributes of a placemark that has no description', () => {
     const marker = parsePointPlacemark(
       '<ExtendedData><SchemaData><SimpleData name="unit">12</SimpleData></SchemaData></ExtendedData>',
@@ -158,18 +168,8 @@ it("reads onX's notes, icon and colour from ExtendedData", () => {
   expect(marker).toMatchObject({ notes: 'Fresh', color: 'blue', icon: 'rub' });
 });
 
-it('warns that the photos of a placemark are left out', () => {
-  const { warnings } = parseKml(
-    buildPointPlacemark('<name>Wallow</name><description>&lt;img src="a.jpg"&gt;</description>'),
-  );
-
-  expect(warnings).toEqual([
-    { kind: 'shortened', subject: 'Wallow', reason: "Its photos aren't imported." },
-  ]);
-});
-
 it.each([
-  ['1,1,2140 2,2,2150', [{ reason: expect.stringContaining('elevations and times') }]],
+  ['1,1,2140 2,2,2150', [{ reason: expect.stringContaining('no elevations') }]],
   ['1,1,0 2,2,0', []],
 ])('warns of lost elevations only if the line %s has any', (coordinates, expected) => {
   const { warnings } = parseKml(
@@ -177,12 +177,4 @@ it.each([
   );
 
   expect(warnings).toMatchObject(expected);
-});
-
-it('warns once for a Folder whose placemarks are imported without it', () => {
-  const { warnings } = parseKml(
-    `<Folder><name>Elk 2024</name>${buildPointPlacemark().repeat(2)}</Folder>`,
-  );
-
-  expect(warnings).toMatchObject([{ kind: 'shortened', subject: 'Elk 2024' }]);
 });

@@ -1,22 +1,25 @@
 import { MAX_NOTES_LENGTH } from '../records';
 import type { FormatReader, SourceFeature } from './features';
+import { createFolderPathReader } from './kmlFolders';
 import { readGeometries } from './kmlGeometry';
 import { readStyleReference, resolveStyle, type StyleReference } from './kmlStyles';
-import { convertDescriptionToText, extractOnxNotes } from './notes';
+import { convertDescriptionToText, extractOnxNotes, listImageUrls } from './notes';
 import type { ImportWarning } from './result';
 import { findChild, findDescendants, getChildText, getText, type XmlElement } from './xml';
 
 const STYLE_ELEMENT_NAMES = ['Style', 'StyleMap', 'CascadingStyle'];
-const IMAGE_TAG_PATTERN = /<img\s/i;
 
-type Placemark = Omit<SourceFeature, 'style'> & { styleReference: StyleReference };
+interface Placemark extends Omit<SourceFeature, 'style'> {
+  styleReference: StyleReference;
+  parent: XmlElement | null;
+}
 
 /** @param hasOtherDocuments Whether the archive holds documents that a relative link may name. */
 export function createKmlReader(hasOtherDocuments: boolean): FormatReader {
   const placemarks: Placemark[] = [];
   const sharedStyles = new Map<string, StyleReference>();
   const warnings: ImportWarning[] = [];
-  const flattenedFolders = new Set<XmlElement>();
+  const readFolderPath = createFolderPathReader();
 
   function skipElement(element: XmlElement, defaultName: string, reason: string): void {
     warnings.push({
@@ -26,17 +29,14 @@ export function createKmlReader(hasOtherDocuments: boolean): FormatReader {
     });
   }
 
-  function addPlacemark(element: XmlElement): void {
-    const data = readExtendedData(element);
-    const placemark = readPlacemark(element, data);
-    placemarks.push(placemark);
+  function createFeature({ styleReference, parent, ...feature }: Placemark): SourceFeature {
     // The Folder elements of Sidehill's own exports only group records by type.
-    const isForeignRecord = placemark.geometries.length > 0 && placemark.embeddedRecordJson === '';
-    if (isForeignRecord && element.parent?.name === 'Folder') flattenedFolders.add(element.parent);
-    if ([getChildText(element, 'description'), ...data.values()].some(hasImage)) {
-      const subject = placemark.name || 'Unnamed';
-      warnings.push({ kind: 'shortened', subject, reason: "Its photos aren't imported." });
-    }
+    const folderPath = feature.embeddedRecordJson === '' ? readFolderPath(parent) : '';
+    return {
+      ...feature,
+      notes: folderPath ? `${feature.notes}\nFolder: ${folderPath}` : feature.notes,
+      style: resolveStyle(styleReference, sharedStyles),
+    };
   }
 
   return {
@@ -47,7 +47,7 @@ export function createKmlReader(hasOtherDocuments: boolean): FormatReader {
       }
       switch (element.name) {
         case 'Placemark':
-          addPlacemark(element);
+          placemarks.push(readPlacemark(element));
           return true;
         case 'NetworkLink':
           if (hasOtherDocuments && isRelativeLink(element)) return true;
@@ -70,26 +70,13 @@ export function createKmlReader(hasOtherDocuments: boolean): FormatReader {
       }
     },
     // A shared style may come after the placemarks that use it.
-    finishDocument: () => ({
-      features: placemarks.map(({ styleReference, ...feature }) => ({
-        ...feature,
-        style: resolveStyle(styleReference, sharedStyles),
-      })),
-      warnings: [...warnings, ...Array.from(flattenedFolders, createFolderWarning)],
-    }),
-  };
-}
-
-function createFolderWarning(folder: XmlElement): ImportWarning {
-  return {
-    kind: 'shortened',
-    subject: getChildText(folder, 'name') || 'Unnamed folder',
-    reason: 'Sidehill has no folders, so its contents are imported without it.',
+    finishDocument: () => ({ features: placemarks.map(createFeature), warnings }),
   };
 }
 
 /** onX writes its `notes`, `icon` and `color` as ExtendedData, and has no styles. */
-function readPlacemark(element: XmlElement, data: Map<string, string>): Placemark {
+function readPlacemark(element: XmlElement): Placemark {
+  const data = readExtendedData(element);
   const { ownStyle, sharedStyleId } = readStyleReference(element);
   const color = data.get('color') ?? '';
   return {
@@ -103,7 +90,9 @@ function readPlacemark(element: XmlElement, data: Map<string, string>): Placemar
       },
       sharedStyleId,
     },
+    parent: element.parent,
     geometries: readGeometries(element),
+    imageUrls: readImageUrls(element, data),
     embeddedRecordJson: getChildText(findChild(element, 'ExtendedData'), 'record'),
   };
 }
@@ -115,9 +104,18 @@ function readNotes(placemark: XmlElement, data: Map<string, string>): string {
   if (!description && onxNotes !== undefined && data.has('color')) return extractOnxNotes(onxNotes);
   const shownText = description.slice(0, MAX_NOTES_LENGTH);
   const attributeLines = [...data]
-    .filter(([, value]) => !shownText.includes(value) && !hasImage(value))
+    .filter(([, value]) => !shownText.includes(value) && listImageUrls(value).length === 0)
     .map(([key, value]) => `${key}: ${value}`);
   return [description, ...attributeLines].join('\n').trim();
+}
+
+function readImageUrls(placemark: XmlElement, data: Map<string, string>): string[] {
+  const description = findChild(placemark, 'description');
+  return [
+    // Unescaped HTML arrives as elements.
+    ...findDescendants(description, 'img').flatMap(({ attributes }) => attributes.src ?? []),
+    ...[getText(description), ...data.values()].flatMap(listImageUrls),
+  ];
 }
 
 function readExtendedData(placemark: XmlElement): Map<string, string> {
@@ -136,8 +134,4 @@ function readExtendedData(placemark: XmlElement): Map<string, string> {
 
 function isRelativeLink(networkLink: XmlElement): boolean {
   return findDescendants(networkLink, 'href').every(({ text }) => !text.includes('://'));
-}
-
-function hasImage(html: string): boolean {
-  return IMAGE_TAG_PATTERN.test(html);
 }

@@ -12,6 +12,7 @@ export const HTML_TAG_NAMES = new Set(
 );
 /** Text with other words in angle brackets, such as "<Big Eight>", is not treated as HTML. */
 const HTML_TAG_PATTERN = new RegExp(`</?(${[...HTML_TAG_NAMES].join('|')})[\\s/>]`, 'i');
+const IMAGE_TAG_PATTERN = /<img\s/i;
 const LINE_BREAK_TAG_PATTERN = /^(br|div|h\d|li|p|tr)$/;
 const CELL_TAG_PATTERN = /^t[dh]$/;
 const HIDDEN_TAG_PATTERN = /^(script|style|title)$/;
@@ -60,4 +61,16 @@ export function convertDescriptionToText(description: string): string {
     .map((line) => line.replace(/\s+/g, ' ').trim())
     .filter(Boolean)
     .join('\n');
+}
+
+/** Returns the `src` of each image in `html`. */
+export function listImageUrls(html: string): string[] {
+  if (!IMAGE_TAG_PATTERN.test(html)) return [];
+  const urls: string[] = [];
+  new Parser({
+    onopentag(name, { src }) {
+      if (name === 'img' && src) urls.push(src);
+    },
+  }).end(html);
+  return urls;
 }

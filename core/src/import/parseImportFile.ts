@@ -1,4 +1,4 @@
-import { extractDocuments } from './archive';
+import { extractContents } from './archive';
 import { ImportError } from './errors';
 import type { FormatReader, SourceDocument } from './features';
 import { createGpxReader } from './gpx';
@@ -28,7 +28,7 @@ export function parseImportFile(
   checkImportFileSize(bytes.length);
   if (bytes.length === 0) throw new ImportError('This file is empty.');
 
-  const documents = extractDocuments(bytes);
+  const { documents, imagesByPath } = extractContents(bytes);
   const totalByteCount = documents.reduce((sum, document) => sum + document.length, 0);
   let readByteCount = 0;
 
@@ -39,6 +39,7 @@ export function parseImportFile(
 
   const result = buildImportResult(
     documents.map((document) => readDocument(document, documents.length > 1, reportProgress)),
+    imagesByPath,
   );
   checkHasRecords(result);
   return result;
@@ -68,8 +69,8 @@ function createReader(rootName: string, hasOtherDocuments: boolean): FormatReade
   throw new ImportError(UNKNOWN_FORMAT_MESSAGE);
 }
 
-function checkHasRecords({ warnings, ...recordLists }: ImportResult): void {
-  if (Object.values(recordLists).some((records) => records.length > 0)) return;
+function checkHasRecords({ markers, tracks, shapes, favorites, warnings }: ImportResult): void {
+  if ([markers, tracks, shapes, favorites].some((records) => records.length > 0)) return;
   const explanations = warnings
     .slice(0, MAX_QUOTED_WARNING_COUNT)
     .map(({ subject, reason }) => `${subject}: ${reason}`);

@@ -51,7 +51,7 @@ function createMarker(
   };
 }
 
-function createTrack(
+export function createTrack(
   fields: CommonFields,
   points: SourcePoint[],
   style: SourceStyle,

@@ -18,6 +18,12 @@ export type ImportedRecord =
   | { type: 'track'; record: ImportedTrack }
   | { type: 'favorite'; record: ImportedFavorite };
 
+/** An image of a KMZ archive. The caller stores it and sets the marker's `photoId`. */
+export interface ImportedPhoto {
+  markerId: string;
+  bytes: Uint8Array;
+}
+
 /** Something in the file that is not imported whole. Both texts are written for the user. */
 export interface ImportWarning {
   kind: 'skipped' | 'shortened';
@@ -31,5 +37,8 @@ export interface ImportResult {
   shapes: ImportedShape[];
   /** Only Sidehill's own exports hold favourites. */
   favorites: ImportedFavorite[];
+  /** Each line of `shapes` that has elevations or times, as a track with the same id. */
+  lineTracks: ImportedTrack[];
+  photos: ImportedPhoto[];
   warnings: ImportWarning[];
 }

@@ -1,8 +1,14 @@
 import { createContentId } from '../exchange';
 import type { SourceDocument, SourceFeature, SourceGeometry } from './features';
-import { cleanGeometry, findSkipReason, listLossReasons } from './geometryRules';
-import { createRecord } from './recordFields';
-import type { ImportedRecord, ImportResult, ImportWarning } from './result';
+import {
+  cleanGeometry,
+  findSkipReason,
+  hasElevationsOrTimes,
+  listLossReasons,
+} from './geometryRules';
+import { type IllustratedRecord, selectPhotos } from './photos';
+import { createRecord, createTrack } from './recordFields';
+import type { ImportedRecord, ImportedTrack, ImportResult, ImportWarning } from './result';
 import { restoreSidehillFields } from './sidehillFields';
 import { fitText } from './textRules';
 
@@ -15,10 +21,15 @@ const DEFAULT_NAMES = {
 const NO_GEOMETRY: SourceGeometry = { type: 'point', points: [] };
 
 /** Turns each geometry of each feature into a record or a warning. */
-export function buildImportResult(documents: SourceDocument[]): ImportResult {
+export function buildImportResult(
+  documents: SourceDocument[],
+  imagesByPath: Map<string, Uint8Array>,
+): ImportResult {
   const warnings: ImportWarning[] = documents.flatMap((document) => document.warnings);
   const recordsById = new Map<string, ImportedRecord>();
   const occurrenceCounts = new Map<string, number>();
+  const lineTracks: ImportedTrack[] = [];
+  const illustratedRecords: IllustratedRecord[] = [];
 
   function addGeometry(feature: SourceFeature, sourceGeometry: SourceGeometry): void {
     const geometry = cleanGeometry(sourceGeometry);
@@ -46,16 +57,33 @@ export function buildImportResult(documents: SourceDocument[]): ImportResult {
     // A copy made in another app carries the embedded id of its original.
     const imported = recordsById.has(restored.record.id) ? standard : restored;
     recordsById.set(imported.record.id, imported);
+
+    if (geometry.type === 'line' && hasElevationsOrTimes(sourceGeometry.points)) {
+      const fields = { id: imported.record.id, name, notes };
+      lineTracks.push(createTrack(fields, geometry.points, feature.style));
+    }
+    const { imageUrls, geometries } = feature;
+    if (imageUrls.length > 0 && sourceGeometry === geometries[0]) {
+      illustratedRecords.push({ imported, imageUrls });
+    }
   }
 
   for (const feature of documents.flatMap((document) => document.features)) {
     const geometries = feature.geometries.length > 0 ? feature.geometries : [NO_GEOMETRY];
     for (const geometry of geometries) addGeometry(feature, geometry);
   }
-  return { ...groupRecords([...recordsById.values()]), warnings };
+  const { photos, warnings: photoWarnings } = selectPhotos(illustratedRecords, imagesByPath);
+  return {
+    ...groupRecords([...recordsById.values()]),
+    lineTracks,
+    photos,
+    warnings: [...warnings, ...photoWarnings],
+  };
 }
 
-function groupRecords(records: ImportedRecord[]): Omit<ImportResult, 'warnings'> {
+function groupRecords(
+  records: ImportedRecord[],
+): Pick<ImportResult, 'markers' | 'tracks' | 'shapes' | 'favorites'> {
   return {
     markers: records.flatMap(({ type, record }) => (type === 'marker' ? [record] : [])),
     tracks: records.flatMap(({ type, record }) => (type === 'track' ? [record] : [])),

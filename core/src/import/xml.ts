@@ -51,7 +51,7 @@ export function parseXml(bytes: Uint8Array, handler: XmlHandler): boolean {
     const { name, parent, text } = element;
     // Hand-edited and script-written files put unescaped HTML in their descriptions.
     if (parent && HTML_TAG_NAMES.has(name)) parent.text += getTagSeparator(name) + text;
-    else if (!handler.consumeElement(element)) parent?.children.push(element);
+    if (!handler.consumeElement(element)) parent?.children.push(element);
   }
 
   const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'UTF-8' }));

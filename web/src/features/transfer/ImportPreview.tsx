@@ -1,4 +1,8 @@
-import { excludeExistingRecords, type ImportResult } from '@sidehill/core/import';
+import {
+  convertLinesToTracks,
+  excludeExistingRecords,
+  type ImportResult,
+} from '@sidehill/core/import';
 import { formatKey } from '@sidehill/core/sync';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
@@ -9,11 +13,12 @@ import { SAVE_FAILURE_MESSAGE } from '../../services/undoHistory';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Notice } from '../../ui/Notice';
+import { Switch } from '../../ui/Switch';
 import { useSavedRecords } from '../records/hooks';
 import { formatItemCount } from '../records/labels';
 import { RecordCounts } from '../records/RecordCounts';
 import { useShowRecords } from '../records/useShowRecords';
-import { buildImportEdits } from './importEdits';
+import { buildImportEdits, storeImportAttachments } from './importEdits';
 import { ImportDetails } from './ImportDetails';
 
 interface ImportPreviewProps {
@@ -33,16 +38,22 @@ export function ImportPreview({ fileName, parsed }: ImportPreviewProps): ReactNo
   const [initialSyncedAtMs] = useState(lastSyncedAtMs);
   const isUpToDate = lastSyncedAtMs !== initialSyncedAtMs;
 
-  const result = useMemo(
+  const [areLinesConverted, setAreLinesConverted] = useState(false);
+  const newItems = useMemo(
     () => excludeExistingRecords(parsed, (key) => savedRecords.has(formatKey(key))),
     [parsed, savedRecords],
+  );
+  const result = useMemo(
+    () => (areLinesConverted ? convertLinesToTracks(newItems) : newItems),
+    [newItems, areLinesConverted],
   );
   const edits = useMemo(() => buildImportEdits(result, sync.getNowMs()), [result, sync]);
 
   const save = useMutation({
     async mutationFn() {
-      for (const { id, points } of result.tracks) await attachments.writeTrackPoints(id, points);
-      await saveRecords(edits);
+      // Attachments are stored first, so that no saved record refers to a missing one.
+      const storedResult = await storeImportAttachments(result, attachments);
+      await saveRecords(buildImportEdits(storedResult, sync.getNowMs()));
       workspace.closeDialog();
       toast(`Imported ${formatItemCount(edits.length)}`);
       showRecords(
@@ -81,6 +92,13 @@ export function ImportPreview({ fileName, parsed }: ImportPreviewProps): ReactNo
       )}
       {save.isError && <Notice tone="error">{SAVE_FAILURE_MESSAGE}</Notice>}
       <RecordCounts items={edits} />
+      {newItems.lineTracks.length > 0 && (
+        <Switch
+          label="Import lines with elevations or times as tracks"
+          isOn={areLinesConverted}
+          onChange={setAreLinesConverted}
+        />
+      )}
       <ImportDetails edits={edits} warnings={result.warnings} />
     </Dialog>
   );

@@ -1,5 +1,7 @@
 import type { ImportResult } from '@sidehill/core/import';
 import type { RecordType } from '@sidehill/core/records';
+import type { AttachmentStorage } from '@sidehill/core/sync';
+import { v4 as createId } from 'uuid';
 import type { RecordEdit } from '../../services/records';
 
 /** Returns the edits that create the records of `result`. An untimed track starts at `nowMs`. */
@@ -20,4 +22,19 @@ export function buildImportEdits(
 
 function buildEdit(type: RecordType, fields: RecordEdit['fields'] & { id: string }): RecordEdit {
   return { type, id: fields.id, fields };
+}
+
+/** Stores the track points and photos of `result`, and returns it with each photo's new id set. */
+export async function storeImportAttachments(
+  result: ImportResult,
+  attachments: AttachmentStorage,
+): Promise<ImportResult> {
+  for (const { id, points } of result.tracks) await attachments.writeTrackPoints(id, points);
+  const markersById = new Map(result.markers.map((marker) => [marker.id, marker]));
+  for (const { markerId, bytes } of result.photos) {
+    const photoId = createId();
+    await attachments.writePhoto(photoId, bytes.slice().buffer);
+    markersById.set(markerId, { ...markersById.get(markerId)!, photoId });
+  }
+  return { ...result, markers: [...markersById.values()] };
 }

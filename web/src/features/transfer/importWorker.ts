@@ -1,13 +1,15 @@
 import '../../configureZod';
 import { checkImportFileSize, type ImportResult, parseImportFile } from '@sidehill/core/import';
 import { expose } from 'comlink';
+import { encodeImportedPhotos } from './encodeImportedPhotos';
 
 async function parseFile(
   file: File,
   onProgress: (fraction: number) => void,
 ): Promise<ImportResult> {
   checkImportFileSize(file.size);
-  return parseImportFile(new Uint8Array(await file.arrayBuffer()), onProgress);
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  return encodeImportedPhotos(parseImportFile(bytes, onProgress));
 }
 
 export type ParseFile = typeof parseFile;
