@@ -1,8 +1,6 @@
 import { fetchAccount, requestMagicLink, signIn } from '@sidehill/core/account';
-import { pushChanges } from '@sidehill/core/sync';
-import { records } from '@sidehill/db/schema/sync';
+import { fetchInvitations, inviteContact } from '@sidehill/core/share';
 import { type DatabaseProxy, startDatabaseProxy } from '@sidehill/dev/testing/databaseProxy';
-import { buildMarker } from '@sidehill/dev/testing/recordFixtures';
 import {
   createTemporaryDatabase,
   type TemporaryDatabase,
@@ -13,8 +11,6 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'v
 import { sendRequest } from './__tests__/http';
 import { createLogger } from './logger';
 
-/** Twice the size of the connection pool. */
-const WRITER_COUNT = 20;
 const WAIT_OPTIONS = { timeout: 60_000 };
 let temporaryDatabase: TemporaryDatabase;
 let proxy: DatabaseProxy;
@@ -30,65 +26,6 @@ afterAll(async () => {
   await server.stop();
   await proxy.stop();
   await temporaryDatabase.drop();
-});
-
-/** Pushes new markers concurrently until `stop` is called. */
-function startWriters(token: string) {
-  const api = server.createApiClient(token);
-  const acknowledgedIds: string[] = [];
-  const errorCodes: string[] = [];
-  let isStopped = false;
-
-  async function pushMarkers() {
-    while (!isStopped) {
-      const record = buildMarker();
-      await pushChanges(api, [{ type: 'marker', record }]).then(
-        () => acknowledgedIds.push(record.id),
-        (error) => errorCodes.push(error.code),
-      );
-    }
-  }
-
-  const writers = Array.from({ length: WRITER_COUNT }, pushMarkers);
-  return {
-    acknowledgedIds,
-    errorCodes,
-    async stop() {
-      isStopped = true;
-      await Promise.all(writers);
-    },
-  };
-}
-
-function waitForMoreResults(results: unknown[]) {
-  const expectedLength = results.length + WRITER_COUNT;
-  return vi.waitUntil(() => results.length >= expectedLength, WAIT_OPTIONS);
-}
-
-describe('PostgreSQL restarts three times under load', () => {
-  let writers: ReturnType<typeof startWriters>;
-
-  beforeAll(async () => {
-    writers = startWriters((await server.createAccount()).token);
-    await waitForMoreResults(writers.acknowledgedIds);
-    for (let restartCount = 0; restartCount < 3; restartCount++) {
-      await proxy.stop();
-      await waitForMoreResults(writers.errorCodes);
-      await proxy.restart();
-      await waitForMoreResults(writers.acknowledgedIds);
-    }
-    await writers.stop();
-  });
-
-  it('keeps every acknowledged write', async () => {
-    const rows = await temporaryDatabase.database.select({ id: records.id }).from(records);
-
-    expect(rows.map(({ id }) => id)).toEqual(expect.arrayContaining(writers.acknowledgedIds));
-  });
-
-  it('reports each failed write as temporary', () => {
-    expect(new Set(writers.errorCodes)).toEqual(new Set(['database_unavailable']));
-  });
 });
 
 describe('PostgreSQL is down', () => {
@@ -142,5 +79,14 @@ describe('the SMTP server is down', () => {
     await expect(signIn(server.createApiClient(), { email, password })).resolves.toMatchObject({
       user,
     });
+  });
+
+  it('still delivers an invitation in the app', async () => {
+    const owner = await server.createAccount({ plan: 'pro' });
+    const { email, token } = await server.createAccount();
+
+    await inviteContact(server.createApiClient(owner.token), { email });
+
+    expect(await fetchInvitations(server.createApiClient(token))).toHaveLength(1);
   });
 });

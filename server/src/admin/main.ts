@@ -1,12 +1,12 @@
 import { toOperatorError } from '@sidehill/db/errors';
 import { Command } from 'commander';
-import { createRotateSyncEpochCommand } from './rotateSyncEpoch';
+import { createCompleteRestoreCommand } from './completeRestore';
 import { createSetPlanCommand } from './setPlan';
 
 const program = new Command('admin')
   .description('Manages the accounts and the database at DATABASE_URL.')
   .addCommand(createSetPlanCommand())
-  .addCommand(createRotateSyncEpochCommand());
+  .addCommand(createCompleteRestoreCommand());
 
 try {
   await program.parseAsync();

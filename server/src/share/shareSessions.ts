@@ -56,6 +56,10 @@ export async function deleteInactiveSessions(database: Queryable, nowMs: number)
   await database.delete(shareSessions).where(not(isSessionActive(database, new Date(nowMs))));
 }
 
+export async function deleteAllShareSessions(database: Queryable): Promise<void> {
+  await database.delete(shareSessions);
+}
+
 function isOwnSession(ownerId: string, sessionId: string): SQL | undefined {
   return and(eq(shareSessions.id, sessionId), eq(shareSessions.ownerId, ownerId));
 }
