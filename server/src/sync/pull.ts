@@ -1,16 +1,18 @@
-import { type Change, type PullResponse, STALE_CURSOR_CODE } from '@sidehill/core/sync';
+import { type PullResponse, STALE_CURSOR_CODE } from '@sidehill/core/sync';
 import type { Database } from '@sidehill/db/connection';
 import { HttpError } from '../http/errors';
 import { formatCursor, parseCursor, readLastSequence, readSyncEpoch } from './cursor';
 import { findMissingAttachments } from './missingAttachments';
-import { readChangesAfter } from './readChangesAfter';
+import { readChangesAfter, type StoredChange } from './readChangesAfter';
+
+export type PullPage = Omit<PullResponse, 'changes' | 'serverTime'> & { changes: StoredChange[] };
 
 /** Returns the page after the cursor `since`, or the first page without one. */
 export async function readPullPage(
   database: Database,
   userId: string,
   since: string | undefined,
-): Promise<Omit<PullResponse, 'serverTime'>> {
+): Promise<PullPage> {
   const [epoch, lastSequence] = await Promise.all([
     readSyncEpoch(database),
     readLastSequence(database, userId),
@@ -25,18 +27,22 @@ export async function readPullPage(
     );
   }
 
-  const rows = await readChangesAfter(database, userId, cursor.sequence);
-  const endSequence = rows.at(-1)?.sequence ?? cursor.sequence;
+  const changes = await readChangesAfter(database, userId, cursor.sequence);
+  const endSequence = changes.at(-1)?.sequence ?? cursor.sequence;
   const hasMore = endSequence < lastSequence;
   return {
-    changes: rows.map((row) => toPulledChange(row, userId)),
+    changes,
     cursor: formatCursor({ epoch, sequence: endSequence }),
     hasMore,
     missingAttachments: hasMore ? [] : await findMissingAttachments(database, userId),
   };
 }
 
-/** Adds `userId` to `record` itself, which is much faster than copying it. */
-function toPulledChange({ type, record }: Change, userId: string): Change {
-  return { type, record: Object.assign(record, { userId }) } as Change;
+/** Returns a `PullResponse` as JSON. The stored records are JSON already and are not parsed. */
+export function serializePullPage({ changes, ...page }: PullPage, serverTime: string): string {
+  const changesJson = changes
+    .map(({ type, recordJson }) => `{"type":"${type}","record":${recordJson}}`)
+    .join(',');
+  const otherFieldsJson = JSON.stringify({ ...page, serverTime }).slice(1, -1);
+  return `{"changes":[${changesJson}],${otherFieldsJson}}`;
 }

@@ -21,6 +21,7 @@ export async function applyPush(
 ): Promise<Omit<PushResponse, 'serverTime'>> {
   const validated = candidates.map((candidate) => validateChange(candidate, nowMs));
   const changes = validated.filter((item) => 'record' in item);
+  for (const { record } of changes) Object.assign(record, { userId });
 
   const storedChanges = await upsertChanges(database, userId, selectNewestVersions(changes));
   const storedByKey = new Map(storedChanges.map((change) => [formatRecordKey(change), change]));

@@ -1,4 +1,4 @@
-import type { Change } from '@sidehill/core/sync';
+import type { RecordType } from '@sidehill/core/records';
 import type { Database } from '@sidehill/db/connection';
 import { records } from '@sidehill/db/schema/sync';
 import { and, eq, gt, lt, min, sql } from 'drizzle-orm';
@@ -7,14 +7,18 @@ const PAGE_SEQUENCE_COUNT = 500;
 /** Small enough for a weak signal. The last record of a page may exceed it. */
 const TARGET_PAGE_BYTES = 250_000;
 
-type SequencedChange = Change & { sequence: number };
+export interface StoredChange {
+  type: RecordType;
+  recordJson: string;
+  sequence: number;
+}
 
 /** Returns the next page of the writes after `sequence`, in commit order. */
-export async function readChangesAfter(
+export function readChangesAfter(
   database: Database,
   userId: string,
   sequence: number,
-): Promise<SequencedChange[]> {
+): Promise<StoredChange[]> {
   const isUnread = and(eq(records.userId, userId), gt(records.sequence, sequence));
   const firstSequence = database
     .select({ sequence: min(records.sequence) })
@@ -33,10 +37,13 @@ export async function readChangesAfter(
     .from(records)
     .where(and(isUnread, lt(records.sequence, sql`${firstSequence} + ${PAGE_SEQUENCE_COUNT}`)))
     .as('candidates');
-  const rows = await database
-    .select({ type: candidates.type, record: candidates.data, sequence: candidates.sequence })
+  return database
+    .select({
+      type: candidates.type,
+      recordJson: sql<string>`${candidates.data}::text`,
+      sequence: candidates.sequence,
+    })
     .from(candidates)
     .where(lt(candidates.precedingBytes, TARGET_PAGE_BYTES))
     .orderBy(candidates.sequence);
-  return rows as SequencedChange[];
 }

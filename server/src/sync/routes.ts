@@ -12,7 +12,7 @@ import type { AppDependencies } from '../dependencies';
 import { limitBody } from '../http/bodyLimit';
 import { describeJsonBody, describeJsonResponse, ERROR_RESPONSE } from '../http/openApi';
 import { createRouter, type Router } from '../http/router';
-import { readPullPage } from './pull';
+import { readPullPage, serializePullPage } from './pull';
 import { applyPush } from './push';
 
 /** `applyPush` validates each change by itself, so that an invalid one blocks no other. */
@@ -43,6 +43,7 @@ const pullRoute = createRoute({
   },
   responses: {
     200: describeJsonResponse('A page of changes', pullResponseSchema),
+    409: { description: 'The cursor predates a restore of the database' },
     default: ERROR_RESPONSE,
   },
 });
@@ -66,7 +67,8 @@ export function createSyncRoutes(dependencies: AppDependencies): Router {
   router.openapi(pullRoute, async (context) => {
     const { since } = context.req.valid('query');
     const page = await readPullPage(database, context.var.user.id, since);
-    return context.json({ ...page, serverTime: getServerTime() }, 200);
+    const body = serializePullPage(page, getServerTime());
+    return context.body(body, 200, { 'Content-Type': 'application/json' });
   });
 
   return router;
