@@ -2,7 +2,7 @@ import { gunzipSync } from 'node:zlib';
 import { createRoute } from '@hono/zod-openapi';
 import { TILESET_NAMES } from '@sidehill/core/tiles';
 import type { Context } from 'hono';
-import Negotiator from 'negotiator';
+import { accepts } from 'hono/accepts';
 import { z } from 'zod';
 import { ERROR_RESPONSE } from '../http/openApi';
 import { createRouter, createValidationError, type Router } from '../http/router';
@@ -52,11 +52,12 @@ const tileRoute = createRoute({
 
 export function createTileRoutes(catalog: TilesetCatalog): Router {
   const router = createRouter();
+  const parametersSchema = z.compile(tileRoute.request.params);
 
   // The handler validates, which spares the busiest route the middleware that router.openapi adds.
   router.openAPIRegistry.registerPath(tileRoute);
   router.get(tileRoute.getRoutingPath(), (context) => {
-    const { data: parameters, error } = tileRoute.request.params.safeParse(context.req.param());
+    const { data: parameters, error } = parametersSchema.safeParse(context.req.param());
     if (error) throw createValidationError(error);
     const tilesetName = parameters.style === 'hybrid' ? 'topo' : parameters.style;
     const tileset = catalog.findTileset(tilesetName);
@@ -72,7 +73,7 @@ export function createTileRoutes(catalog: TilesetCatalog): Router {
 }
 
 function sendTile(
-  { req: request }: Context,
+  context: Context,
   { format, version }: Tileset,
   tile: Buffer<ArrayBuffer>,
 ): Response {
@@ -83,18 +84,15 @@ function sendTile(
     ETag: `W/"${version}"`,
     Vary: 'Accept-Encoding',
   };
-  if (request.header('If-None-Match') === headers.ETag)
+  if (context.req.header('If-None-Match') === headers.ETag)
     return new Response(null, { status: 304, headers });
   if (format !== 'pbf') return new Response(tile, { headers });
-  if (!acceptsGzip(request.header('Accept-Encoding'))) {
-    return new Response(gunzipSync(tile), { headers });
-  }
+  const encoding = accepts(context, {
+    header: 'Accept-Encoding',
+    supports: ['gzip'],
+    default: 'identity',
+  });
+  if (encoding === 'identity') return new Response(gunzipSync(tile), { headers });
   headers['Content-Encoding'] = 'gzip';
   return new Response(tile, { headers });
-}
-
-function acceptsGzip(acceptEncoding: string | undefined): boolean {
-  return (
-    new Negotiator({ headers: { 'accept-encoding': acceptEncoding } }).encoding(['gzip']) === 'gzip'
-  );
 }

@@ -13,20 +13,29 @@ export interface TilesetCatalog {
 
 export function createTilesetCatalog(mapDataDirectory: string): TilesetCatalog {
   const openTilesets = new Map<TilesetName, Tileset>();
+  // The requests of one event loop iteration share one `stat` call.
+  const refreshedNames = new Set<TilesetName>();
 
   function closeTileset(name: TilesetName): void {
     openTilesets.get(name)?.close();
     openTilesets.delete(name);
   }
 
+  function refreshTileset(name: TilesetName): void {
+    const filePath = `${mapDataDirectory}/${name}.mbtiles`;
+    const stats = statSync(filePath, { throwIfNoEntry: false });
+    const version = stats && `${stats.size}-${stats.mtimeMs}`;
+    if (openTilesets.get(name)?.version === version) return;
+    closeTileset(name);
+    if (version) openTilesets.set(name, openTileset(filePath, version));
+  }
+
   return {
     findTileset(name) {
-      const filePath = `${mapDataDirectory}/${name}.mbtiles`;
-      const stats = statSync(filePath, { throwIfNoEntry: false });
-      const version = stats && `${stats.size}-${stats.mtimeMs}`;
-      if (openTilesets.get(name)?.version !== version) {
-        closeTileset(name);
-        if (version) openTilesets.set(name, openTileset(filePath, version));
+      if (!refreshedNames.has(name)) {
+        refreshTileset(name);
+        refreshedNames.add(name);
+        setImmediate(() => refreshedNames.delete(name));
       }
       return openTilesets.get(name);
     },
