@@ -1,5 +1,5 @@
 import UPNG from 'upng-js';
-import { yieldToEventLoop } from '../clock';
+import { runInTimeSlices, yieldToEventLoop } from '../clock';
 import type { Position } from '../geodesy';
 import {
   BUNDLE_LAYERS,
@@ -25,7 +25,6 @@ import {
 
 /** A decoded tile takes 1 MB, and a viewshed reads up to 16. */
 const MAX_CACHED_TILE_COUNT = 20;
-const ROWS_PER_TIME_SLICE = 128;
 
 export type ElevationLayer = 'fineElevation' | 'coarseElevation';
 
@@ -80,11 +79,10 @@ export function createElevationSource(readFile: BundleFileReader): ElevationSour
 
     const sideCount = getSideCellCount(geometry);
     const elevationsM = new Float32Array(sideCount * sideCount);
-    for (let row = 0; row < sideCount; row++) {
+    await runInTimeSlices(sideCount, (row) => {
       const target = elevationsM.subarray(row * sideCount, (row + 1) * sideCount);
       resampleRow(window, { leftPx, yPx: topPx + row * stepPx, stepPx }, target);
-      if ((row + 1) % ROWS_PER_TIME_SLICE === 0) await yieldToEventLoop();
-    }
+    });
     return { ...geometry, elevationsM };
   }
 

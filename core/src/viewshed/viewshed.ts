@@ -1,3 +1,4 @@
+import { runInTimeSlices } from '../clock';
 import type { Position } from '../geodesy';
 import {
   CURVATURE_DROP_PER_M2,
@@ -53,11 +54,14 @@ export async function loadViewshed(
 }
 
 /**
- * Returns what is visible from `eyeHeightM` above the grid's centre, or null if the centre has no
- * data. It uses XDraw (Franklin and Ray, 1994): each cell's horizon is interpolated from its two
+ * Resolves with what is visible from `eyeHeightM` above the grid's centre, or null if the centre has
+ * no data. It uses XDraw (Franklin and Ray, 1994): each cell's horizon is interpolated from its two
  * neighbours toward the observer, so every cell is visited once.
  */
-export function calculateViewshed(grid: ElevationGrid, eyeHeightM: number): Viewshed | null {
+export async function calculateViewshed(
+  grid: ElevationGrid,
+  eyeHeightM: number,
+): Promise<Viewshed | null> {
   const { elevationsM, ...geometry } = grid;
   const eyeElevationM = elevationsM[(elevationsM.length - 1) / 2]! + eyeHeightM;
   if (Number.isNaN(eyeElevationM)) return null;
@@ -78,7 +82,7 @@ export function calculateViewshed(grid: ElevationGrid, eyeHeightM: number): View
         unknownShares,
         reciprocals,
       };
-      for (let row = 0; row <= grid.radiusCellCount; row++) sweepRow(quadrant, row, cells);
+      await runInTimeSlices(grid.radiusCellCount + 1, (row) => sweepRow(quadrant, row, cells));
     }
   }
   return { ...geometry, cells };
