@@ -7,6 +7,8 @@ import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
 const BUILD_ARGUMENTS = [
   '--import',
   'tsx',
+  // As CommonJS, `--eval` defines a relative `__dirname`, on which vite-plugin-pwa fails.
+  '--input-type=module',
   '--eval',
   "import('@sidehill/dev/testing/desktopBuildMain.ts')",
 ];
@@ -17,7 +19,8 @@ export async function buildDesktopApp(): Promise<string> {
   const { stdout } = await promisify(execFile)(process.execPath, BUILD_ARGUMENTS, {
     env: { ...process.env, NODE_ENV: 'production' },
   });
-  return stdout;
+  // The service worker's build logs its progress first.
+  return stdout.split('\n').at(-1)!;
 }
 
 export interface DesktopPageOptions extends BrowserContextOptions {

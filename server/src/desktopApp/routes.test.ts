@@ -12,6 +12,7 @@ beforeAll(async () => {
   await mkdir(path.join(directory, 'dist/assets'), { recursive: true });
   await writeFile(path.join(directory, 'dist/index.html'), '<title>Sidehill</title>');
   await writeFile(path.join(directory, 'dist/assets/app-1a2b.js'), 'export {};');
+  await writeFile(path.join(directory, 'dist/serviceWorker.js'), 'export {};');
   await writeFile(path.join(directory, 'secret.txt'), 'secret');
   server = await startTestServer({ webDirectory: path.join(directory, 'dist') });
 });
@@ -35,6 +36,7 @@ it('restricts the page to its own origin', async () => {
 
 it.each([
   ['/', 'no-cache'],
+  ['/serviceWorker.js', 'no-cache'],
   ['/assets/app-1a2b.js', 'public, max-age=31536000, immutable'],
   ['/assets/missing.js', null],
 ])('serves %s with Cache-Control %s', async (filePath, expected) => {

@@ -10,6 +10,7 @@ const PAGE_PATHS = ['/', '/sign-in'];
 export function createDesktopAppRoutes({ webDirectory }: AppDependencies): Router {
   const router = createRouter();
   if (webDirectory === undefined) return router;
+  const serveFile = serveStatic({ root: webDirectory });
 
   router.on(
     'GET',
@@ -18,8 +19,8 @@ export function createDesktopAppRoutes({ webDirectory }: AppDependencies): Route
     serveStatic({ root: webDirectory, path: 'index.html' }),
   );
   // Vite puts a content hash in each of these file names.
-  router.get('/assets/*', setCacheControl('public, max-age=31536000, immutable'));
-  router.get('*', serveStatic({ root: webDirectory }));
+  router.get('/assets/*', setCacheControl('public, max-age=31536000, immutable'), serveFile);
+  router.get('*', setCacheControl('no-cache'), serveFile);
   return router;
 }
 

@@ -26,7 +26,8 @@ interface OpenAppOptions extends DesktopPageOptions {
 
 /** Starts the real server with the production build, and Chromium, for one test file. */
 export async function startHarness(serverOptions: TestServerOptions = {}) {
-  const server = await startTestServer({ ...serverOptions, webDirectory: await buildDesktopApp() });
+  const webDirectory = await buildDesktopApp();
+  const server = await startTestServer({ ...serverOptions, webDirectory });
   afterAll(server.stop);
   const browser = await launchBrowser();
   afterAll(() => browser.close());
@@ -44,7 +45,7 @@ export async function startHarness(serverOptions: TestServerOptions = {}) {
     const page = await createPage({ ...pageOptions, session: account });
     await page.goto(path);
     await page.getByRole('group', { name: 'Map tools' }).waitFor();
-    await page.getByText('Everything is synced').waitFor();
+    await page.getByText('Everything is synced').waitFor({ state: 'attached' });
     return { page, account };
   }
 
@@ -54,5 +55,5 @@ export async function startHarness(serverOptions: TestServerOptions = {}) {
     return changes.map(({ record }) => record).filter(({ deletedAt }) => deletedAt === null);
   }
 
-  return { server, createPage, openApp, fetchRecords };
+  return { server, browser, webDirectory, createPage, openApp, fetchRecords };
 }

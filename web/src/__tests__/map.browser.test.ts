@@ -36,6 +36,15 @@ describe('the map', () => {
     await expect(getPanel(page, 'This spot')).toContainText('45.00000, -110.00000');
   });
 
+  it("opens on the account's records in a browser that has not synced before", async () => {
+    const marker = buildMarker({ lat: 40, lon: -100 });
+    const { page } = await openApp({ path: '/', changes: [{ type: 'marker', record: marker }] });
+
+    await clickButton(page, 'Zoom in');
+
+    await expect(page).toHaveURL('/#map=15/40/-100');
+  });
+
   it('leads back to the coverage from a view that has no map data', async () => {
     const { page } = await openApp({ path: BLANK_PATH });
 

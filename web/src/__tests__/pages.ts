@@ -17,7 +17,11 @@ export function createPageFactory(browser: Browser, serverUrl: string) {
   let sharedPage: Page | undefined;
 
   async function openMonitoredPage(options?: DesktopPageOptions): Promise<Page> {
-    const page = await createDesktopPage(browser, serverUrl, options);
+    // A service worker would hide requests from `page.route`.
+    const page = await createDesktopPage(browser, serverUrl, {
+      serviceWorkers: 'block',
+      ...options,
+    });
     const context = page.context();
     context.on('weberror', (webError) => problems.push(String(webError.error())));
     context.on('request', (request) => {

@@ -7,6 +7,10 @@ import { useAccount, useAppServices } from './context';
 import type { Preferences } from './preferences';
 import type { WorkspaceState } from './workspace';
 
+export function useIsSignedIn(): boolean {
+  return useStore(useAppServices().session.store, (state) => state.session !== null);
+}
+
 export function useUser(): User {
   return useStore(
     useAccount().profile.store,
@@ -36,6 +40,10 @@ export function useWorkspace<Value>(selector: (state: WorkspaceState) => Value):
 
 export function usePreferences(): Preferences {
   return useStore(useAppServices().preferences);
+}
+
+export function useIsServerUnreachable(): boolean {
+  return useStore(useAccount().sync.status, (state) => state.failure === 'unreachable');
 }
 
 export function useSyncStatus(): SyncStatus {

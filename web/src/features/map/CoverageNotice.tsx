@@ -1,7 +1,7 @@
 import { doBoundsOverlap } from '@sidehill/core/geodesy';
 import type { ReactNode } from 'react';
 import { useAppServices } from '../../services/context';
-import { usePreferences } from '../../services/hooks';
+import { useIsServerUnreachable, usePreferences } from '../../services/hooks';
 import { Button } from '../../ui/Button';
 import { FLIGHT_DURATION_MS } from './camera';
 import { useMapInstance } from './hooks';
@@ -15,7 +15,10 @@ export function CoverageNotice(): ReactNode {
   const map = useMapInstance();
   const viewBounds = useViewBounds();
   const mapInfo = useMapInfo().data;
+  const isServerUnreachable = useIsServerUnreachable();
 
+  if (isServerUnreachable)
+    return <MapNotice message="Offline. The map loads when you reconnect." />;
   if (!mapInfo || !viewBounds) return null;
   const { bounds: coverage, attributions } = mapInfo;
   if (!coverage || !doBoundsOverlap(coverage, viewBounds)) {
@@ -42,9 +45,9 @@ export function CoverageNotice(): ReactNode {
   );
 }
 
-function MapNotice({ message, children }: { message: string; children: ReactNode }): ReactNode {
+function MapNotice({ message, children }: { message: string; children?: ReactNode }): ReactNode {
   return (
-    <div className="surface absolute right-3 bottom-32 flex items-center p-1">
+    <div className="surface absolute right-3 bottom-32 ml-3 flex items-center p-1 @max-2xl:bottom-35">
       <p className="px-3 py-2.5">{message}</p>
       {children}
     </div>

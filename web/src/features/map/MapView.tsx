@@ -1,37 +1,27 @@
-import type { BoundingBox } from '@sidehill/core/geodesy';
 import { Map as MapLibre, ScaleControl } from '@vis.gl/react-maplibre';
 import { Plus } from 'lucide-react';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { type ReactNode, useState } from 'react';
-import { useAccount } from '../../services/context';
 import { useIsPro, useUnits } from '../../services/hooks';
 import { FailureScreen } from '../../ui/FailureScreen';
-import { calculateCombinedBounds } from '../records/bounds';
-import { FIT_OPTIONS } from './camera';
-import { useMapInfo } from './useMapInfo';
+import { LoadingState } from '../../ui/LoadingState';
+import { useInitialView, VIEW_HASH_PARAMETER } from './useInitialView';
 import { TERRAIN_SOURCE_ID, useMapStyle } from './useMapStyle';
+import { useReloadOnReconnect } from './useReloadOnReconnect';
 
-const CONTIGUOUS_US_BOUNDS: BoundingBox = [-125, 24, -66, 50];
 const MAX_ZOOM = 19;
 const MAX_PITCH_DEG = 75;
 const TERRAIN = { source: TERRAIN_SOURCE_ID };
 
-/**
- * The map. It opens on the view in the URL fragment, else on the user's records, else on the
- * server's coverage. Terrain is raised whenever the map is tilted.
- */
+/** The map. Terrain is raised whenever it is tilted. */
 export function MapView({ children }: { children: ReactNode }): ReactNode {
-  const { recordCache } = useAccount();
   const mapStyle = useMapStyle();
-  const mapInfo = useMapInfo();
+  const initialView = useInitialView();
   const isPro = useIsPro();
   const units = useUnits();
   const [isTilted, setIsTilted] = useState(false);
   const [hasStartFailed, setHasStartFailed] = useState(false);
-  const [recordBounds] = useState(() => {
-    const { savedRecords, trackGeometries } = recordCache.store.getState();
-    return calculateCombinedBounds([...savedRecords.values()], trackGeometries);
-  });
+  useReloadOnReconnect();
 
   if (hasStartFailed) {
     return (
@@ -41,16 +31,13 @@ export function MapView({ children }: { children: ReactNode }): ReactNode {
       />
     );
   }
-  if (!recordBounds && !mapInfo.isFetched) return null;
+  if (!initialView) return <LoadingState message="Loading the map…" />;
   return (
     <MapLibre
       workerUrl={workerUrl}
       mapStyle={mapStyle}
-      hash="map"
-      initialViewState={{
-        bounds: recordBounds ?? mapInfo.data?.bounds ?? CONTIGUOUS_US_BOUNDS,
-        fitBoundsOptions: recordBounds ? FIT_OPTIONS : undefined,
-      }}
+      hash={VIEW_HASH_PARAMETER}
+      initialViewState={initialView}
       maxZoom={MAX_ZOOM}
       maxPitch={MAX_PITCH_DEG}
       dragRotate={isPro}

@@ -4,6 +4,7 @@ import { useAccount } from '../../services/context';
 import { useSyncStatus } from '../../services/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { LoadingState } from '../../ui/LoadingState';
 import { favoriteTool } from '../favorites/favoriteTool';
 import { markerTool } from '../markers/markerTool';
 import { measureTool } from '../shapes/measureTool';
@@ -50,7 +51,7 @@ export function NoRecords({ type }: { type: RecordFilter['type'] }): ReactNode {
   const { action, ...content } = EMPTY_STATES[type];
 
   if (lastSyncedAtMs === null && failure === null) {
-    return <p className="m-auto text-secondary-text">Loading your saved items…</p>;
+    return <LoadingState message="Loading your saved items…" />;
   }
   if (lastSyncedAtMs === null) {
     return (
