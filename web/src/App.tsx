@@ -9,6 +9,7 @@ import { SignInScreen } from './features/signIn/SignInScreen';
 import { useMagicLink } from './features/signIn/useMagicLink';
 import type { AppServices } from './services/appServices';
 import { AccountContext, AppServicesContext, useAppServices } from './services/context';
+import { useIsSignedIn } from './services/hooks';
 import { FailureScreen } from './ui/FailureScreen';
 import { LOGO_URL } from './ui/Logo';
 import { useThemeName } from './ui/useThemeName';
@@ -44,15 +45,22 @@ function DocumentTheme(): ReactNode {
 
 function CurrentScreen(): ReactNode {
   const { account } = useStore(useAppServices().accountStore);
+  const isSignedIn = useIsSignedIn();
   const { magicLink, dismissMagicLink } = useMagicLink();
 
   if (magicLink) {
     return <MagicLinkScreen key={magicLink.code} magicLink={magicLink} onDone={dismissMagicLink} />;
   }
-  if (!account) return <SignInScreen />;
   return (
-    <AccountContext key={account.token} value={account}>
-      <Workspace />
-    </AccountContext>
+    <>
+      {!isSignedIn && <SignInScreen />}
+      {account && (
+        <AccountContext key={account.userId} value={account}>
+          <div hidden={!isSignedIn}>
+            <Workspace />
+          </div>
+        </AccountContext>
+      )}
+    </>
   );
 }

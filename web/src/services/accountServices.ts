@@ -9,12 +9,12 @@ import {
   type SyncClient,
 } from '@sidehill/core/sync';
 import { createWeatherService, type WeatherService } from '@sidehill/core/weather';
-import { createWeatherStorage } from '../features/huntWind/weatherStorage';
 import { type AccountDatabase, openAccountDatabase } from '../storage/accountDatabase';
 import { createAttachmentStorage } from '../storage/attachmentStorage';
 import { createRecordCache, type RecordCache } from '../storage/recordCache';
 import { createRecordStorage } from '../storage/recordStorage';
 import { createSyncStateStorage } from '../storage/syncStateStorage';
+import { createWeatherStorage } from '../storage/weatherStorage';
 import { createProfileService, type ProfileService } from './profile';
 import { createRecordSaver, type SaveRecords } from './records';
 import { startRefreshTriggers } from './refreshTriggers';
@@ -22,10 +22,9 @@ import type { SessionService } from './session';
 import { createUndoHistory, type UndoHistory } from './undoHistory';
 import { createWorkspaceService, type WorkspaceService } from './workspace';
 
-/** The services of one session. Their API client never carries another session's token. */
+/** The services of one account. Their API client never carries another account's token. */
 export interface AccountServices {
-  token: string;
-  api: ApiClient;
+  userId: string;
   database: AccountDatabase;
   attachments: AttachmentStorage;
   recordCache: RecordCache;
@@ -36,6 +35,8 @@ export interface AccountServices {
   placeSearch: PlaceSearch;
   weather: WeatherService;
   workspace: WorkspaceService;
+  /** Continues with `token`, which must belong to the same account. */
+  setToken(token: string): void;
   /** Removes the account's data from this browser, unless part of it exists nowhere else. */
   signOut(): Promise<void>;
   deleteAccount(): Promise<void>;
@@ -51,8 +52,9 @@ interface AccountDependencies {
 
 export function createAccountServices(
   { clock, session, createBilling }: AccountDependencies,
-  { token, user }: Session,
+  { token: initialToken, user }: Session,
 ): AccountServices {
+  let token = initialToken;
   const api = createApiClient({
     baseUrl: location.origin,
     getToken: () => token,
@@ -66,7 +68,7 @@ export function createAccountServices(
   const sync = createSyncClient({ api, clock, records, attachments, state });
   const saveRecords = createRecordSaver(records, sync);
   const billing = createBilling(api);
-  const profile = createProfileService({ api, billing, clock, session }, { token, user });
+  const profile = createProfileService({ api, billing, clock, session }, user);
   const stopRefreshTriggers = startRefreshTriggers(clock, sync, profile);
 
   async function closeServices(): Promise<void> {
@@ -88,8 +90,7 @@ export function createAccountServices(
   }
 
   return {
-    token,
-    api,
+    userId: user.id,
     database,
     attachments,
     recordCache,
@@ -101,6 +102,12 @@ export function createAccountServices(
     weather: createWeatherService({ api, clock, storage: createWeatherStorage(database) }),
     workspace: createWorkspaceService(),
     close: closeServices,
+    setToken(newToken) {
+      if (newToken === token) return;
+      token = newToken;
+      void sync.syncNow();
+      void profile.refreshProfile();
+    },
     async signOut() {
       if (await isFullySynced()) await deleteLocalData();
       else await closeServices();

@@ -22,7 +22,10 @@ export interface AppServices {
   queryClient: QueryClient;
   preferences: StoreApi<Preferences>;
   session: SessionService;
-  /** Holds the services of the current session, or null while signed out. */
+  /**
+   * Holds the services of the current account, or null while signed out. They outlive an expired
+   * session, so that an open editor keeps its input until the user has signed in again.
+   */
   accountStore: StoreApi<{ account: AccountServices | null }>;
 }
 
@@ -39,9 +42,13 @@ export function createAppServices({ clock, createBilling }: AppAdapters): AppSer
   });
 
   function switchAccount(): void {
-    const currentSession = session.store.getState().session;
+    const { session: currentSession, expiredEmail } = session.store.getState();
     const { account } = accountStore.getState();
-    if (account?.token === currentSession?.token) return;
+    if (expiredEmail !== null) return;
+    if (account && account.userId === currentSession?.user.id) {
+      account.setToken(currentSession.token);
+      return;
+    }
     void account?.close();
     queryClient.clear();
     accountStore.setState({

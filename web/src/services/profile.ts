@@ -4,7 +4,6 @@ import {
   fetchAccount,
   hasActivePro,
   type PurchaseResult,
-  type Session,
   updateAccount,
   type User,
 } from '@sidehill/core/account';
@@ -32,7 +31,7 @@ interface ProfileDependencies {
 
 export function createProfileService(
   { api, billing, clock, session }: ProfileDependencies,
-  { token, user: initialUser }: Session,
+  initialUser: User,
 ): ProfileService {
   const store = createStore(() => ({
     user: initialUser,
@@ -42,7 +41,7 @@ export function createProfileService(
   function updateUser(changes: Partial<User>): void {
     const user = { ...store.getState().user, ...changes };
     store.setState({ user, isPro: hasActivePro(user, clock.getNowMs()) });
-    session.updateUser(token, changes);
+    session.updateUser(user.id, changes);
   }
 
   return {

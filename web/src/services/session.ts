@@ -16,8 +16,8 @@ export interface SessionService {
   endSession(): void;
   /** Ends the session after a 401. Has no effect unless `token` is the current one. */
   expireSession(token: string): void;
-  /** Has no effect unless `token` is the current one, so a late response changes no other account. */
-  updateUser(token: string, changes: Partial<User>): void;
+  /** Has no effect unless `userId` is signed in, so a late response changes no other account. */
+  updateUser(userId: string, changes: Partial<User>): void;
 }
 
 /** Returns the session, which localStorage keeps across reloads and shares between tabs. */
@@ -44,10 +44,10 @@ export function createSessionService(): SessionService {
       if (session?.token !== token) return;
       store.setState({ session: null, expiredEmail: session.user.email });
     },
-    updateUser(token, changes) {
+    updateUser(userId, changes) {
       const { session } = store.getState();
-      if (session?.token !== token) return;
-      store.setState({ session: { token, user: { ...session.user, ...changes } } });
+      if (session?.user.id !== userId) return;
+      store.setState({ session: { ...session, user: { ...session.user, ...changes } } });
     },
   };
 }

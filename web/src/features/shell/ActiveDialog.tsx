@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAccount } from '../../services/context';
-import { useIsPro, useWorkspace } from '../../services/hooks';
+import { useIsPro, useIsSignedIn, useWorkspace } from '../../services/hooks';
 import { AccountDialog } from '../account/AccountDialog';
 import { DeleteAccountDialog } from '../account/DeleteAccountDialog';
 import { SignOutDialog } from '../account/SignOutDialog';
@@ -15,8 +15,11 @@ export function ActiveDialog(): ReactNode {
   const { workspace } = useAccount();
   const dialog = useWorkspace((state) => state.dialog);
   const isPro = useIsPro();
+  const isSignedIn = useIsSignedIn();
   useShortcut('shift+slash', () => workspace.openDialog({ kind: 'shortcuts' }));
 
+  // A dialog renders outside the hidden workspace, and would cover the sign-in screen.
+  if (!isSignedIn) return null;
   switch (dialog?.kind) {
     case undefined:
       return null;

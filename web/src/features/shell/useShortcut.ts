@@ -1,12 +1,14 @@
 import { useHotkeys } from 'react-hotkeys-hook';
 import { useAccount } from '../../services/context';
+import { useIsSignedIn } from '../../services/hooks';
 
 /**
- * Calls `handler` for `keys`, in the syntax of react-hotkeys-hook. A dialog suspends every
- * shortcut, and a form field every shortcut but Escape.
+ * Calls `handler` for `keys`, in the syntax of react-hotkeys-hook. A dialog or an expired session
+ * suspends every shortcut, and a form field every shortcut but Escape.
  */
 export function useShortcut(keys: string | string[], handler: () => unknown): void {
   const { workspace } = useAccount();
+  const isSignedIn = useIsSignedIn();
 
   useHotkeys(
     keys,
@@ -18,6 +20,6 @@ export function useShortcut(keys: string | string[], handler: () => unknown): vo
       event.preventDefault();
       handler();
     },
-    { enableOnFormTags: true },
+    { enabled: isSignedIn, enableOnFormTags: true },
   );
 }

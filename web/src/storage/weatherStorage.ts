@@ -1,5 +1,5 @@
 import type { StateStorage } from 'zustand/middleware';
-import type { AccountDatabase } from '../../storage/accountDatabase';
+import type { AccountDatabase } from './accountDatabase';
 
 export function createWeatherStorage({ weatherCache }: AccountDatabase): StateStorage {
   return {
