@@ -20,8 +20,8 @@ export function Dialog({ title, description, onClose, actions, children }: Dialo
   return (
     <RadixDialog.Root open onOpenChange={onClose}>
       <RadixDialog.Portal>
-        <RadixDialog.Overlay className="fixed inset-0 z-40 flex items-center justify-center bg-backdrop p-4">
-          <RadixDialog.Content className="surface relative flex max-h-full w-120 flex-col gap-4 rounded-sheet py-6 outline-none">
+        <RadixDialog.Overlay className="fixed inset-0 z-40 flex items-center justify-center bg-backdrop p-2 sm:p-4">
+          <RadixDialog.Content className="surface relative flex max-h-full w-120 min-w-0 flex-col gap-4 rounded-sheet py-6 outline-none">
             <RadixDialog.Close
               aria-label="Close"
               className="absolute top-5 right-4 grid size-9 place-items-center rounded-sm text-secondary-text hover:bg-pressed"

@@ -20,7 +20,7 @@ export function Popover({ label, trigger, side, children }: PopoverProps): React
           alignOffset={-5}
           sideOffset={12}
           collisionPadding={12}
-          className="surface z-30 flex max-h-(--radix-popover-content-available-height) w-80 flex-col gap-4 overflow-y-auto p-4 outline-none"
+          className="surface z-30 flex max-h-(--radix-popover-content-available-height) w-80 max-w-(--radix-popover-content-available-width) flex-col gap-4 overflow-y-auto p-4 outline-none"
         >
           {children}
         </RadixPopover.Content>

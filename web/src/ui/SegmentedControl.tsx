@@ -26,7 +26,7 @@ export function SegmentedControl<Value extends string>({
         <RadioGroup.Item
           key={optionValue}
           value={optionValue}
-          className="h-8 flex-auto rounded-[8px] border border-transparent px-2 text-[13px] font-semibold whitespace-nowrap text-secondary-text outline-offset-0 hover:text-text aria-checked:border-strong-border aria-checked:bg-card aria-checked:text-accent-text night:aria-checked:border-accent"
+          className="h-8 flex-auto rounded-[8px] border border-transparent px-1 sm:px-2 text-[13px] font-semibold whitespace-nowrap text-secondary-text outline-offset-0 hover:text-text aria-checked:border-strong-border aria-checked:bg-card aria-checked:text-accent-text night:aria-checked:border-accent"
         >
           {optionLabel}
         </RadioGroup.Item>

@@ -29,8 +29,8 @@ export function AccountDialog(): ReactNode {
       }
     >
       <PlanSection />
-      <SettingsSection />
       <SyncSection />
+      <SettingsSection />
     </Dialog>
   );
 }

@@ -19,7 +19,7 @@ export function PlanSection(): ReactNode {
 
   return (
     <Section title="Plan">
-      <div className="flex items-center gap-2">
+      <div className="flex flex-wrap items-center gap-2 max-sm:*:first:basis-full">
         <RowText
           title={isPro ? 'Sidehill Pro' : 'Free'}
           subtitle={describeExpiry(user.proExpiresAt, isPro)}

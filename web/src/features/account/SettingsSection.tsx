@@ -18,7 +18,7 @@ export function SettingsSection(): ReactNode {
 
   return (
     <Section title="Settings">
-      <div className="grid grid-cols-[2fr_3fr] items-center gap-2">
+      <div className="grid sm:grid-cols-[2fr_3fr] items-center gap-2">
         <span className="font-semibold">Units</span>
         <SegmentedControl
           label="Units"

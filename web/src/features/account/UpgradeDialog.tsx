@@ -69,7 +69,7 @@ export function UpgradeDialog({ feature, onUpgraded }: UpgradeDialogProps): Reac
     >
       <ul className="flex flex-col gap-3">
         {BENEFITS.map(({ Icon, title, subtitle }) => (
-          <li key={title} className="flex items-center gap-3">
+          <li key={title} className="flex items-center gap-3 **:whitespace-normal">
             <Icon className="size-10 rounded-sm bg-accent-tint p-2.5 text-accent-text" />
             <RowText title={title} subtitle={subtitle} />
           </li>

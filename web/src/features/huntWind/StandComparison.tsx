@@ -47,7 +47,7 @@ function ComparisonCard({ plans, ...gridProps }: StandComparisonProps): ReactNod
   return (
     <section
       aria-label="Compare stands"
-      className="surface absolute right-18 bottom-26 left-90 z-10 flex max-h-[42%] min-w-80 flex-col overflow-hidden opacity-99"
+      className="surface absolute inset-x-3 z-10 flex max-h-[42%] flex-col overflow-hidden opacity-99 @max-2xl:top-3 @2xl:bottom-26 @2xl:left-90 @4xl:right-18"
     >
       <header className="flex flex-wrap items-center gap-x-4 gap-y-1 p-2 text-xs text-secondary-text">
         <SegmentedControl

@@ -8,9 +8,9 @@ import {
 import { Layer, Source } from '@vis.gl/react-maplibre';
 import type { ReactNode } from 'react';
 import { useThemeName } from '../../ui/useThemeName';
+import { LOWEST_RECORD_LAYER_ID } from '../records/SelectionLayers';
 
 const TARGET_ARROW_COUNT = 130;
-const LOWEST_RECORD_LAYER_ID = 'shapes-fill';
 
 export function WindOverlay(input: Omit<WindOverlayInput, 'targetArrowCount'>): ReactNode {
   const layers = createWindOverlayLayers(THEME_COLORS[useThemeName()]);

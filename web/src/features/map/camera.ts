@@ -3,6 +3,9 @@ import type { LngLat, Map as MapLibreMap } from 'maplibre-gl';
 
 /** The width of the map that an open panel covers, from the left edge. */
 const PANEL_INSET_PX = 348;
+/** Below this width, Tailwind's `@2xl`, the panel covers the lower part of the map instead. */
+const MIN_WIDTH_FOR_SIDE_PANEL_PX = 672;
+const SHEET_HEIGHT_FRACTION = 0.5;
 const BOUNDS_PADDING_PX = 56;
 /** The extent of the buttons along the right and bottom edges. */
 const CONTROLS_INSET_PX = 56;
@@ -24,7 +27,8 @@ export function getViewBounds(map: MapLibreMap): BoundingBox {
 /** Returns the centre of the part of the map that a panel leaves visible. */
 export function getUncoveredCenter(map: MapLibreMap): Position {
   const { x, y } = map.project(map.getCenter());
-  return fromLngLat(map.unproject([x + getPanelInsetPx(map) / 2, y]));
+  const [offsetX, offsetY] = getUncoveredCenterOffsetPx(map);
+  return fromLngLat(map.unproject([x + offsetX, y + offsetY]));
 }
 
 /** Centres `position` beside the panel. Keeps the zoom unless it is too low to show detail. */
@@ -32,19 +36,20 @@ export function showPosition(map: MapLibreMap, position: Position): void {
   map.flyTo({
     center: toLonLat(position),
     zoom: map.getZoom() < MIN_DETAIL_ZOOM ? DETAIL_ZOOM : map.getZoom(),
-    offset: [getPanelInsetPx(map) / 2, 0],
+    offset: getUncoveredCenterOffsetPx(map),
     duration: FLIGHT_DURATION_MS,
   });
 }
 
 /** Fits `bounds` beside the panel. */
 export function showBounds(map: MapLibreMap, bounds: BoundingBox): void {
+  const { left, bottom } = getPanelInsetsPx(map);
   map.fitBounds(bounds, {
     padding: {
       top: BOUNDS_PADDING_PX,
       right: BOUNDS_PADDING_PX + CONTROLS_INSET_PX,
-      bottom: BOUNDS_PADDING_PX + CONTROLS_INSET_PX,
-      left: BOUNDS_PADDING_PX + getPanelInsetPx(map),
+      bottom: BOUNDS_PADDING_PX + Math.max(CONTROLS_INSET_PX, bottom),
+      left: BOUNDS_PADDING_PX + left,
     },
     maxZoom: Math.max(DETAIL_ZOOM, map.getZoom()),
     bearing: map.getBearing(),
@@ -52,6 +57,14 @@ export function showBounds(map: MapLibreMap, bounds: BoundingBox): void {
   });
 }
 
-function getPanelInsetPx(map: MapLibreMap): number {
-  return Math.min(PANEL_INSET_PX, map.getContainer().clientWidth / 2);
+function getUncoveredCenterOffsetPx(map: MapLibreMap): [x: number, y: number] {
+  const { left, bottom } = getPanelInsetsPx(map);
+  return [left / 2, -bottom / 2];
+}
+
+function getPanelInsetsPx(map: MapLibreMap): { left: number; bottom: number } {
+  const { clientWidth, clientHeight } = map.getContainer();
+  return clientWidth >= MIN_WIDTH_FOR_SIDE_PANEL_PX
+    ? { left: PANEL_INSET_PX, bottom: 0 }
+    : { left: 0, bottom: clientHeight * SHEET_HEIGHT_FRACTION };
 }

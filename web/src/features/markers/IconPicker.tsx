@@ -27,7 +27,7 @@ export function IconPicker({ value, onChange }: IconPickerProps): ReactNode {
             value={icon}
             aria-label={MARKER_ICON_LABELS[icon]}
             title={MARKER_ICON_LABELS[icon]}
-            className="grid aspect-square place-items-center rounded-xs bg-subdued text-secondary-text outline-offset-1 hover:bg-pressed aria-checked:bg-accent aria-checked:text-on-accent"
+            className="grid h-8.5 place-items-center rounded-xs bg-subdued text-secondary-text outline-offset-1 hover:bg-pressed aria-checked:bg-accent aria-checked:text-on-accent"
           >
             <MarkerGlyph icon={icon} />
           </RadioGroup.Item>

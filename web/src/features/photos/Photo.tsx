@@ -42,7 +42,7 @@ export function Photo({ jpeg }: { jpeg: Blob }): ReactNode {
       <img
         ref={imageRef}
         alt="Marker photo"
-        className="h-44 w-full cursor-zoom-in rounded-sm object-cover"
+        className="h-44 w-full cursor-zoom-in rounded-sm object-cover [&:fullscreen]:cursor-zoom-out [&:fullscreen]:rounded-[0] [&:fullscreen]:object-contain"
       />
     </button>
   );

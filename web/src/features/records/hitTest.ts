@@ -1,4 +1,4 @@
-import { type Position, toLonLat } from '@sidehill/core/geodesy';
+import type { LonLat } from '@sidehill/core/geodesy';
 import { RECORD_TYPES } from '@sidehill/core/records';
 import { formatKey } from '@sidehill/core/sync';
 import type { GeoJSONSource, Map as MapLibreMap, Point } from 'maplibre-gl';
@@ -20,6 +20,7 @@ interface ClusterHit {
   kind: 'cluster';
   sourceId: string;
   clusterId: number;
+  center: LonLat;
 }
 
 /** Returns the topmost record or cluster of markers at `point`. */
@@ -35,23 +36,23 @@ export function findRecordAt(
     { layers: CLICKABLE_LAYER_IDS.filter((id) => map.getLayer(id)) },
   );
   if (!feature) return null;
-  if (feature.properties.cluster) {
+  if (feature.properties.cluster && feature.geometry.type === 'Point') {
     return {
       kind: 'cluster',
       sourceId: feature.source,
       clusterId: Number(feature.properties.cluster_id),
+      center: feature.geometry.coordinates as LonLat,
     };
   }
   const { recordType, id } = recordPropertiesSchema.parse(feature.properties);
   return { kind: 'record', key: formatKey({ type: recordType, id }) };
 }
 
-/** Zooms in on `position` until the cluster splits. */
+/** Zooms in on the cluster until it splits. */
 export async function expandCluster(
   map: MapLibreMap,
-  { sourceId, clusterId }: ClusterHit,
-  position: Position,
+  { sourceId, clusterId, center }: ClusterHit,
 ): Promise<void> {
   const zoom = await map.getSource<GeoJSONSource>(sourceId)?.getClusterExpansionZoom(clusterId);
-  map.easeTo({ center: toLonLat(position), zoom });
+  map.easeTo({ center, zoom });
 }

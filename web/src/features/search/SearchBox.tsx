@@ -58,7 +58,7 @@ export function SearchBox({ leadingButton }: { leadingButton: ReactNode }): Reac
   const isExpanded = isOpen && query.text.trim() !== '';
 
   return (
-    <search className="relative z-10">
+    <search className="relative z-10 @max-2xl:mr-14.5">
       <div className="surface flex h-12.5 items-center gap-2 pr-3 pl-1.5 -outline-offset-1 outline-accent-text has-[input:focus]:outline-2">
         {leadingButton}
         <label {...getLabelProps()} className="border-l border-border pl-3 text-tertiary-text">
@@ -68,17 +68,19 @@ export function SearchBox({ leadingButton }: { leadingButton: ReactNode }): Reac
         <input
           {...getInputProps({ onChange: ({ currentTarget }) => searchFor(currentTarget.value) })}
           aria-expanded={isExpanded}
+          // Downshift names the first row even when there is none.
+          {...(results.length === 0 && { 'aria-activedescendant': undefined })}
           placeholder="Search places or coordinates"
           spellCheck={false}
-          className="h-full min-w-0 flex-1 outline-none placeholder:text-tertiary-text"
+          className="h-full min-w-0 flex-1 text-ellipsis outline-none placeholder:text-tertiary-text"
         />
-        <kbd aria-hidden className="keycap">
+        <kbd aria-hidden className="keycap @max-2xl:hidden">
           /
         </kbd>
       </div>
       <div
         className={clsx(
-          'surface absolute inset-x-0 top-14.5 overflow-hidden',
+          'surface absolute inset-x-0 top-14.5 overflow-hidden @max-2xl:-right-14.5',
           !isExpanded && 'hidden',
         )}
       >

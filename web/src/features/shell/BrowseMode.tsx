@@ -25,7 +25,7 @@ export function BrowseMode(): ReactNode {
     if (!hit) {
       workspace.requestPanel({ kind: 'point', position });
     } else if (hit.kind === 'cluster') {
-      void expandCluster(map, hit, position);
+      void expandCluster(map, hit);
     } else {
       workspace.requestPanel(
         createSelectionPanel(isAdditive ? toggleKey(selectedKeys, hit.key) : [hit.key]),

@@ -24,7 +24,10 @@ export function Panel({ title, subtitle, badge, actions, children }: PanelProps)
   useReturnFocus();
 
   return (
-    <section aria-labelledby={titleId} className="surface flex min-h-0 flex-col">
+    <section
+      aria-labelledby={titleId}
+      className="surface flex min-h-0 flex-col @max-2xl:mt-auto @max-2xl:max-h-[55%]"
+    >
       <header className="flex items-center gap-3 pt-3 pr-2 pb-2 pl-4">
         {badge}
         <div className="min-w-0 flex-1">

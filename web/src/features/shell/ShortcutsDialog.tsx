@@ -44,7 +44,7 @@ export function ShortcutsDialog(): ReactNode {
     >
       {Object.entries(SHORTCUTS).map(([title, actions]) => (
         <Section key={title} title={title}>
-          <dl className="grid grid-cols-2 gap-x-8 gap-y-1.5">
+          <dl className="grid sm:grid-cols-2 gap-x-8 gap-y-1.5">
             {Object.entries(actions).map(([action, keys]) => (
               <div key={action} className="flex items-center justify-between">
                 <dt>{action}</dt>

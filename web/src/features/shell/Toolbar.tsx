@@ -11,11 +11,11 @@ import { useShortcut } from './useShortcut';
 /** Centred on the map, unless that would put it below an open panel. */
 export function Toolbar(): ReactNode {
   return (
-    <div className="pointer-events-none absolute inset-x-3 bottom-9 grid grid-cols-[1fr_auto_1fr] @4xl:grid-cols-[minmax(348px,1fr)_auto_1fr]">
+    <div className="pointer-events-none absolute inset-x-3 bottom-9 grid grid-cols-[1fr_auto_1fr] @max-2xl:peer-has-[section]/panel:invisible @4xl:grid-cols-[minmax(348px,1fr)_auto_1fr]">
       <div
         role="group"
         aria-label="Map tools"
-        className="control-plate pointer-events-auto col-start-2 flex gap-0.5"
+        className="control-plate pointer-events-auto col-start-2 flex @md:gap-0.5"
       >
         {MAP_TOOLS.map((tool) => (
           <ToolButton key={tool.id} tool={tool} />
@@ -43,7 +43,7 @@ function ToolButton({ tool }: { tool: MapTool }): ReactNode {
       shortcut={tool.shortcut}
       tooltipSide="top"
       aria-pressed={isOpen}
-      className="relative h-12.5 w-18 flex-col gap-0.5 text-xs"
+      className="relative h-12.5 w-18 flex-col gap-0.5 text-xs @max-md:w-14 @max-md:text-[11px]"
       onClick={toggleTool}
     >
       <tool.icon className="size-5" />

@@ -34,10 +34,11 @@ export function Workspace(): ReactNode {
     <MapProvider>
       <ImportDropZone>
         <Sidebar />
-        <main className="@container relative min-w-0 flex-1">
+        <main className="@container relative min-w-0 flex-1 max-md:peer-not-[[hidden]]:invisible">
           <MapView>
             <RecordLayers />
-            <div className="pointer-events-none absolute top-3 bottom-26 left-3 z-10 flex w-84 flex-col gap-2 *:pointer-events-auto @4xl:bottom-9">
+            {/* On a narrow map the panel is a sheet that replaces the toolbar. */}
+            <div className="peer/panel pointer-events-none absolute inset-x-3 top-3 bottom-9 z-10 flex flex-col gap-2 *:pointer-events-auto @2xl:bottom-26 @2xl:w-84 @4xl:bottom-9">
               <SearchBox leadingButton={<SidebarToggle />} />
               <ActivePanel />
             </div>

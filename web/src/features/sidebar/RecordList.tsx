@@ -3,7 +3,8 @@ import { type KeyboardEvent, type ReactNode, useEffect, useId, useRef } from 're
 import type { SavedRecord } from '../../storage/recordCache';
 import { useSelectedKeys } from '../records/hooks';
 import { RecordRow } from './RecordRow';
-import { useListSelection } from './useListSelection';
+import { type SelectionMode, useListSelection } from './useListSelection';
+import { useRevealMap } from './useRevealMap';
 
 const ROW_HEIGHT_PX = 54;
 const LIST_PADDING_PX = 6;
@@ -22,6 +23,7 @@ export function RecordList({ rows }: { rows: SavedRecord[] }): ReactNode {
   const listId = useId();
   const selectedKeys = useSelectedKeys();
   const { activeIndex, activateRow, selectRow, selectAll } = useListSelection(rows);
+  const revealMap = useRevealMap();
   // eslint-disable-next-line react-hooks/incompatible-library -- the build does not use React Compiler
   const virtualizer = useVirtualizer({
     count: rows.length,
@@ -39,6 +41,11 @@ export function RecordList({ rows }: { rows: SavedRecord[] }): ReactNode {
     if (activeIndex >= 0) virtualizer.scrollToIndex(activeIndex);
   }, [virtualizer, activeIndex]);
 
+  function chooseRow(index: number, mode: SelectionMode): void {
+    selectRow(index, mode);
+    if (mode === 'replace') revealMap();
+  }
+
   function handleKeyDown(event: KeyboardEvent): void {
     const hasModifier = event.ctrlKey || event.metaKey;
     const rowStep = ROW_STEPS_BY_KEY[event.key];
@@ -47,7 +54,7 @@ export function RecordList({ rows }: { rows: SavedRecord[] }): ReactNode {
       if (hasModifier) activateRow(index);
       else selectRow(index, event.shiftKey ? 'extend' : 'replace');
     } else if (event.key === ' ' || event.key === 'Enter') {
-      selectRow(activeIndex, event.key === ' ' ? 'toggle' : 'replace');
+      chooseRow(activeIndex, event.key === ' ' ? 'toggle' : 'replace');
     } else if (event.key === 'a' && hasModifier) {
       selectAll();
     } else {
@@ -80,7 +87,7 @@ export function RecordList({ rows }: { rows: SavedRecord[] }): ReactNode {
               style={{ top: start, height: ROW_HEIGHT_PX }}
               savedRecord={row}
               isSelected={selectedKeys.has(row.key)}
-              onChoose={(mode) => selectRow(index, mode)}
+              onChoose={(mode) => chooseRow(index, mode)}
             />
           );
         })}
