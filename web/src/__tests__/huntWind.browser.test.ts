@@ -2,8 +2,9 @@ import { prepareDemoRegion } from '@sidehill/dev/demo/prepareDemoRegion';
 import { createFakeClock } from '@sidehill/dev/testing/fakeClock';
 import { buildMarker } from '@sidehill/dev/testing/recordFixtures';
 import { beforeAll, it } from 'vitest';
+import { findAccessibilityViolations } from './axe';
 import { expect, startHarness } from './harness';
-import { chooseOption, clickButton, findAccessibilityViolations, openTool } from './pageActions';
+import { chooseOption, clickButton, openTool } from './pageActions';
 
 /** 13:05 Mountain Daylight Time. */
 const NOW_MS = Date.parse('2027-10-10T19:05:00Z');

@@ -1,6 +1,7 @@
 import type { Marker } from '@sidehill/core/records';
 import { type Change, downloadPhoto, pushChanges } from '@sidehill/core/sync';
 import { buildMarker } from '@sidehill/dev/testing/recordFixtures';
+import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { describe, it } from 'vitest';
 import { expect, LON_AT_100_PX, startHarness } from './harness';
@@ -12,12 +13,33 @@ import {
   fillField,
   getPanel,
   getRows,
+  hoverMap,
+  type MapOffset,
   openTool,
+  triggerSync,
 } from './pageActions';
 
 const { server, openApp, fetchRecords } = await startHarness();
 
 const RIDGE: Change = { type: 'marker', record: buildMarker({ name: 'Ridge' }) };
+
+/** The map draws a record some time after the list shows it, and then shows a pointer over it. */
+async function waitForRecordAt(page: Page, offset: MapOffset): Promise<void> {
+  const canvas = page.locator('canvas');
+  await expect
+    .poll(() => hoverMap(page, offset).then(() => canvas.evaluate(({ style }) => style.cursor)))
+    .toBe('pointer');
+}
+
+/** Chooses a PNG of 4,096 × 512 pixels in the open editor. */
+async function choosePanoramaPhoto(page: Page): Promise<void> {
+  const create = { width: 4096, height: 512, channels: 3, background: 'olive' } as const;
+  const buffer = await sharp({ create }).png().toBuffer();
+  await page
+    .locator('input[type=file]')
+    .setInputFiles({ name: 'rub.png', mimeType: 'image/png', buffer });
+  await page.getByAltText('Marker photo').waitFor();
+}
 
 describe('markers', () => {
   it('saves a marker at a clicked spot', async () => {
@@ -92,7 +114,7 @@ describe('markers', () => {
     await pushChanges(server.createApiClient(account.token), [
       { type: 'marker', record: { ...marker, name: 'Saddle', lat: 45.001, updatedAt } },
     ]);
-    await page.evaluate(() => window.dispatchEvent(new Event('online')));
+    await triggerSync(page);
     await getRows(page, 'Saddle').waitFor();
 
     await fillField(page, 'Notes', 'Fresh rubs');
@@ -106,8 +128,8 @@ describe('markers', () => {
   it('moves a marker that is dragged', async () => {
     const { page, account } = await openApp({ changes: [RIDGE] });
     const pin = page.getByRole('button', { name: 'Move Ridge' });
-    // The map draws the marker some time after the list shows it.
-    await expect.poll(() => clickMap(page, [0, 0]).then(() => pin.isVisible())).toBe(true);
+    await waitForRecordAt(page, [0, 0]);
+    await clickMap(page, [0, 0]);
 
     await dragOnMap(page, pin, [100, 0]);
 
@@ -118,18 +140,10 @@ describe('markers', () => {
 
   it('syncs a large PNG photo as a JPEG of 2,048 pixels', async () => {
     const { page, account } = await openApp({ changes: [RIDGE] });
-    const buffer = await sharp({
-      create: { width: 4096, height: 512, channels: 3, background: 'olive' },
-    })
-      .png()
-      .toBuffer();
     await getRows(page, 'Ridge').click();
     await clickButton(page, 'Edit');
 
-    await page
-      .locator('input[type=file]')
-      .setInputFiles({ name: 'rub.png', mimeType: 'image/png', buffer });
-    await page.getByAltText('Marker photo').waitFor();
+    await choosePanoramaPhoto(page);
     await clickButton(page, 'Save');
 
     await expect(async () => {
@@ -141,6 +155,29 @@ describe('markers', () => {
         height: 256,
       });
     }).toPass({ timeout: 60_000 });
+  });
+
+  it('shows a clicked photo uncropped in full screen', async () => {
+    // An option gives the test its own window, so that no other test starts in full screen.
+    const { page } = await openApp({ viewport: { width: 1120, height: 600 } });
+    await openTool(page, 'Marker');
+    await choosePanoramaPhoto(page);
+
+    await page.getByAltText('Marker photo').click();
+
+    await expect(page.locator('img:fullscreen')).toHaveCSS('object-fit', 'contain');
+  });
+
+  it('zooms in on the centre of a cluster that is clicked at its edge', async () => {
+    const neighbor: Change = { type: 'marker', record: buildMarker({ lon: -110.0001 }) };
+    const { page } = await openApp({ changes: [RIDGE, neighbor], path: '/#map=8/45/-110' });
+    await waitForRecordAt(page, [0, 0]);
+
+    await clickMap(page, [10, 0]);
+
+    await expect
+      .poll(() => page.url().split('#map=')[1]!.split('/').map(Number))
+      .toEqual([12, expect.closeTo(45, 2), expect.closeTo(-110, 2)]);
   });
 
   it('shows markup in a name and in notes as text', async () => {

@@ -1,9 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from 'playwright-core';
 
 type Scope = Page | Locator;
 /** Pixels right of and below the centre of the map. */
-type MapOffset = [x: number, y: number];
+export type MapOffset = [x: number, y: number];
 
 export function clickButton(scope: Scope, name: string | RegExp): Promise<void> {
   return scope.getByRole('button', { name, exact: true }).click();
@@ -46,17 +45,21 @@ export async function addMarker(page: Page, name: string): Promise<void> {
   await getPanel(page, name).waitFor();
 }
 
-export async function chooseImportFile(page: Page, text: string): Promise<void> {
+export async function chooseImportFile(page: Page, content: string | Uint8Array): Promise<void> {
   await clickButton(page, 'Import');
   await page.locator('input[type=file]').setInputFiles({
     name: 'season.gpx',
     mimeType: 'application/gpx+xml',
-    buffer: Buffer.from(text),
+    buffer: Buffer.from(content),
   });
 }
 
 export async function clickMap(page: Page, ...offsets: MapOffset[]): Promise<void> {
   for (const offset of offsets) await page.mouse.click(...(await toPagePoint(page, offset)));
+}
+
+export async function hoverMap(page: Page, offset: MapOffset): Promise<void> {
+  await page.mouse.move(...(await toPagePoint(page, offset)));
 }
 
 export async function dragOnMap(page: Page, handle: Locator, target: MapOffset): Promise<void> {
@@ -74,16 +77,9 @@ export async function blockApi(page: Page): Promise<() => Promise<void>> {
   return () => page.unrouteAll();
 }
 
-/** Returns one line for each element that breaks a serious or critical axe rule. */
-export async function findAccessibilityViolations(page: Page): Promise<string[]> {
-  // The app has no frames, so axe needs no second page to merge their results.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+/** Makes the app sync now, and not at its next poll. */
+export async function triggerSync(page: Page): Promise<void> {
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
 }
 
 async function toPagePoint(

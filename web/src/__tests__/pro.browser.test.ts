@@ -5,12 +5,21 @@ import type { TestAccountOptions } from '@sidehill/dev/testing/testControls';
 import type { Page } from 'playwright-core';
 import { describe, it } from 'vitest';
 import { expect, startHarness } from './harness';
-import { chooseImportFile, chooseOption, clickButton, fillField, getRows } from './pageActions';
-import { SAMPLE_GPX } from './sampleGpx';
+import {
+  chooseImportFile,
+  chooseOption,
+  clickButton,
+  fillField,
+  getPanel,
+  getRows,
+  triggerSync,
+} from './pageActions';
+import { buildPhotoKmz, ROUTE_GPX, SAMPLE_GPX } from './sampleFiles';
 
-const { openApp, fetchRecords } = await startHarness();
+const { server, openApp, fetchRecords } = await startHarness();
 
 const PRO: TestAccountOptions = { plan: 'pro' };
+const EXPIRED_PRO = { plan: 'pro', proExpiresAt: '2020-01-01T00:00:00.000Z' } as const;
 const PRO_BUTTON_NAMES = ['3D terrain', 'HuntWind', 'Viewshed', 'Import', 'Export'];
 
 async function dropFile(page: Page, text: string): Promise<void> {
@@ -69,6 +78,27 @@ describe('import', () => {
     await expect(page.getByRole('dialog', { name: 'Nothing new to import' })).toBeVisible();
   });
 
+  it('keeps the elevations of a route that is imported as a track', async () => {
+    const { page } = await openApp({ account: { ...PRO, units: 'metric' } });
+    await chooseImportFile(page, ROUTE_GPX);
+
+    await page.getByRole('switch', { name: 'as tracks' }).click();
+    await clickButton(page, 'Import 1 item');
+    await getRows(page).click();
+
+    await expect(page.getByRole('figure')).toContainText('2,140 m to 2,150 m');
+  });
+
+  it('shows the photo of a KMZ placemark on its marker', async () => {
+    const { page } = await openApp({ account: PRO });
+    await chooseImportFile(page, await buildPhotoKmz(64));
+
+    await clickButton(page, 'Import 1 item');
+    await getRows(page).click();
+
+    await expect(page.getByAltText('Marker photo')).toHaveJSProperty('naturalWidth', 64);
+  });
+
   it('says why a file cannot be imported', async () => {
     const { page } = await openApp({ account: PRO });
 
@@ -109,7 +139,7 @@ describe('export', () => {
 
 describe.each<[string, TestAccountOptions]>([
   ['a free account', { plan: 'free' }],
-  ['an expired Pro account', { plan: 'pro', proExpiresAt: '2020-01-01T00:00:00.000Z' }],
+  ['an expired Pro account', EXPIRED_PRO],
 ])('%s', (_label, account) => {
   it('gets the upgrade dialog for each Pro feature', async () => {
     const { page } = await openApp({ account });
@@ -120,11 +150,9 @@ describe.each<[string, TestAccountOptions]>([
       await clickButton(page, 'Not now');
     }
   });
-});
 
-describe('without Pro', () => {
-  it('answers a dropped file with the upgrade dialog', async () => {
-    const { page } = await openApp();
+  it('gets the upgrade dialog for a dropped file', async () => {
+    const { page } = await openApp({ account });
 
     await dropFile(page, SAMPLE_GPX);
 
@@ -132,19 +160,30 @@ describe('without Pro', () => {
   });
 
   it('opens the link to a 3D view flat and north-up', async () => {
-    const { page } = await openApp({ path: '/#map=14/45/-110/90/60' });
+    const { page } = await openApp({ account, path: '/#map=14/45/-110/90/60' });
 
     await clickButton(page, 'Zoom in');
 
     await expect(page).toHaveURL('/#map=15/45/-110');
   });
+});
 
-  it('says that purchases are not available yet', async () => {
-    const { page } = await openApp();
+it('says that purchases are not available yet', async () => {
+  const { page } = await openApp();
 
-    await clickButton(page, '3D terrain');
-    await clickButton(page, 'Get Pro for a year');
+  await clickButton(page, '3D terrain');
+  await clickButton(page, 'Get Pro for a year');
 
-    await expect(page.getByRole('dialog')).toContainText('Purchases are not available yet.');
-  });
+  await expect(page.getByRole('dialog')).toContainText('Purchases are not available yet.');
+});
+
+it('closes a Pro tool when the plan expires', async () => {
+  const { page, account } = await openApp({ account: PRO });
+  await clickButton(page, 'Viewshed');
+  await getPanel(page, 'Viewshed').waitFor();
+
+  await server.setPlan(account.email, EXPIRED_PRO);
+  await triggerSync(page);
+
+  await expect(getPanel(page, 'Viewshed')).toBeHidden();
 });

@@ -1,3 +1,4 @@
+import type { LonLat } from '@sidehill/core/geodesy';
 import { type Change, uploadTrackPoints } from '@sidehill/core/sync';
 import {
   buildFavorite,
@@ -20,6 +21,18 @@ import {
 } from './pageActions';
 
 const { server, openApp, fetchRecords } = await startHarness();
+
+const START: LonLat = [-110, 45];
+const CORNER: LonLat = [-109.996, 45];
+const END: LonLat = [-109.996, 45.003];
+
+async function openLineEditor() {
+  const line = buildShape({ type: 'line', coords: [START, CORNER, END] });
+  const { page, account } = await openApp({ changes: [{ type: 'shape', record: line }] });
+  await getRows(page).click();
+  await clickButton(page, 'Edit');
+  return { page, account };
+}
 
 describe('shapes', () => {
   it('saves a square of 202.5 m as 10.1 acres', async () => {
@@ -55,6 +68,26 @@ describe('shapes', () => {
     await page.keyboard.press('Enter');
 
     await expect(getPanel(page, 'Measure')).toContainText('337 m');
+  });
+
+  it('adds a point in the middle of an edge', async () => {
+    const { page, account } = await openLineEditor();
+
+    await clickButton(page, 'Add a point before point 2');
+    await clickButton(page, 'Save');
+
+    await expect
+      .poll(() => fetchRecords(account))
+      .toMatchObject([{ coords: [START, [expect.closeTo(-109.998, 6), 45], CORNER, END] }]);
+  });
+
+  it('removes a point that is right-clicked', async () => {
+    const { page, account } = await openLineEditor();
+
+    await page.getByRole('button', { name: 'Point 2', exact: true }).click({ button: 'right' });
+    await clickButton(page, 'Save');
+
+    await expect.poll(() => fetchRecords(account)).toMatchObject([{ coords: [START, END] }]);
   });
 
   it('saves the new radius of a circle whose edge is dragged', async () => {
