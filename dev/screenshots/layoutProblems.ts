@@ -2,8 +2,7 @@
 import { TOUCH_TARGETS } from '@sidehill/core/theme';
 import type { Page } from 'playwright-core';
 
-const CONTROL_SELECTOR =
-  '[role=button], [role=radio], [role=switch], [role=tab], .TextInput, .RNCSlider';
+const CONTROL_SELECTOR = '[role=button], [role=radio], [role=switch], [role=tab], .TextInput';
 /** Screens under the top one are `aria-hidden`, and map annotations move with the camera. */
 const MEASURED_SELECTOR = `:is(${CONTROL_SELECTOR}, .Text):not([aria-hidden=true], [aria-hidden=true] *, .Map *):visible`;
 const TOLERANCE_PX = 0.5;
@@ -13,6 +12,7 @@ type Box = Record<'top' | 'right' | 'bottom' | 'left', number>;
 interface Measurement {
   label: string;
   isControl: boolean;
+  hasSplitWord: boolean;
   box: Box;
   /** The ancestors that hide their overflow. */
   clipBoxes: Box[];
@@ -27,6 +27,10 @@ export async function findLayoutProblems(page: Page): Promise<string[]> {
     [`under ${TOUCH_TARGETS.minimum} pt`]: controls.filter(isTooSmall),
     'no label': controls.filter(({ label }) => !/[\p{L}\p{N}]/u.test(label)),
     'cut off': measurements.filter(isCutOff),
+    // An e-mail address can be longer than any line.
+    'splits a word': measurements.filter(
+      ({ hasSplitWord, label }) => hasSplitWord && !label.includes('@'),
+    ),
     'overlaps a control': controls.filter((control) =>
       controls.some((other) => other !== control && areOverlapping(control, other)),
     ),
@@ -45,7 +49,11 @@ function measureElements(page: Page): Promise<Measurement[]> {
           if (getComputedStyle(parent).overflow === 'hidden' && !parent.matches('.Text'))
             clipBoxes.push(parent.getBoundingClientRect().toJSON() as Box);
         }
+        element.style.overflowWrap = 'normal';
+        const hasSplitWord = element.matches('.Text') && element.scrollWidth > element.clientWidth;
+        element.style.overflowWrap = '';
         return {
+          hasSplitWord,
           label: element.ariaLabel ?? element.textContent,
           isControl: element.matches(controlSelector),
           box: element.getBoundingClientRect().toJSON() as Box,

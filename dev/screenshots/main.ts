@@ -2,10 +2,10 @@
  * Draws the phone's screens to `screenshots/`, to review layout and wording. Jest drives the real
  * app through the scenarios and records each view tree, and Chromium lays the trees out. The images
  * are no evidence of behaviour on a phone. The command fails if a control is too small, unlabelled,
- * cut off or overlapping.
+ * cut off or overlapping, or if a word is split across lines.
  *
  * Usage: npm run capture-screenshots -- [SCENARIO...] [--themes light,dark,night] [--small]
- *   [--blank-map] [--only REGEX]
+ *   [--font-scale NUMBER] [--blank-map] [--only REGEX]
  */
 import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
@@ -42,10 +42,14 @@ const { values: options, positionals: scenarioNames } = parseArgs({
     themes: { type: 'string', default: 'light' },
     only: { type: 'string', default: '' },
     small: { type: 'boolean' },
+    'font-scale': { type: 'string', default: '1' },
     'blank-map': { type: 'boolean' },
   },
 });
-const screen = options.small ? SCREENS.small : SCREENS.usual;
+const screen = {
+  ...(options.small ? SCREENS.small : SCREENS.usual),
+  fontScale: Number(options['font-scale']),
+};
 
 function recordViewTrees(treeDirectory: string): void {
   const settings = { treeDirectory, screen, themeNames: options.themes.split(',') };

@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { act, screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import * as Svg from 'react-native-svg';
 import { getComposedMapStyle, getLastCameraStop } from '@/__tests__/support/map';
 
@@ -83,7 +83,15 @@ function serializeProps({ children, style, contentContainerStyle, source, lngLat
     ...Object.fromEntries(primitiveProps),
     source,
     lngLat,
-    style: StyleSheet.flatten(style),
+    style: scaleFont(StyleSheet.flatten(style), props),
     contentContainerStyle: StyleSheet.flatten(contentContainerStyle),
   };
+}
+
+/** Applies the phone's text size setting, as the native text views do. */
+function scaleFont(style, { allowFontScaling = true, maxFontSizeMultiplier = Infinity }) {
+  if (!style?.fontSize || !allowFontScaling) return style;
+  const scale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier);
+  const { fontSize, lineHeight } = style;
+  return { ...style, fontSize: fontSize * scale, lineHeight: lineHeight && lineHeight * scale };
 }

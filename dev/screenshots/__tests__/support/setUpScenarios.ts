@@ -3,7 +3,7 @@ import '@/__tests__/support/phone';
 import { Dimensions } from 'react-native';
 
 const mockSettings = JSON.parse(process.env.SCREENSHOT_SETTINGS);
-const window = { ...mockSettings.screen.size, scale: 2, fontScale: 1 };
+const window = { ...mockSettings.screen.size, scale: 2, fontScale: mockSettings.screen.fontScale };
 
 Dimensions.set({ window, screen: window });
 
