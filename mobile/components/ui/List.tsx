@@ -7,24 +7,19 @@ interface ListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
-  header?: ReactElement;
-  emptyState?: ReactElement;
+  emptyState: ReactElement;
 }
 
 /** A virtualized list of rows, for a Screen with `isScrollable={false}`. */
-export function List<Item>({
-  items,
-  getKey,
-  renderItem,
-  header,
-  emptyState,
-}: ListProps<Item>): ReactNode {
+export function List<Item>({ items, getKey, renderItem, emptyState }: ListProps<Item>): ReactNode {
   return (
     <FlashList
+      // FlashList throws if `data` shrinks before a row has reported its layout, as it does during
+      // fast typing. The key remounts it instead. https://github.com/Shopify/flash-list/issues/2291
+      key={items.length}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
       // By default FlashList keeps the old first row in view, which hides a newly added one.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -37,6 +32,5 @@ export function List<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
-  header: { gap: SPACING.sm, paddingBottom: SPACING.md },
   item: { paddingBottom: SPACING.sm },
 });
