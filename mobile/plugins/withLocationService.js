@@ -1,13 +1,8 @@
 const { copyFile, mkdir } = require('node:fs/promises');
 const path = require('node:path');
-const {
-  AndroidConfig,
-  withAndroidManifest,
-  withDangerousMod,
-  withPlugins,
-} = require('expo/config-plugins');
+const { AndroidConfig, withDangerousMod, withPlugins } = require('expo/config-plugins');
+const withAndroidService = require('./withAndroidService');
 
-const SERVICE_NAME = 'app.notifee.core.ForegroundService';
 const ICON_PATH = path.join(__dirname, '../assets/notification-icon.png');
 const PERMISSIONS = [
   'android.permission.FOREGROUND_SERVICE',
@@ -19,19 +14,12 @@ const PERMISSIONS = [
 
 /** Replaces notifee's `shortService` type, which Android 14 stops after three minutes. */
 function withServiceType(config) {
-  return withAndroidManifest(config, (modConfig) => {
-    const manifest = AndroidConfig.Manifest.ensureToolsAvailable(modConfig.modResults);
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
-    const otherServices = (application.service ?? []).filter(
-      (service) => service.$['android:name'] !== SERVICE_NAME,
-    );
-    const attributes = {
-      'android:name': SERVICE_NAME,
+  return withAndroidService(config, {
+    name: 'app.notifee.core.ForegroundService',
+    attributes: {
       'android:foregroundServiceType': 'location',
       'tools:replace': 'android:foregroundServiceType',
-    };
-    application.service = [...otherServices, { $: attributes }];
-    return modConfig;
+    },
   });
 }
 
