@@ -7,7 +7,8 @@ import { useColors } from '@/lib/theme/useTheme';
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
-  presentation: 'transparentModal',
+  // On iOS, a plain `transparentModal` would cover the toast that reports a failed save.
+  presentation: 'containedTransparentModal',
   animation: 'fade',
   contentStyle: { backgroundColor: 'transparent' },
 };

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { Sheet, type SheetProps } from './Sheet';
 
-/** A Sheet over a dimmed backdrop, as the whole of a `transparentModal` route. */
+/** A Sheet over a dimmed backdrop, as the whole of a route under `(sheets)`. */
 export function ModalSheet(
   props: Omit<SheetProps, 'onClose' | 'hasChanges' | 'initialSize'>,
 ): ReactNode {
