@@ -82,18 +82,6 @@ svg {
   border-radius: 50%;
   background: currentColor;
 }
-.RNCSlider {
-  appearance: none;
-  margin: 0;
-  background: linear-gradient(var(--track-color) 0 100%) center / 100% 4px no-repeat;
-}
-.RNCSlider::-webkit-slider-thumb {
-  appearance: none;
-  width: 20px;
-  height: 20px;
-  border-radius: 50%;
-  background: currentColor;
-}
 .ActivityIndicator::after {
   content: '';
   align-self: center;

@@ -56,18 +56,6 @@ function convertNode(node: ViewNode | string): ReactNode {
           background: props.value ? props.onTintColor : props.tintColor,
         },
       });
-    case 'RNCSlider':
-      return createElement('input', {
-        ...attributes,
-        type: 'range',
-        max: props.maximumValue,
-        defaultValue: props.value ?? 0,
-        style: {
-          height: style.height,
-          color: props.thumbTintColor,
-          '--track-color': props.maximumTrackTintColor,
-        },
-      });
     case 'RCTScrollView': {
       const flexDirection = props.horizontal ? 'row' : 'column';
       const contentStyle = { flexDirection, ...convertStyle(props.contentContainerStyle) };

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
+import { takePhoto } from './support/camera';
 import { getMapStyle } from './support/map';
 import { restartOfflineAfterFiveDays } from './support/offlineAreas';
 import { launchPhone } from './support/phone';
@@ -34,10 +35,30 @@ it('shows no photo thumbnail in the night theme', async () => {
   await openTab('Map');
   await pressButton('Photo');
 
-  await pressButton('Take photo');
+  await takePhoto();
 
   expect(await screen.findByRole('button', { name: 'View photo' })).toBeOnTheScreen();
   expect(screen.queryByTestId('photo-preview')).toBeNull();
+});
+
+it('filters the camera preview in the night theme', async () => {
+  await chooseOption('Night');
+  await openTab('Map');
+
+  await pressButton('Photo');
+
+  expect(await screen.findByTestId('night-filter')).toBeOnTheScreen();
+});
+
+it('filters a full-screen photo in the night theme', async () => {
+  await chooseOption('Night');
+  await openTab('Map');
+  await pressButton('Photo');
+  await takePhoto();
+
+  await pressButton('View photo');
+
+  expect(await screen.findByTestId('night-filter')).toBeOnTheScreen();
 });
 
 it('draws the map in the night theme after five days with no signal', async () => {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 import { pressMap } from './support/map';
 import { HOME } from './support/phone';
@@ -52,6 +52,25 @@ describe('HuntWind', () => {
     await moveHourSlider(7);
 
     expect(listMapArrowBearingsDeg()).toEqual([180]);
+  });
+
+  it('stops at 72 hours when the slider is dragged past its end', async () => {
+    const phone = await launchInHuntWind();
+
+    await moveHourSlider(80);
+
+    expect(phone.account.map.store.getState().mode.hourOffset).toBe(72);
+  });
+
+  it("moves one hour on a screen reader's increment action", async () => {
+    const phone = await launchInHuntWind();
+    const slider = screen.getByLabelText('Hours ahead');
+
+    await act(async () =>
+      fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
+    );
+
+    expect(phone.account.map.store.getState().mode.hourOffset).toBe(1);
   });
 
   it('draws the scent cone of a marker that is tapped on the map', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { emitCameraEvent, takePhoto } from './support/camera';
 import { pressFeature, pressMap } from './support/map';
 import { HOME, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
@@ -26,7 +27,7 @@ async function openPhotoTool(libraryExif) {
 
 async function savePhotoMarker() {
   const phone = await openPhotoTool();
-  await pressButton('Take photo');
+  await takePhoto();
   await pressButton('Save');
   return phone;
 }
@@ -63,7 +64,7 @@ it('offers no photo location for EXIF GPS of 0, 0', async () => {
 it('lets the user place a photo on the map when there is no fix', async () => {
   const phone = await launchPhone(server);
   await pressButton('Photo');
-  await pressButton('Take photo');
+  await takePhoto();
 
   await pressButton('Choose on the map');
   await pressMap({ lat: 45.01, lon: -110.02 });
@@ -79,9 +80,38 @@ it('reports a full disk and stays on the camera', async () => {
   const phone = await openPhotoTool();
   phone.device.files.freeByteCount = 0;
 
-  await pressButton('Take photo');
+  await takePhoto();
 
   expect(await screen.findByText(/Not enough space/)).toBeOnTheScreen();
+});
+
+it('disables the shutter until the camera is ready', async () => {
+  await openPhotoTool();
+
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeDisabled();
+});
+
+it('takes a photo after retrying a camera that did not start', async () => {
+  await openPhotoTool();
+  await emitCameraEvent('onMountError', { message: 'In use by another app' });
+
+  await pressButton('Try again');
+  await takePhoto();
+
+  expect(await screen.findByRole('heading', { name: 'New marker' })).toBeOnTheScreen();
+});
+
+it('starts the camera on return from allowing it in Settings', async () => {
+  const phone = await launchPhone(server);
+  phone.device.photoDevice.isCameraAllowed = false;
+  await pressButton('Photo');
+  await screen.findByText('The camera is off');
+
+  await phone.setInForeground(false);
+  phone.device.photoDevice.isCameraAllowed = true;
+  await phone.setInForeground(true);
+
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
 });
 
 it('attaches a photo to an existing marker', async () => {
@@ -91,7 +121,7 @@ it('attaches a photo to an existing marker', async () => {
   await pressButton('Edit');
 
   await pressButton('Add photo');
-  await pressButton('Take photo');
+  await takePhoto();
   await screen.findByRole('button', { name: 'Remove photo' });
   await pressButton('Save');
 
@@ -114,7 +144,7 @@ it('shows a photo full screen after the document directory has moved', async () 
 
 it('deletes the photo of a discarded marker at the next launch', async () => {
   const phone = await openPhotoTool();
-  await pressButton('Take photo');
+  await takePhoto();
   await screen.findByText('New marker');
   await pressButton('Back');
   await pressAlertButton('Discard');

@@ -78,6 +78,16 @@ it('says so when the web view cannot draw', async () => {
   expect(screen.getByText("3D didn't start")).toBeOnTheScreen();
 });
 
+it("says so when Android ends the web view's process", async () => {
+  await launchPhone(server, { plan: 'pro' });
+  await open3dView();
+  const { dom } = await findWebViewProps();
+
+  await act(async () => dom.onRenderProcessGone());
+
+  expect(screen.getByText("3D didn't start")).toBeOnTheScreen();
+});
+
 it.each([
   ['free', {}],
   ['expired', { plan: 'pro', proExpiresAt: '2020-01-01T00:00:00Z' }],

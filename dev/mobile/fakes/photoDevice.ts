@@ -13,6 +13,7 @@ export function createFakePhotoDevice(): FakePhotoDevice {
   const fake: FakePhotoDevice = {
     isCameraAllowed: true,
     libraryPhoto: { uri: 'file:///cache/library.jpg' },
+    hasCameraPermission: () => Promise.resolve(fake.isCameraAllowed),
     requestCameraPermission: () => Promise.resolve(fake.isCameraAllowed),
     takePhoto: () => Promise.resolve({ uri: 'file:///cache/camera.jpg' }),
     pickFromLibrary: () => Promise.resolve(fake.libraryPhoto),

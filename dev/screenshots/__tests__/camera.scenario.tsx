@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { takePhoto } from '@/__tests__/support/camera';
 import { pressFeature } from '@/__tests__/support/map';
 import { HOME, launchPhone } from '@/__tests__/support/phone';
 import { setUpServer } from '@/__tests__/support/server';
@@ -35,7 +36,7 @@ test('photo', async () => {
   await phone.moveTo(HOME);
   await pressButton('Photo');
   await captureScreen(phone, 'photo-camera');
-  await pressButton('Take photo');
+  await takePhoto();
   await screen.findByText('New marker');
   await captureScreen(phone, 'photo-editor', { isScrolledToEnd: true });
   await pressButton('View photo');

@@ -1,5 +1,6 @@
 import { calculateBearingDeg, toPosition } from '@sidehill/core/geodesy';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getSourceFeatures, panMap } from './map';
 import { createSignedInPhone, HOME } from './phone';
 import { setUpServer } from './server';
@@ -64,8 +65,10 @@ export function listMapArrowBearingsDeg() {
   ];
 }
 
-export function moveHourSlider(hourOffset) {
-  return act(async () =>
-    fireEvent(screen.getByLabelText('Hours ahead'), 'valueChange', hourOffset),
-  );
+/** Drags from the present hour to `hourOffset`, on a slider whose 73 hours are 10 points each. */
+export async function moveHourSlider(hourOffset) {
+  const layoutEvent = { nativeEvent: { layout: { width: 730 } } };
+  await act(async () => fireEvent(screen.getByLabelText('Hours ahead'), 'layout', layoutEvent));
+  const events = [0, 0, hourOffset].map((offset) => ({ x: offset * 10 + 5 }));
+  await act(async () => fireGestureHandler(getByGestureTestId('hour-drag'), events));
 }

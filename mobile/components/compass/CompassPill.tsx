@@ -6,6 +6,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { MapButton } from '@/components/map/MapButton';
 import { Text } from '@/components/ui/Text';
 import { useDisplayedHeading } from '@/lib/heading/useDisplayedHeading';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useTheme';
 
 /** The heading in the Map's top row. It opens the Compass. */
@@ -25,10 +26,18 @@ export function CompassPill(): ReactNode {
     >
       {!isDisturbed && <Needle headingDeg={headingDeg} />}
       <View>
-        <Text variant="heading" color="onMapControl">
+        <Text
+          variant="heading"
+          color="onMapControl"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+        >
           {formatBearing(headingDeg)} {formatCardinalPoint(headingDeg)}
         </Text>
-        <Text variant="smallest" color="onMapControl">
+        <Text
+          variant="smallest"
+          color="onMapControl"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+        >
           {isDisturbed ? 'calibrate' : northReference}
         </Text>
       </View>

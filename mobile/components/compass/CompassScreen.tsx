@@ -5,6 +5,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useDisplayedHeading } from '@/lib/heading/useDisplayedHeading';
 import { usePreference } from '@/lib/preferences/usePreference';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { CompassDial } from './CompassDial';
 import { CompassNotice } from './CompassNotice';
 import { HeadingLockNotice } from './HeadingLockNotice';
@@ -27,12 +28,12 @@ function HeadingPanel(): ReactNode {
   return (
     <>
       <CompassDial headingDeg={headingDeg}>
-        <Text variant="display">
+        <Text variant="display" maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}>
           {headingDeg === null
             ? '–'
             : `${formatBearing(headingDeg)} ${formatCardinalPoint(headingDeg)}`}
         </Text>
-        <Text variant="label" color="secondaryText">
+        <Text variant="label" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
           {headingDeg === null ? 'No heading' : NORTH_LABELS[northReference]}
         </Text>
       </CompassDial>

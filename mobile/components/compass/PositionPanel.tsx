@@ -3,9 +3,8 @@ import { RADII, SPACING, TYPE_SCALE } from '@sidehill/core/theme';
 import { formatElevation } from '@sidehill/core/units';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useToast } from 'react-native-toast-notifications';
 import { useStore } from 'zustand';
-import { LocationNotice } from '@/components/map/MapNotices';
+import { LocationNotice } from '@/components/map/LocationNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { MetricTile } from '@/components/ui/MetricTile';
 import { Notice } from '@/components/ui/Notice';
@@ -13,15 +12,16 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
+import { useCopyCoordinates } from '@/components/ui/useCopyCoordinates';
 import { useCurrentFix } from '@/lib/location/hooks';
 import { useUser } from '@/lib/profile/hooks';
 import { useAccount } from '@/lib/services/hooks';
 import { createStylesHook } from '@/lib/theme/useTheme';
 
 export function PositionPanel(): ReactNode {
-  const { adapters, location, profile } = useAccount();
+  const { location, profile } = useAccount();
   const styles = useStyles();
-  const toast = useToast();
+  const copyCoordinates = useCopyCoordinates();
   const { coordFormat, units } = useUser();
   const fix = useCurrentFix();
   const isLocationOff = useStore(
@@ -33,11 +33,6 @@ export function PositionPanel(): ReactNode {
 
   const coordinates = formatCoordinates(fix, coordFormat);
 
-  async function copyCoordinates(): Promise<void> {
-    await adapters.clipboard.copyText(coordinates);
-    toast.show('Coordinates copied');
-  }
-
   return (
     <Section title="Your position">
       <View style={styles.card}>
@@ -47,7 +42,7 @@ export function PositionPanel(): ReactNode {
         <IconButton
           icon="copy-outline"
           label="Copy coordinates"
-          onPress={() => void copyCoordinates()}
+          onPress={() => copyCoordinates(coordinates)}
         />
       </View>
       <SegmentedControl

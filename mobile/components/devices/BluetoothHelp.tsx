@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { openSettings } from '@/lib/device/openSettings';
 import type { BluetoothState } from '@/lib/rangefinder/bluetooth';
 
 export function BluetoothHelp({ state }: { state: Exclude<BluetoothState, 'on'> }): ReactNode {
@@ -30,7 +31,7 @@ export function BluetoothHelp({ state }: { state: Exclude<BluetoothState, 'on'> 
           icon="bluetooth-outline"
           title="Allow Bluetooth"
           message={`To connect a rangefinder, open Settings and allow ${getPermissionName()} for Sidehill.`}
-          action={{ label: 'Open Settings', onPress: () => void Linking.openSettings() }}
+          action={{ label: 'Open Settings', onPress: openSettings }}
         />
       );
   }

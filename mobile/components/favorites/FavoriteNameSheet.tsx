@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { wrapLongitude } from '@sidehill/core/geodesy';
 import { favoriteSchema } from '@sidehill/core/records';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -24,12 +23,9 @@ export function FavoriteNameSheet({ mode: { favorite } }: ModeProps<'nameFavorit
   });
 
   function writeFavorite(name: string): void {
-    const {
-      center: [lon, lat],
-      zoom,
-    } = map.store.getState().view;
+    const { zoom } = map.store.getState().view;
     if (favorite) records.updateRecord('favorite', favorite.id, { name });
-    else records.createRecord('favorite', { name, lat, lon: wrapLongitude(lon), zoom });
+    else records.createRecord('favorite', { name, ...map.getCenter(), zoom });
   }
 
   const submitForm = handleSubmit(({ name }) => {

@@ -4,19 +4,17 @@ import type { Marker } from '@sidehill/core/records';
 import { SPACING } from '@sidehill/core/theme';
 import type { ReactNode } from 'react';
 import { Share, StyleSheet, View } from 'react-native';
-import { useToast } from 'react-native-toast-notifications';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/lib/services/hooks';
+import { useCopyCoordinates } from '@/components/ui/useCopyCoordinates';
 import { QrCode } from './QrCode';
 
 /** Gives a marker's name and position to a partner with no network. Notes and photo stay private. */
 export function HandOffScreen({ marker }: { marker: Marker }): ReactNode {
-  const { clipboard } = useServices().adapters;
-  const toast = useToast();
+  const copyCoordinates = useCopyCoordinates();
   // Decimal degrees whatever the user's format, since every GPS unit accepts them.
   const coordinates = formatCoordinates(marker, 'dd');
 
@@ -38,9 +36,7 @@ export function HandOffScreen({ marker }: { marker: Marker }): ReactNode {
             variant="outlined"
             icon="copy-outline"
             label="Copy"
-            onPress={() =>
-              void clipboard.copyText(coordinates).then(() => toast.show('Coordinates copied'))
-            }
+            onPress={() => copyCoordinates(coordinates)}
           />
           <Button
             variant="outlined"

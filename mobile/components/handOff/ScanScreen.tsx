@@ -1,13 +1,14 @@
 import { parseGeoUri } from '@sidehill/core/geoUri';
-import { type BarcodeScanningResult, CameraView } from 'expo-camera';
+import { type BarcodeScanningResult } from 'expo-camera';
 import { router } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
 import { openNewMarkerEditor } from '@/components/markers/openMarkerEditor';
+import { CameraPreview } from '@/components/photos/CameraPreview';
 import { useCameraPermission } from '@/components/photos/useCameraPermission';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { openSettings } from '@/lib/device/openSettings';
 import { useAccount } from '@/lib/services/hooks';
 
 /** Reads a partner's marker from a QR code, and continues in the marker editor. */
@@ -35,12 +36,11 @@ export function ScanScreen(): ReactNode {
     <Notice message="Your partner opens the marker and taps Hand off." />
   );
   return (
-    <Screen title="Scan a code" isScrollable={false} footer={isCameraAllowed && hint}>
+    <Screen title="Scan a code" isScrollable={!isCameraAllowed} footer={isCameraAllowed && hint}>
       {isCameraAllowed && (
-        <CameraView
+        <CameraPreview
           barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
           onBarcodeScanned={handleScan}
-          style={styles.camera}
         />
       )}
       {isCameraAllowed === false && (
@@ -48,14 +48,10 @@ export function ScanScreen(): ReactNode {
           icon="qr-code-outline"
           title="The camera is off"
           message="Allow the camera in Settings, or type your partner's coordinates into Search."
-          action={{ label: 'Open Settings', onPress: () => void Linking.openSettings() }}
+          action={{ label: 'Open Settings', onPress: openSettings }}
           secondaryAction={{ label: 'Type coordinates', onPress: () => router.replace('/search') }}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  camera: { flex: 1 },
-});

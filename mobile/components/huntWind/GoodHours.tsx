@@ -7,7 +7,7 @@ import {
   type StandPlan,
 } from '@sidehill/core/wind';
 import type { ReactNode } from 'react';
-import { ScentRiskWarning } from '@/components/terrain/Thermals';
+import { ScentRiskWarning } from '@/components/terrain/ScentRiskWarning';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';

@@ -15,14 +15,14 @@ import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { WindArrow } from '@/components/weather/WindArrow';
 import { useUnits } from '@/lib/profile/hooks';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook, useColors } from '@/lib/theme/useTheme';
 
 /** Sizes are fixed, so that the separately laid out columns line up. */
 export const GRID_METRICS = {
-  columnWidth: TOUCH_TARGETS.minimum,
+  columnWidth: TOUCH_TARGETS.field,
   headerHeight: 48,
   rowHeight: TOUCH_TARGETS.field,
-  maxFontScale: 1.3,
 };
 
 interface GridColumnProps {
@@ -56,7 +56,7 @@ export function GridColumn({ plans, hourStartMs, nowMs, onSelect }: GridColumnPr
         ]}
       >
         <WindArrow windDeg={hour.windDeg} color={text} />
-        <Text variant="label" color={text} maxFontSizeMultiplier={GRID_METRICS.maxFontScale}>
+        <Text variant="label" color={text} maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}>
           {formatCellSpeed(hour, units)}
         </Text>
       </Pressable>
@@ -69,7 +69,7 @@ export function GridColumn({ plans, hourStartMs, nowMs, onSelect }: GridColumnPr
         <Text
           variant="smallest"
           color="secondaryText"
-          maxFontSizeMultiplier={GRID_METRICS.maxFontScale}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
           style={styles.headerText}
         >
           {`${format(hourStartMs, 'EEE')}\n${formatHour(hourStartMs)}`}

@@ -22,7 +22,9 @@ export function GridLegend(): ReactNode {
       <Text variant="caption">
         {LIGHT_WIND_SYMBOL} {LIGHT_WIND_LABEL}
       </Text>
-      <Text variant="caption">Arrows point downwind, speed in {WIND_SPEED_UNITS[units]}</Text>
+      <Text variant="caption" style={styles.note}>
+        Arrows point downwind, speed in {WIND_SPEED_UNITS[units]}
+      </Text>
     </View>
   );
 }
@@ -30,6 +32,7 @@ export function GridLegend(): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, rowGap: SPACING.sm },
   entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  note: { width: '100%' },
   swatch: {
     width: 16,
     height: 16,

@@ -7,7 +7,7 @@ import {
 } from '@sidehill/core/weather';
 import { formatForecastAge, sortByDistance } from '@sidehill/core/wind';
 import { type ReactNode, useEffect } from 'react';
-import { ThermalSummary } from '@/components/terrain/Thermals';
+import { ThermalSummary } from '@/components/terrain/ThermalSummary';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useHuntWindSelection } from '@/lib/huntWind/hooks';
@@ -19,7 +19,7 @@ import { useRecords } from '@/lib/records/hooks';
 import { useAccount } from '@/lib/services/hooks';
 import { useMapCenterCell } from '@/lib/weather/hooks';
 import { useStoredWeather } from '@/lib/weather/useStoredWeather';
-import { HourSlider } from './HourSlider';
+import { HourPicker } from './HourPicker';
 import { MissingForecast } from './MissingForecast';
 import { StandDetails } from './StandDetails';
 import { StandPicker } from './StandPicker';
@@ -60,7 +60,7 @@ export function HuntWindSheet({ mode }: ModeProps<'huntWind'>): ReactNode {
       subtitle={forecast ? formatForecastAge([forecast], nowMs) : undefined}
       onClose={map.closeMode}
       footer={
-        <HourSlider
+        <HourPicker
           selection={selection}
           hourOffset={mode.hourOffset}
           onChange={selectHourOffset}

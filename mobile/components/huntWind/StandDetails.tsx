@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useSave } from '@/components/ui/useSave';
 import { useAccount } from '@/lib/services/hooks';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { GameDirectionPicker } from './GameDirectionPicker';
 import { GoodHours } from './GoodHours';
@@ -73,10 +74,14 @@ function SelectButton({ label, value, onPress }: SelectButtonProps): ReactNode {
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <View style={styles.texts}>
-        <Text variant="caption" color="secondaryText">
+        <Text
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+        >
           {label}
         </Text>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
           {value}
         </Text>
       </View>

@@ -10,10 +10,11 @@ import {
 import type { ReactNode } from 'react';
 import { FlatList, Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { GRID_METRICS, GridColumn } from './GridColumn';
 
-const { columnWidth, headerHeight, rowHeight, maxFontScale } = GRID_METRICS;
+const { columnWidth, headerHeight, rowHeight } = GRID_METRICS;
 
 interface StandGridProps {
   /** In rank order. */
@@ -46,7 +47,11 @@ export function StandGrid({
             onPress={() => onSelectStand(plan.stand)}
             style={({ pressed }) => [styles.name, pressed && styles.pressed]}
           >
-            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
+            <Text
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+            >
               {plan.nextSits[sitName] && `${index + 1}. `}
               {plan.stand.name}
             </Text>
@@ -54,7 +59,7 @@ export function StandGrid({
               variant="caption"
               color="secondaryText"
               numberOfLines={1}
-              maxFontSizeMultiplier={maxFontScale}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
             >
               {formatSitScore(plan, sitName)}
             </Text>

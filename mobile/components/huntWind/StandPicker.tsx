@@ -37,7 +37,7 @@ export function StandPicker({ markers, onSelect }: StandPickerProps): ReactNode 
         <Text color="secondaryText">Mark a stand to see when the wind is right for it.</Text>
         <Button
           label="Add a marker"
-          onPress={() => map.setMode({ name: 'placeMarker', position: toPosition(center) })}
+          onPress={() => map.setMode({ name: 'placeMarker', position: map.getCenter() })}
         />
       </>
     );

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Image, Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { usePreference } from '@/lib/preferences/usePreference';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook, useThemeName } from '@/lib/theme/useTheme';
 import { STYLE_PREVIEWS } from './stylePreviews';
 
@@ -30,7 +31,7 @@ export function BaseMapPicker(): ReactNode {
           <Text
             variant="label"
             color={name === selectedName ? 'accentText' : 'text'}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.control}
             style={styles.label}
           >
             {MAP_STYLE_LABELS[name]}

@@ -5,15 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect, type RectProps } from 'react-native-svg';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { useIsTextLarge } from '@/lib/theme/useIsTextLarge';
 import { useColors, useThemeName } from '@/lib/theme/useTheme';
 
 export function LandLegend(): ReactNode {
   const themeName = useThemeName();
+  const isTextLarge = useIsTextLarge();
   return (
     <Section title="Legend">
       <View style={styles.grid}>
         {getLandLegend(themeName).map((entry) => (
-          <View key={entry.label} style={styles.entry}>
+          <View key={entry.label} style={[styles.entry, { width: isTextLarge ? '100%' : '50%' }]}>
             <Swatch {...entry} />
             <Text variant="secondary" style={styles.label}>
               {entry.label}
@@ -46,7 +48,6 @@ function Swatch({ color, swatch }: LandLegendEntry): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   entry: {
-    width: '50%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useMapCredits } from '@/lib/mapInfo/useMapCredits';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook } from '@/lib/theme/useTheme';
 
 /** The attribution on the map itself, which data licences such as OpenStreetMap's ask for. */
@@ -16,7 +17,7 @@ export function MapCredits(): ReactNode {
         variant="smallest"
         color="secondaryText"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
         style={styles.text}
       >
         {credits}

@@ -10,7 +10,7 @@ import { MeasureLayers } from '@/components/measure/MeasureLayers';
 import { MeasureSheet } from '@/components/measure/MeasureSheet';
 import { ShapeSheet } from '@/components/measure/ShapeSheet';
 import { NavigateSheet } from '@/components/navigation/NavigateSheet';
-import { AreaSelectionLayers } from '@/components/offline/AreaLayers';
+import { AreaSelectionLayers } from '@/components/offline/AreaSelectionLayers';
 import { AreaSelectionSheet } from '@/components/offline/AreaSelectionSheet';
 import { RemoteMarkerLayers } from '@/components/remoteMarker/RemoteMarkerLayers';
 import { RemoteMarkerSheet } from '@/components/remoteMarker/RemoteMarkerSheet';

@@ -6,10 +6,12 @@ import { MapCredits } from '@/components/layers/MapCredits';
 import { NavigationIndicator } from '@/components/navigation/NavigationIndicator';
 import { SharingIndicator } from '@/components/share/SharingIndicator';
 import { CurrentLandChip } from '@/components/terrain/CurrentLandChip';
-import { RecordingIndicator } from '@/components/tracks/RecordingNotices';
+import { RecordingIndicator } from '@/components/tracks/RecordingIndicator';
 import { WindChip } from '@/components/weather/WindChip';
-import { LocationNotice, OfflineBanner, SignInNotice } from './MapNotices';
+import { LocationNotice } from './LocationNotice';
+import { OfflineBanner } from './OfflineBanner';
 import { ScaleBar } from './ScaleBar';
+import { SignInNotice } from './SignInNotice';
 
 /** The chips and notices along the left edge. The notices scroll if they do not all fit. */
 export function MapReadouts({ isSheetOpen }: { isSheetOpen: boolean }): ReactNode {

@@ -1,31 +1,46 @@
 import { RADII, SPACING, TOUCH_TARGETS } from '@sidehill/core/theme';
-import type { ReactNode } from 'react';
-import { Pressable, ScrollView } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useRequireLocation } from '@/lib/location/hooks';
 import { useRequirePro } from '@/lib/profile/hooks';
 import { useAccount } from '@/lib/services/hooks';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { type MapTool, useMapTools } from './useMapTools';
 
-/** Scrolls sideways on a narrow phone, so that each tool keeps its glove-sized target. */
+const FIRST_PAGE_TOOL_COUNT = 4;
+
 export function MapToolbar(): ReactNode {
   const styles = useStyles();
+  const tools = useVisibleTools();
   return (
-    <ScrollView
-      horizontal
-      role="toolbar"
-      showsHorizontalScrollIndicator={false}
-      style={styles.toolbar}
-      contentContainerStyle={styles.tools}
-    >
-      {useMapTools().map((tool) => (
+    <View role="toolbar" style={styles.toolbar}>
+      {tools.map((tool) => (
         <ToolButton key={tool.label} {...tool} />
       ))}
-    </ScrollView>
+    </View>
   );
+}
+
+/** Returns every tool, or one of two pages on a phone that is too narrow for them all. */
+function useVisibleTools(): MapTool[] {
+  const tools = useMapTools();
+  const { width } = useWindowDimensions();
+  const [isFirstPage, setIsFirstPage] = useState(true);
+  if (width >= tools.length * TOUCH_TARGETS.minimum) return tools;
+
+  const pageButton: MapTool = {
+    label: 'More tools',
+    shortLabel: 'More',
+    icon: isFirstPage ? 'chevron-forward' : 'chevron-back',
+    openTool: () => setIsFirstPage(!isFirstPage),
+  };
+  return isFirstPage
+    ? [...tools.slice(0, FIRST_PAGE_TOOL_COUNT), pageButton]
+    : [...tools.slice(FIRST_PAGE_TOOL_COUNT), pageButton];
 }
 
 function ToolButton({
@@ -53,7 +68,11 @@ function ToolButton({
       style={({ pressed }) => [styles.tool, isBlocked && styles.blocked, pressed && styles.pressed]}
     >
       <Icon name={icon} size={24} color="onMapControl" />
-      <Text variant="smallest" color="onMapControl" maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="smallest"
+        color="onMapControl"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+      >
         {shortLabel}
       </Text>
     </Pressable>
@@ -62,15 +81,13 @@ function ToolButton({
 
 const useStyles = createStylesHook((colors) => ({
   toolbar: {
-    flexGrow: 0,
+    flexDirection: 'row',
     borderTopLeftRadius: RADII.lg,
     borderTopRightRadius: RADII.lg,
     backgroundColor: colors.mapControl,
   },
-  tools: { flexGrow: 1 },
   tool: {
-    flexGrow: 1,
-    minWidth: TOUCH_TARGETS.field,
+    flex: 1,
     height: 62,
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useMapState } from '@/lib/map/hooks';
 import { calculateMetersPerPoint, chooseScaleDistance } from '@/lib/map/scale';
 import { useUnits } from '@/lib/profile/hooks';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook } from '@/lib/theme/useTheme';
 
 const MAX_BAR_WIDTH = 100;
@@ -19,7 +20,9 @@ export function ScaleBar(): ReactNode {
   const { lengthM, label } = chooseScaleDistance(MAX_BAR_WIDTH * metersPerPoint, units);
   return (
     <View accessible aria-label={`Map scale: ${label}`} style={styles.panel}>
-      <Text variant="smallest">{label}</Text>
+      <Text variant="smallest" maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}>
+        {label}
+      </Text>
       <View style={[styles.bar, { width: lengthM / metersPerPoint }]} />
     </View>
   );

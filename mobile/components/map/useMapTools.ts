@@ -1,4 +1,3 @@
-import { toPosition } from '@sidehill/core/geodesy';
 import { router } from 'expo-router';
 import type { IconName } from '@/components/ui/Icon';
 import type { ProFeature } from '@sidehill/core/account';
@@ -30,7 +29,7 @@ export function useMapTools(): MapTool[] {
       openTool: () =>
         map.setMode({
           name: 'placeMarker',
-          position: toPosition(map.store.getState().view.center),
+          position: map.getCenter(),
         }),
     },
     { label: 'Photo', icon: 'camera-outline', openTool: () => router.navigate('/photo/new') },

@@ -7,6 +7,7 @@ import { useSave } from '@/components/ui/useSave';
 import { useRequireFix } from '@/lib/location/hooks';
 import { createMarkerFields } from '@/lib/records/defaults';
 import { useAccount } from '@/lib/services/hooks';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 /** Saves a marker at the current position in one tap. */
 export function QuickMarkButton(): ReactNode {
@@ -26,7 +27,11 @@ export function QuickMarkButton(): ReactNode {
       onPress={() => requireFix(saveMarker)}
       style={styles.button}
     >
-      <Text variant="smallest" color="onMapControl" maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="smallest"
+        color="onMapControl"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+      >
         Mark
       </Text>
     </MapButton>

@@ -26,7 +26,7 @@ const STATE_ICONS = {
 const FAILURE_MESSAGES: Record<DownloadFailure, string> = {
   noSpace: 'Not enough space',
   interrupted: 'The download stopped. Try again to finish it.',
-  incompatibleServer: "Maps from this server don't work offline in this version of the app.",
+  incompatibleServer: "These maps don't work offline in this version of Sidehill.",
 };
 
 export function AreaRow({ area }: { area: OfflineArea }): ReactNode {

@@ -1,17 +1,18 @@
 import type { Position } from '@sidehill/core/geodesy';
 import { readExifPosition } from '@sidehill/core/photos';
 import { useMutation } from '@tanstack/react-query';
-import { CameraView } from 'expo-camera';
+import type { CameraView } from 'expo-camera';
 import { type ReactNode, useState } from 'react';
-import { Linking, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { openSettings } from '@/lib/device/openSettings';
 import type { CapturedPhoto } from '@/lib/photos/photoDevice';
 import { useAccount } from '@/lib/services/hooks';
 import { getSaveFailureMessage } from '@/lib/storage/saveFailure';
+import { CameraPreview } from './CameraPreview';
 import { useCameraPermission } from './useCameraPermission';
 
 export interface StoredPhoto {
@@ -30,6 +31,7 @@ export function PhotoCapture({ title, onStored, onBack }: PhotoCaptureProps): Re
   const { adapters, photos } = useAccount();
   const isCameraAllowed = useCameraPermission();
   const [camera, setCamera] = useState<CameraView | null>(null);
+  const [isCameraReady, setIsCameraReady] = useState(false);
   const {
     mutate: storeCapture,
     isPending,
@@ -58,6 +60,7 @@ export function PhotoCapture({ title, onStored, onBack }: PhotoCaptureProps): Re
       <Button
         icon="camera-outline"
         label="Take photo"
+        isDisabled={!isCameraReady}
         isLoading={isPending}
         onPress={() => camera && storeCapture(() => adapters.photoDevice.takePhoto(camera))}
       />
@@ -73,7 +76,13 @@ export function PhotoCapture({ title, onStored, onBack }: PhotoCaptureProps): Re
     >
       {error && <Notice tone="error" message={getSaveFailureMessage(error)} />}
       {isCameraAllowed && (
-        <CameraView ref={setCamera} animateShutter={false} style={styles.camera} />
+        <CameraPreview
+          ref={setCamera}
+          animateShutter={false}
+          responsiveOrientationWhenOrientationLocked
+          onCameraReady={() => setIsCameraReady(true)}
+          onMountError={() => setIsCameraReady(false)}
+        />
       )}
       {isCameraAllowed === false && (
         <EmptyState
@@ -81,13 +90,9 @@ export function PhotoCapture({ title, onStored, onBack }: PhotoCaptureProps): Re
           title="The camera is off"
           message="Pick a photo from your library, or allow the camera in Settings."
           action={{ label: 'Choose from library', isLoading: isPending, onPress: pickPhoto }}
-          secondaryAction={{ label: 'Open Settings', onPress: () => void Linking.openSettings() }}
+          secondaryAction={{ label: 'Open Settings', onPress: openSettings }}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  camera: { flex: 1 },
-});

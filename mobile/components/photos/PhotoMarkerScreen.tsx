@@ -1,4 +1,4 @@
-import { type Position, toPosition } from '@sidehill/core/geodesy';
+import { type Position } from '@sidehill/core/geodesy';
 import { formatCoordinates } from '@sidehill/core/coordinates';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -35,7 +35,7 @@ export function PhotoMarkerScreen(): ReactNode {
     closeScreen();
     map.setMode({
       name: 'placeMarker',
-      position: toPosition(map.store.getState().view.center),
+      position: map.getCenter(),
       photoId,
     });
   }

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/lib/services/hooks';
+import { NightFilter } from './NightFilter';
 
 const MAX_SCALE = 6;
 
 /** A photo that fills the screen, with pinch to zoom and drag to pan. */
 export function PhotoViewer({ photoId }: { photoId: string }): ReactNode {
   const uri = useAccount().photos.getPhotoUri(photoId);
+  const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
 
@@ -18,7 +20,9 @@ export function PhotoViewer({ photoId }: { photoId: string }): ReactNode {
   });
   const panGesture = Gesture.Pan().onChange(({ changeX, changeY }) => {
     const { x, y } = offset.get();
-    offset.set(scale.get() > 1 ? { x: x + changeX, y: y + changeY } : { x: 0, y: 0 });
+    const maxX = ((scale.get() - 1) * width) / 2;
+    const maxY = ((scale.get() - 1) * height) / 2;
+    offset.set({ x: clamp(x + changeX, -maxX, maxX), y: clamp(y + changeY, -maxY, maxY) });
   });
   const zoomStyle = useAnimatedStyle(() => ({
     transform: [
@@ -40,6 +44,7 @@ export function PhotoViewer({ photoId }: { photoId: string }): ReactNode {
               style={[styles.image, zoomStyle]}
             />
           )}
+          <NightFilter />
         </View>
       </GestureDetector>
     </Screen>

@@ -25,7 +25,8 @@ import { applyHeading, type RemoteMarkerDraft } from '@/lib/remoteMarker/draft';
 import { createRemoteMarkerFields } from '@/lib/remoteMarker/markerFields';
 import { type RemoteTarget, useRemoteTarget } from '@/lib/remoteMarker/useRemoteTarget';
 import { useAccount } from '@/lib/services/hooks';
-import { CompassBearingButton, CompassWarning } from './CompassBearing';
+import { CompassBearingButton } from './CompassBearingButton';
+import { CompassWarning } from './CompassWarning';
 import { RangefinderLink } from './RangefinderLink';
 import { SightingFields } from './SightingFields';
 

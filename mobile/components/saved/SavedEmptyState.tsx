@@ -1,4 +1,3 @@
-import { toPosition } from '@sidehill/core/geodesy';
 import type { RecordType } from '@sidehill/core/records';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -36,8 +35,7 @@ export function SavedEmptyState({ type }: { type: RecordType }): ReactNode {
   const { title, message, actionLabel } = TEXTS[type];
 
   const toolOpeners: Record<RecordType, () => void> = {
-    marker: () =>
-      map.setMode({ name: 'placeMarker', position: toPosition(map.store.getState().view.center) }),
+    marker: () => map.setMode({ name: 'placeMarker', position: map.getCenter() }),
     track: () => requireLocation(() => map.setMode({ name: 'recorder' })),
     shape: measure.openDrawing,
     favorite: () => map.setMode({ name: 'nameFavorite' }),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { useStore } from 'zustand';
 import { Notice } from '@/components/ui/Notice';
+import { openSettings } from '@/lib/device/openSettings';
 import { useIsOnline } from '@/lib/network/useIsOnline';
 import { useServices } from '@/lib/services/hooks';
 import { useShareState } from '@/lib/share/hooks';
@@ -27,11 +27,7 @@ export function ShareWarnings(): ReactNode {
     <>
       {!isOnline && <Notice icon="cloud-offline-outline" message={offlineMessage} />}
       {!!deliveryWarning && (
-        <Notice
-          tone="warning"
-          message={deliveryWarning}
-          onPress={() => void Linking.openSettings()}
-        />
+        <Notice tone="warning" message={deliveryWarning} onPress={openSettings} />
       )}
     </>
   );

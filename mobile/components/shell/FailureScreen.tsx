@@ -1,6 +1,7 @@
+import { SPACING } from '@sidehill/core/theme';
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useServices } from '@/lib/services/hooks';
 import { createStylesHook } from '@/lib/theme/useTheme';
@@ -13,14 +14,14 @@ interface FailureScreenProps {
 export function FailureScreen({ message, onRetry }: FailureScreenProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.screen}>
+    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
       <EmptyState
         icon="alert-circle-outline"
         title="Something went wrong"
         message={message}
         action={{ label: 'Try again', onPress: onRetry }}
       />
-    </View>
+    </ScrollView>
   );
 }
 
@@ -43,5 +44,6 @@ export function ScreenErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.screen },
+  screen: { backgroundColor: colors.screen },
+  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xxl },
 }));

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useMapState } from '@/lib/map/hooks';
 import { useRequirePro } from '@/lib/profile/hooks';
 import type { ProFeature } from '@sidehill/core/account';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook } from '@/lib/theme/useTheme';
 
 interface Tab {
@@ -55,7 +56,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
           >
             <Icon name={tab.icon} color={color} />
-            <Text variant="smallest" color={color} maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="smallest"
+              color={color}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+            >
               {tab.label}
             </Text>
             <View style={[styles.underline, isActive && styles.activeUnderline]} />

@@ -49,7 +49,9 @@ export function SignInScreen({ magicLink }: SignInScreenProps): ReactNode {
             ))}
           </Svg>
           <Text variant="display">Sidehill</Text>
-          <Text color="secondaryText">Your spots stay yours, signal or not.</Text>
+          <Text color="secondaryText" style={styles.tagline}>
+            Your spots stay yours, signal or not.
+          </Text>
         </View>
         {expiredEmail !== undefined && (
           <Notice
@@ -71,5 +73,6 @@ export function SignInScreen({ magicLink }: SignInScreenProps): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screen },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.xl },
+  tagline: { textAlign: 'center' },
   brand: { alignItems: 'center', paddingBottom: SPACING.lg },
 }));

@@ -8,6 +8,7 @@ import { MapButton } from '@/components/map/MapButton';
 import { Text } from '@/components/ui/Text';
 import { useCurrentFix } from '@/lib/location/hooks';
 import { useAccount } from '@/lib/services/hooks';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 
 /** About 5 m, so that GPS drift does not repeat the look-up. */
 const STEPS_PER_DEGREE = 20_000;
@@ -38,10 +39,18 @@ export function CurrentLandChip(): ReactNode {
       style={styles.chip}
     >
       <View style={styles.text}>
-        <Text variant="label" color="onMapControl">
+        <Text
+          variant="label"
+          color="onMapControl"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+        >
           You are on {land.ownerText}
         </Text>
-        <Text variant="caption" color="onMapControl">
+        <Text
+          variant="caption"
+          color="onMapControl"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+        >
           {details}
         </Text>
       </View>

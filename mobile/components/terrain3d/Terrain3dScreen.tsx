@@ -3,7 +3,7 @@ import { SPACING } from '@sidehill/core/theme';
 import { formatElevation } from '@sidehill/core/units';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { MapCredits } from '@/components/layers/MapCredits';
 import { TerrainStatus } from '@/components/terrain/TerrainStatus';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -43,15 +43,18 @@ function SceneView({ scene }: { scene: TerrainScene }): ReactNode {
   const fix = useCurrentFix();
   const [centerElevationM, setCenterElevationM] = useState<number | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
+  const showFailure = (): void => setHasFailed(true);
 
   if (hasFailed)
     return (
-      <EmptyState
-        icon="cube-outline"
-        title="3D didn't start"
-        message="This phone couldn't draw the terrain. You can still tilt the map with two fingers."
-        action={BACK_ACTION}
-      />
+      <ScrollView>
+        <EmptyState
+          icon="cube-outline"
+          title="3D didn't start"
+          message="This phone couldn't draw the terrain. You can still tilt the map with two fingers."
+          action={BACK_ACTION}
+        />
+      </ScrollView>
     );
   return (
     <View style={styles.scene}>
@@ -59,8 +62,9 @@ function SceneView({ scene }: { scene: TerrainScene }): ReactNode {
         getScene={() => Promise.resolve(scene)}
         position={fix && toLonLat(fix)}
         onIdle={setCenterElevationM}
-        onFailure={() => setHasFailed(true)}
-        dom={{ scrollEnabled: false, style: styles.scene }}
+        onFailure={showFailure}
+        // Expo would reload the web view, which Android does not allow once its process has ended.
+        dom={{ scrollEnabled: false, style: styles.scene, onRenderProcessGone: showFailure }}
       />
       <View style={styles.captions}>
         <Notice

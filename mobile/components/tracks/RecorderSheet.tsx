@@ -7,7 +7,7 @@ import { useAccount } from '@/lib/services/hooks';
 import { useRecording } from '@/lib/tracks/useRecording';
 import { RecorderControls } from './RecorderControls';
 import { RecordingFigures } from './RecordingFigures';
-import { RecordingWarnings } from './RecordingNotices';
+import { RecordingWarnings } from './RecordingWarnings';
 
 const TITLES = { recording: 'Recording track', paused: 'Track paused' };
 

@@ -1,6 +1,8 @@
 import { RADII, SPACING, TOUCH_TARGETS } from '@sidehill/core/theme';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
+import { useIsTextLarge } from '@/lib/theme/useIsTextLarge';
 import { createStylesHook, useColors } from '@/lib/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -31,6 +33,7 @@ export function Button({
   isLoading = false,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const colors = useColors();
   const labelColor = LABEL_COLORS[variant];
   const pressedStyle = variant === 'filled' ? styles.filledPressed : styles.pressed;
@@ -49,8 +52,13 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={labelColor} />}
-      <Text variant="strong" color={labelColor} style={styles.label}>
+      {icon && !isLoading && !isTextLarge && <Icon name={icon} size={20} color={labelColor} />}
+      <Text
+        variant="strong"
+        color={labelColor}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

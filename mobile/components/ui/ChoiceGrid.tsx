@@ -1,6 +1,7 @@
 import { RADII, SPACING, TOUCH_TARGETS } from '@sidehill/core/theme';
 import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { Section } from './Section';
 import { Text } from './Text';
@@ -44,7 +45,7 @@ export function ChoiceGrid<Value extends string>({
             <Text
               variant="smallest"
               color={choice.value === value ? 'accentText' : 'secondaryText'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
               style={styles.label}
             >
               {choice.label}

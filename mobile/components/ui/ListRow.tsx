@@ -1,6 +1,7 @@
 import { RADII, SPACING } from '@sidehill/core/theme';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useIsTextLarge } from '@/lib/theme/useIsTextLarge';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -29,6 +30,12 @@ export function ListRow({
   children,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  const detailText = !!detail && (
+    <Text variant="label" color="secondaryText">
+      {detail}
+    </Text>
+  );
   return (
     <View style={styles.card}>
       <Pressable
@@ -38,7 +45,7 @@ export function ListRow({
       >
         {leading}
         <View style={styles.text}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={isTextLarge ? undefined : 2}>
             {title}
           </Text>
           {!!subtitle && (
@@ -46,13 +53,10 @@ export function ListRow({
               {subtitle}
             </Text>
           )}
+          {isTextLarge && detailText}
           {children}
         </View>
-        {!!detail && (
-          <Text variant="label" color="secondaryText">
-            {detail}
-          </Text>
-        )}
+        {!isTextLarge && detailText}
         {onPress && !trailing && <Icon name="chevron-forward" size={18} color="tertiaryText" />}
       </Pressable>
       {!!trailing && <View style={styles.trailing}>{trailing}</View>}

@@ -1,6 +1,7 @@
 import { RADII, SPACING } from '@sidehill/core/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { Text } from './Text';
 
@@ -8,8 +9,10 @@ export function MetricTile({ label, value }: { label: string; value: string }): 
   const styles = useStyles();
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.tile}>
-      <Text variant="heading">{value}</Text>
-      <Text variant="caption" color="secondaryText">
+      <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
+        {value}
+      </Text>
+      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
         {label}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import { RADII, SPACING, TOUCH_TARGETS } from '@sidehill/core/theme';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -37,7 +38,12 @@ export function Notice({ message, tone = 'info', icon, onPress }: NoticeProps): 
       ]}
     >
       <Icon name={icon ?? TONES[tone].icon} size={18} color={color} />
-      <Text variant="secondary" color={color} style={styles.message}>
+      <Text
+        variant="secondary"
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+        style={styles.message}
+      >
         {message}
       </Text>
       {onPress && <Icon name="chevron-forward" size={16} color={color} />}

@@ -1,12 +1,15 @@
-import { SPACING, TOUCH_TARGETS } from '@sidehill/core/theme';
+import { SPACING } from '@sidehill/core/theme';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { IconButton } from './IconButton';
 import { Title } from './Title';
+
+/** Between the caret and the keyboard. It fits the field's error and the footer. */
+const CARET_MARGIN = 130;
 
 interface ScreenProps {
   title: string;
@@ -17,7 +20,7 @@ interface ScreenProps {
   /** Defaults to closing the route. */
   onBack?: () => void;
   headerAction?: ReactNode;
-  /** Fixed below the body. */
+  /** Fixed below the body, and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -47,7 +50,7 @@ export function Screen({
       </View>
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={TOUCH_TARGETS.field}
+          bottomOffset={CARET_MARGIN}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.content}
@@ -57,7 +60,11 @@ export function Screen({
       ) : (
         <View style={styles.body}>{children}</View>
       )}
-      {!!footer && <View style={styles.footer}>{footer}</View>}
+      {!!footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
+          {footer}
+        </KeyboardStickyView>
+      )}
     </View>
   );
 }
@@ -80,5 +87,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
     borderTopWidth: 1,
     borderTopColor: colors.border,
+    backgroundColor: colors.screen,
   },
 }));

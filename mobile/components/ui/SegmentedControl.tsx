@@ -1,6 +1,8 @@
 import { RADII, SPACING, TOUCH_TARGETS } from '@sidehill/core/theme';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
+import { useIsTextLarge } from '@/lib/theme/useIsTextLarge';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { Text } from './Text';
 
@@ -20,8 +22,13 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isTextLarge && styles.wrapping]}
+    >
       {(Object.keys(options) as Value[]).map((option) => (
         <Pressable
           key={option}
@@ -37,6 +44,7 @@ export function SegmentedControl<Value extends string>({
           <Text
             variant="label"
             color={option === value ? 'accentText' : 'secondaryText'}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.control}
             style={styles.label}
           >
             {options[option]}
@@ -49,6 +57,7 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createStylesHook((colors) => ({
   group: { flexDirection: 'row', borderRadius: RADII.md, backgroundColor: colors.subdued },
+  wrapping: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { confirmDiscard } from './confirmAction';
 import { IconButton } from './IconButton';
@@ -76,7 +77,11 @@ export function Sheet({
             <View style={styles.titles}>
               <Title text={title} />
               {!!subtitle && (
-                <Text variant="secondary" color="secondaryText">
+                <Text
+                  variant="secondary"
+                  color="secondaryText"
+                  maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+                >
                   {subtitle}
                 </Text>
               )}

@@ -1,6 +1,7 @@
 import { RADII, SPACING, TOUCH_TARGETS, TYPE_SCALE } from '@sidehill/core/theme';
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook, useColors, useThemeName } from '@/lib/theme/useTheme';
 import { Text } from './Text';
 
@@ -35,6 +36,7 @@ export function TextField({
       <View style={[styles.frame, isFocused && styles.focused, !!error && styles.invalid]}>
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
           placeholderTextColor={colors.tertiaryText}
           selectionColor={colors.accent}
           keyboardAppearance={themeName === 'light' ? 'light' : 'dark'}
@@ -44,7 +46,11 @@ export function TextField({
           {...inputProps}
         />
         {!!unit && (
-          <Text color="secondaryText" style={styles.unit}>
+          <Text
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+            style={styles.unit}
+          >
             {unit}
           </Text>
         )}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { Text } from './Text';
 
 const MAX_LARGE_TITLE_LENGTH = 20;
@@ -7,7 +8,12 @@ const MAX_LARGE_TITLE_LENGTH = 20;
 export function Title({ text }: { text: string }): ReactNode {
   const variant = text.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
   return (
-    <Text role="heading" variant={variant} numberOfLines={3} maxFontSizeMultiplier={1.4}>
+    <Text
+      role="heading"
+      variant={variant}
+      numberOfLines={3}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+    >
       {text}
     </Text>
   );

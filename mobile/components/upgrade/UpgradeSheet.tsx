@@ -6,12 +6,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToast } from 'react-native-toast-notifications';
 import { Button } from '@/components/ui/Button';
+import { ControlLabel } from '@/components/ui/ControlLabel';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { PRO_FEATURE_PITCHES, type ProFeature } from '@sidehill/core/account';
 import { useAccount } from '@/lib/services/hooks';
 import { useRestorePurchase } from './useRestorePurchase';
@@ -69,12 +69,7 @@ export function UpgradeSheet({ feature }: { feature: ProFeature }): ReactNode {
       {BENEFITS.map(({ icon, title, description }) => (
         <View key={title} style={styles.benefit}>
           <IconTile name={icon} />
-          <View style={styles.benefitText}>
-            <Text variant="strong">{title}</Text>
-            <Text variant="secondary" color="secondaryText">
-              {description}
-            </Text>
-          </View>
+          <ControlLabel label={title} description={description} />
         </View>
       ))}
     </ModalSheet>
@@ -83,5 +78,4 @@ export function UpgradeSheet({ feature }: { feature: ProFeature }): ReactNode {
 
 const styles = StyleSheet.create({
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  benefitText: { flex: 1 },
 });

@@ -18,6 +18,7 @@ import { MetricTile } from '@/components/ui/MetricTile';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useUnits } from '@/lib/profile/hooks';
+import { useIsTextLarge } from '@/lib/theme/useIsTextLarge';
 import { Card } from './Card';
 import { SKY_STYLES } from './skyStyles';
 import { WindDial } from './WindDial';
@@ -32,6 +33,7 @@ export function CurrentConditions({
   nowMs: number;
 }): ReactNode {
   const units = useUnits();
+  const isTextLarge = useIsTextLarge();
   const { conditions } = report;
   const sky = classifySky(conditions);
   const pressureTrend = calculatePressureTrend(report.hours);
@@ -45,7 +47,7 @@ export function CurrentConditions({
           updated {formatAge(report.fetchedAt, nowMs)}
         </Text>
       </View>
-      <View style={styles.summary}>
+      <View style={[styles.summary, !isTextLarge && styles.columns]}>
         <View style={styles.figures}>
           <View accessible>
             <Text variant="display">{formatWind(conditions, units)}</Text>
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  figures: { flex: 1, gap: SPACING.md },
+  summary: { gap: SPACING.sm },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  figures: { flexGrow: 1, flexShrink: 1, gap: SPACING.md },
 });

@@ -15,6 +15,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useUnits } from '@/lib/profile/hooks';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
+import { useIsTextLarge } from '@/lib/theme/useIsTextLarge';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { Card } from './Card';
 import { SKY_STYLES } from './skyStyles';
@@ -46,12 +48,13 @@ interface DayRowProps {
 
 function DayRow({ day, name, hasDivider }: DayRowProps): ReactNode {
   const styles = useStyles();
+  const hasColumns = !useIsTextLarge();
   const units = useUnits();
   const { sky, precipitationMm, pressureTrend } = day;
   return (
-    <View accessible style={[styles.row, hasDivider && styles.divider]}>
-      {sky && <Icon name={SKY_STYLES[sky].icon} size={24} color="secondaryText" />}
-      <View style={styles.description}>
+    <View accessible style={[hasColumns && styles.row, hasDivider && styles.divider]}>
+      {sky && hasColumns && <Icon name={SKY_STYLES[sky].icon} size={24} color="secondaryText" />}
+      <View style={hasColumns && styles.description}>
         <Text variant="strong">{name}</Text>
         <Text variant="caption" color="secondaryText">
           {sky && SKY_STYLES[sky].label}
@@ -64,13 +67,13 @@ function DayRow({ day, name, hasDivider }: DayRowProps): ReactNode {
           </Text>
         )}
       </View>
-      <View style={styles.figures}>
+      <View style={hasColumns && styles.figures}>
         <Text variant="heading">
           {formatTemperature(day.highC, units)} / {formatTemperature(day.lowC, units)}
         </Text>
         <View style={styles.wind}>
           <WindArrow windDeg={day.windDeg} size={14} color="accentText" />
-          <Text variant="caption" maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
             {formatCardinalPoint(day.windDeg)} up to {formatWindSpeed(day.maxWindKph, units)}
           </Text>
         </View>

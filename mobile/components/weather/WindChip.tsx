@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { useNowMs } from '@/lib/device/useNowMs';
 import { useMapState } from '@/lib/map/hooks';
 import { useUnits } from '@/lib/profile/hooks';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { useMapCenterCell, useSnapshotRefresh } from '@/lib/weather/hooks';
 import { useStoredWeather } from '@/lib/weather/useStoredWeather';
 import { WindArrow } from './WindArrow';
@@ -50,11 +51,19 @@ function MapCenterWind(): ReactNode {
         color="onMapControl"
       />
       <View>
-        <Text variant="heading" color="onMapControl">
+        <Text
+          variant="heading"
+          color="onMapControl"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+        >
           {formatCardinalPoint(conditions.windDeg)}{' '}
           {formatWindSpeedValue(conditions.windKph, units)}
         </Text>
-        <Text variant="smallest" color="onMapControl">
+        <Text
+          variant="smallest"
+          color="onMapControl"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+        >
           {WIND_SPEED_UNITS[units]} wind
         </Text>
       </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { useHeading } from '@/lib/heading/useHeading';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { useColors } from '@/lib/theme/useTheme';
 import { WindArrow } from './WindArrow';
 
@@ -70,7 +71,7 @@ export function WindDial({ windDeg }: { windDeg: number }): ReactNode {
         })}
         <WindArrow windDeg={windDeg} upBearingDeg={upBearingDeg} size={80} color="accentText" />
       </View>
-      <Text variant="caption" color="secondaryText">
+      <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALES.control}>
         {caption}
       </Text>
     </View>

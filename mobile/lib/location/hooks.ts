@@ -1,8 +1,9 @@
 import type { GpsFix } from '@sidehill/core/track';
 import { useFocusEffect, useIsFocused } from 'expo-router';
-import { Alert, Linking } from 'react-native';
+import { Alert } from 'react-native';
 import { useToast } from 'react-native-toast-notifications';
 import { useStore } from 'zustand';
+import { openSettings } from '@/lib/device/openSettings';
 import { useServices } from '@/lib/services/hooks';
 
 /**
@@ -51,7 +52,7 @@ function showSettingsPrompt(): void {
     'Allow Sidehill to use your location in Settings to use the GPS tools.',
     [
       { text: 'Not now', style: 'cancel' },
-      { text: 'Open Settings', onPress: () => void Linking.openSettings() },
+      { text: 'Open Settings', onPress: openSettings },
     ],
   );
 }

@@ -4,6 +4,7 @@ import {
   calculateDistanceM,
   type Position,
   toLonLat,
+  wrapLongitude,
 } from '@sidehill/core/geodesy';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -52,6 +53,8 @@ export interface MapService {
   store: ReadonlyStore<MapState>;
   setMode(mode: MapMode): void;
   closeMode(): void;
+  /** The longitude is within ±180°, also after a pan across the antimeridian. */
+  getCenter(): Position;
   /** @param zoom defaults to the current zoom, or field scale if the map is zoomed further out. */
   showPosition(position: Position, zoom?: number): void;
   showBounds(bounds: BoundingBox): void;
@@ -107,6 +110,10 @@ export async function loadMapService({
     followPosition,
     setMode: (mode) => store.setState({ mode }),
     closeMode: () => store.setState({ mode: null }),
+    getCenter() {
+      const [lon, lat] = store.getState().view.center;
+      return { lat, lon: wrapLongitude(lon) };
+    },
     showPosition: (position, zoom = getCloseZoom()) => flyTo({ center: toLonLat(position), zoom }),
     showBounds: (bounds) => flyTo({ bounds }),
     stopFollowing: () => store.setState({ isFollowing: false }),

@@ -6,6 +6,7 @@ import {
   toLonLat,
   toPosition,
 } from '@sidehill/core/geodesy';
+import type { MultiPolygon } from 'geojson';
 
 /** Two opposite corners, in either order. */
 export type AreaCorners = [LonLat, LonLat];
@@ -41,5 +42,20 @@ export function measureRectangle([west, south, east, north]: BoundingBox): {
   return {
     widthM: calculateDistanceM(southWest, { lat: south, lon: east }),
     heightM: calculateDistanceM(southWest, { lat: north, lon: west }),
+  };
+}
+
+export function createRectangles(boxes: BoundingBox[]): MultiPolygon {
+  return {
+    type: 'MultiPolygon',
+    coordinates: boxes.map(([west, south, east, north]) => [
+      [
+        [west, south],
+        [east, south],
+        [east, north],
+        [west, north],
+        [west, south],
+      ],
+    ]),
   };
 }

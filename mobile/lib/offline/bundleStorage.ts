@@ -1,5 +1,6 @@
 import { type BundleManifest, bundleManifestSchema } from '@sidehill/core/offline';
 import type { FileStorage } from '@/lib/storage/fileStorage';
+import { decodeJson, encodeJson } from '@/lib/storage/jsonBytes';
 
 const MANIFEST_FILE_NAME = 'manifest.json';
 
@@ -28,10 +29,10 @@ export function createBundleStorage(files: FileStorage, areaId: string): BundleS
     readManifest: () =>
       files
         .readBytes(manifestPath)
-        .then((bytes) => bundleManifestSchema.parse(JSON.parse(new TextDecoder().decode(bytes))))
+        .then((bytes) => decodeJson(bytes, bundleManifestSchema))
         .catch(() => null),
     async commitManifest(manifest) {
-      await files.writeBytes(manifestPath, new TextEncoder().encode(JSON.stringify(manifest)));
+      await files.writeBytes(manifestPath, encodeJson(manifest));
       const keptNames = new Set(Object.values(manifest.files).map(({ sha256 }) => sha256)).add(
         MANIFEST_FILE_NAME,
       );

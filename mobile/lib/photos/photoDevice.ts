@@ -13,16 +13,22 @@ export interface CapturedPhoto {
 }
 
 export interface PhotoDevice {
+  hasCameraPermission(): Promise<boolean>;
   /** Resolves with whether permission is granted. */
   requestCameraPermission(): Promise<boolean>;
+  /** `camera` must have called `onCameraReady`. Before that, Android never settles the promise. */
   takePhoto(camera: CameraView): Promise<CapturedPhoto>;
   /** Resolves with null if the user cancels. The system picker needs no permission. */
   pickFromLibrary(): Promise<CapturedPhoto | null>;
-  /** Returns the photo as an upright JPEG of at most 2,048 px a side, without its metadata. */
+  /**
+   * Returns the photo as an upright JPEG of at most 2,048 px a side, without its metadata. Deletes
+   * the temporary file at `uri`, which would otherwise outlive a sign-out.
+   */
   encodeForStorage(uri: string): Promise<Uint8Array>;
 }
 
 export const nativePhotoDevice: PhotoDevice = {
+  hasCameraPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
   requestCameraPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
   // A shutter sound would alert game.
   takePhoto: (camera) => camera.takePictureAsync({ exif: true, shutterSound: false }),
@@ -31,15 +37,23 @@ export const nativePhotoDevice: PhotoDevice = {
     return assets?.[0] ?? null;
   },
   async encodeForStorage(uri) {
-    // Rendering applies the EXIF orientation, which can swap width and height.
-    const original = await ImageManipulator.manipulate(uri).renderAsync();
-    const scale = Math.min(1, MAX_PHOTO_SIDE_PX / Math.max(original.width, original.height));
-    const resized = await ImageManipulator.manipulate(original)
-      .resize({ width: Math.round(original.width * scale) })
-      .renderAsync();
-    const saved = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    original.release();
-    resized.release();
-    return new File(saved.uri).bytes();
+    const resizedFile = new File(await saveResizedCopy(uri));
+    const bytes = await resizedFile.bytes();
+    resizedFile.delete();
+    new File(uri).delete();
+    return bytes;
   },
 };
+
+/** Resolves with the URI of a temporary JPEG. */
+async function saveResizedCopy(uri: string): Promise<string> {
+  // The context must stay referenced: Android cancels its rendering when it is garbage collected.
+  const context = ImageManipulator.manipulate(uri);
+  // Rendering applies the EXIF orientation, which can swap width and height.
+  const original = await context.renderAsync();
+  const scale = Math.min(1, MAX_PHOTO_SIDE_PX / Math.max(original.width, original.height));
+  const resized = await context.resize({ width: Math.round(original.width * scale) }).renderAsync();
+  const copy = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  for (const nativeObject of [context, original, resized]) nativeObject.release();
+  return copy.uri;
+}

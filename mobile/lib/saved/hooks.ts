@@ -1,4 +1,4 @@
-import { calculatePathBounds, type Position, toPosition } from '@sidehill/core/geodesy';
+import { calculatePathBounds, type Position } from '@sidehill/core/geodesy';
 import { calculateShapeBounds } from '@sidehill/core/measure';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
@@ -26,8 +26,7 @@ export function useSavedItems(): SavedItem[] {
 export function useListOrigin(): Position {
   const { location, map } = useAccount();
   const getOrigin = useCallback(
-    (): Position =>
-      location.store.getState().lastFix ?? toPosition(map.store.getState().view.center),
+    (): Position => location.store.getState().lastFix ?? map.getCenter(),
     [location, map],
   );
   const [origin, setOrigin] = useState(getOrigin);

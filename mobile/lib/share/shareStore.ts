@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccountContext } from '@/lib/services/context';
 import type { FileStorage } from '@/lib/storage/fileStorage';
+import { decodeJson, encodeJson } from '@/lib/storage/jsonBytes';
 
 const STATE_PATH = 'share.json';
 
@@ -63,7 +64,7 @@ export async function loadShareStore({
 }
 
 async function readState(files: FileStorage): Promise<ShareState> {
-  return stateSchema.parse(JSON.parse(new TextDecoder().decode(await files.readBytes(STATE_PATH))));
+  return decodeJson(await files.readBytes(STATE_PATH), stateSchema);
 }
 
 /**
@@ -72,7 +73,7 @@ async function readState(files: FileStorage): Promise<ShareState> {
  */
 async function writeState(files: FileStorage, state: ShareState): Promise<void> {
   try {
-    await files.writeBytes(STATE_PATH, new TextEncoder().encode(JSON.stringify(state)));
+    await files.writeBytes(STATE_PATH, encodeJson(state));
   } catch {
     files.deletePath(STATE_PATH);
   }

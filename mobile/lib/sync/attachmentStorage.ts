@@ -2,11 +2,10 @@ import { yieldToEventLoop } from '@sidehill/core/clock';
 import type { TrackPoint } from '@sidehill/core/records';
 import type { AttachmentStorage } from '@sidehill/core/sync';
 import { createTrackSummary } from '@sidehill/core/track';
-import { eq, getTableColumns } from 'drizzle-orm';
-import type { AccountDatabase } from '@/lib/database/accountDatabase';
 import { getPhotoPath } from '@/lib/photos/photoPath';
 import { trackPoints } from '@/lib/records/tables';
 import type { AccountStorage } from '@/lib/storage/accountStorage';
+import { readPointRows } from '@/lib/tracks/pointRows';
 import type { TrackSummaryService } from '@/lib/tracks/trackSummaryService';
 
 const POINTS_PER_INSERT = 1000;
@@ -39,17 +38,7 @@ export function createAttachmentStorage(
     readPhoto: async (photoId) =>
       new Uint8Array(await files.readBytes(getPhotoPath(photoId))).buffer,
     writePhoto: (photoId, bytes) => files.writeBytes(getPhotoPath(photoId), new Uint8Array(bytes)),
-    readTrackPoints: (trackId) => Promise.resolve(readTrackPoints(database, trackId)),
+    readTrackPoints: (trackId) => Promise.resolve(readPointRows(database, trackId)),
     writeTrackPoints,
   };
-}
-
-function readTrackPoints(database: AccountDatabase, id: string): TrackPoint[] {
-  const { trackId, pointIndex, ...pointColumns } = getTableColumns(trackPoints);
-  return database
-    .select(pointColumns)
-    .from(trackPoints)
-    .where(eq(trackId, id))
-    .orderBy(pointIndex)
-    .all();
 }

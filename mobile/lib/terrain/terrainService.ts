@@ -16,6 +16,7 @@ import type { OfflineAreaService } from '@/lib/offline/offlineAreaService';
 import type { OfflineArea } from '@/lib/offline/tables';
 import type { ProfileService } from '@/lib/profile/profileService';
 import type { AccountContext } from '@/lib/services/context';
+import { decodeJson } from '@/lib/storage/jsonBytes';
 
 /** Elevation, land and place names: from a downloaded area if one covers them, or else the server. */
 export interface TerrainService {
@@ -89,7 +90,5 @@ async function readPlaces({ manifest, storage }: Bundle): Promise<Place[]> {
     path.startsWith(BUNDLE_LAYERS.places.route),
   );
   const contents = await Promise.all(placeFiles.map(([, { sha256 }]) => storage.readFile(sha256)));
-  return contents.flatMap((bytes) =>
-    placeSchema.array().parse(JSON.parse(new TextDecoder().decode(bytes))),
-  );
+  return contents.flatMap((bytes) => decodeJson(bytes, placeSchema.array()));
 }

@@ -1,6 +1,6 @@
 import { UnreachableError } from '@sidehill/core/api';
 import type { Clock } from '@sidehill/core/clock';
-import { containsPosition, toPosition } from '@sidehill/core/geodesy';
+import { containsPosition } from '@sidehill/core/geodesy';
 import { buildMapStyle, type MapStyleOptions } from '@sidehill/core/mapStyle';
 import {
   buildMarkerFeatures,
@@ -57,7 +57,7 @@ async function loadTerrainScene(
 }
 
 function findAreaAtCenter({ map, offlineAreas }: AccountServices): OfflineArea | undefined {
-  const center = toPosition(map.store.getState().view.center);
+  const center = map.getCenter();
   return offlineAreas.store
     .getState()
     .areas.find(({ state, bbox }) => state === 'ready' && containsPosition(bbox, center));

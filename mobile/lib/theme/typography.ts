@@ -21,3 +21,6 @@ export const TEXT_STYLES = StyleSheet.create({
   },
 });
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** How far the phone's text size setting may enlarge text that has little room to wrap. */
+export const MAX_FONT_SCALES = { control: 1.5, fixedCell: 1.2 };

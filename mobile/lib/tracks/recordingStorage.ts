@@ -4,9 +4,10 @@ import {
   getFirstRecentPointIndex,
   type Recording,
 } from '@sidehill/core/track';
-import { and, eq, getTableColumns, gte, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { AccountDatabase } from '@/lib/database/accountDatabase';
 import { trackPoints } from '@/lib/records/tables';
+import { readPointRows } from './pointRows';
 import { deleteSummaryRow, readSummaryRow, writeSummaryRow } from './summaryRows';
 import { recordings } from './tables';
 
@@ -41,16 +42,6 @@ export function createRecordingStorage(database: AccountDatabase): RecordingStor
   let storedSummary = EMPTY_TRACK_SUMMARY;
   let unwrittenPoints: TrackPoint[] = [];
 
-  function readPointsFrom(recordingTrackId: string, firstIndex: number): TrackPoint[] {
-    const { trackId, pointIndex, ...pointColumns } = getTableColumns(trackPoints);
-    return database
-      .select(pointColumns)
-      .from(trackPoints)
-      .where(and(eq(trackId, recordingTrackId), gte(pointIndex, firstIndex)))
-      .orderBy(pointIndex)
-      .all();
-  }
-
   function finishRecording(trackId: string): void {
     database.delete(recordings).where(eq(recordings.trackId, trackId)).run();
   }
@@ -60,7 +51,11 @@ export function createRecordingStorage(database: AccountDatabase): RecordingStor
       const row = database.select().from(recordings).get();
       if (!row) return null;
       storedSummary = readSummaryRow(database, row.trackId) ?? EMPTY_TRACK_SUMMARY;
-      const recentPoints = readPointsFrom(row.trackId, getFirstRecentPointIndex(row.pointCount));
+      const recentPoints = readPointRows(
+        database,
+        row.trackId,
+        getFirstRecentPointIndex(row.pointCount),
+      );
       return { ...row, summary: storedSummary, recentPoints };
     },
     writeRecording({ summary, recentPoints, ...row }, newPoints) {

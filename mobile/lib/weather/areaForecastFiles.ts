@@ -1,5 +1,6 @@
 import { type WeatherGrid, weatherGridSchema } from '@sidehill/core/weather';
 import type { FileStorage } from '@/lib/storage/fileStorage';
+import { decodeJson, encodeJson } from '@/lib/storage/jsonBytes';
 
 const DIRECTORY = 'forecasts';
 const FILE_NAME_PATTERN = /^\d+\.json$/;
@@ -40,18 +41,14 @@ export function createAreaForecastFiles(files: FileStorage): AreaForecastFiles {
       const fileName = findNewestFileName(areaId);
       if (!fileName) return null;
       try {
-        const text = new TextDecoder().decode(await files.readBytes(getPath(areaId, fileName)));
-        return weatherGridSchema.parse(JSON.parse(text));
+        return decodeJson(await files.readBytes(getPath(areaId, fileName)), weatherGridSchema);
       } catch {
         return null;
       }
     },
     async writeGrid(areaId, grid) {
       const fileName = `${Date.parse(grid.fetchedAt)}.json`;
-      await files.writeBytes(
-        getPath(areaId, fileName),
-        new TextEncoder().encode(JSON.stringify(grid)),
-      );
+      await files.writeBytes(getPath(areaId, fileName), encodeJson(grid));
       deleteEntriesExcept(getPath(areaId), [fileName]);
     },
     deleteGridsExcept: (areaIds) => deleteEntriesExcept(DIRECTORY, areaIds),

@@ -1,25 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
-import { Linking } from 'react-native';
 import { useStore } from 'zustand';
 import { Notice } from '@/components/ui/Notice';
+import { openSettings } from '@/lib/device/openSettings';
 import { useRequireLocation } from '@/lib/location/hooks';
-import { useIsOnline } from '@/lib/network/useIsOnline';
 import { useServices } from '@/lib/services/hooks';
-
-export function OfflineBanner(): ReactNode {
-  return !useIsOnline() && <Notice icon="cloud-offline-outline" message="You're offline" />;
-}
-
-/** Shown after "Continue offline", once there is a signal to sign in with. */
-export function SignInNotice(): ReactNode {
-  const { session } = useServices();
-  const hasToken = useStore(session.store, (state) => state.token !== null);
-  const isOnline = useIsOnline();
-  return (
-    !hasToken &&
-    isOnline && <Notice tone="warning" message="Sign in to sync" onPress={session.requireSignIn} />
-  );
-}
 
 /** Asks for location the first time that the Map opens, and says so while it is off or approximate. */
 export function LocationNotice(): ReactNode {
@@ -54,7 +38,7 @@ export function LocationNotice(): ReactNode {
         tone="warning"
         icon="location-outline"
         message="Turn on precise location to use the GPS tools"
-        onPress={() => void Linking.openSettings()}
+        onPress={openSettings}
       />
     )
   );

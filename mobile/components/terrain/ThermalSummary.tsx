@@ -1,13 +1,13 @@
-import type { TimeRange } from '@sidehill/core/daylight';
 import type { Marker } from '@sidehill/core/records';
-import { describeScentRisk, describeSunOnSlope, describeThermal } from '@sidehill/core/thermals';
+import { describeSunOnSlope, describeThermal } from '@sidehill/core/thermals';
 import { millisecondsInHour } from 'date-fns/constants';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useThermalSite } from '@/lib/terrain/hooks';
+import { ScentRiskWarning } from './ScentRiskWarning';
 import { TerrainStatus } from './TerrainStatus';
 
 /** The sun and the likely thermal at `stand` in the hour that starts at `hourStartMs`. */
@@ -42,19 +42,3 @@ export function ThermalSummary({
     </Section>
   );
 }
-
-/** Warns if the thermal carries scent toward the game between `startMs` and `endMs`. */
-export const ScentRiskWarning = memo(function ScentRiskWarning({
-  stand,
-  ...range
-}: TimeRange & { stand: Marker }): ReactNode {
-  const site = useThermalSite(stand).data;
-  const warning = site && describeScentRisk(site, range, stand.approachBearingDeg);
-  return (
-    !!warning && (
-      <Text variant="secondary" color="warningText">
-        {warning}
-      </Text>
-    )
-  );
-});

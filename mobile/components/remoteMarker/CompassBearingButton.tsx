@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useFocusEffect } from 'expo-router';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import type { HeadingState } from '@/lib/heading/headingService';
 import { useServices } from '@/lib/services/hooks';
 
@@ -22,17 +21,5 @@ export function CompassBearingButton({
       isDisabled={!hasHeading}
       onPress={() => onHeading(heading.store.getState())}
     />
-  );
-}
-
-export function CompassWarning(): ReactNode {
-  const isDisturbed = useStore(useServices().heading.store, ({ status }) => status === 'disturbed');
-  return (
-    isDisturbed && (
-      <Notice
-        tone="warning"
-        message="The compass may be wrong. Move the phone away from your rifle and magnets."
-      />
-    )
   );
 }
