@@ -87,6 +87,18 @@ describe('inviting', () => {
     );
   });
 
+  it('stores 50 of 60 concurrent invitations', async () => {
+    const owner = await createTestUser(server);
+
+    await Promise.allSettled(
+      Array.from({ length: 60 }, (_, index) =>
+        inviteContact(owner.api, { email: `${index}@example.com` }),
+      ),
+    );
+
+    expect(await fetchContacts(owner.api)).toHaveLength(50);
+  });
+
   it('is rate limited per sender', async () => {
     const limitedServer = await startTestServer({
       databaseUrl: server.databaseUrl,

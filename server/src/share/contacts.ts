@@ -5,6 +5,7 @@ import type { Queryable } from '@sidehill/db/connection';
 import { users } from '@sidehill/db/schema/accounts';
 import { shareContacts } from '@sidehill/db/schema/share';
 import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
+import { lockAccount } from '../account/accountLock';
 import { HttpError } from '../http/errors';
 
 const isAccepted = isNotNull(shareContacts.acceptedByUserId).mapWith(Boolean);
@@ -23,8 +24,8 @@ export function listContacts(database: Queryable, ownerId: string): Promise<Cont
 }
 
 /**
- * Creates the invitation, or renews a declined one. It never reads `users`, so neither its result
- * nor its duration depends on whether `email` has an account.
+ * Creates the invitation, or renews a declined one. It never looks up `email` in `users`, so
+ * neither its result nor its duration depends on whether that address has an account.
  */
 export async function saveContact(
   database: Queryable,
@@ -32,20 +33,24 @@ export async function saveContact(
   email: string,
 ): Promise<Contact> {
   if (email === owner.email) throw new HttpError(400, 'own_address', "That's your own address.");
-  const isOtherContact = and(eq(shareContacts.ownerId, owner.id), ne(shareContacts.email, email));
-  if ((await database.$count(shareContacts, isOtherContact)) >= MAX_CONTACT_COUNT) {
-    const message = `You can have at most ${MAX_CONTACT_COUNT} contacts. Remove one first.`;
-    throw new HttpError(409, 'too_many_contacts', message);
-  }
-  const [contact] = await database
-    .insert(shareContacts)
-    .values({ ownerId: owner.id, email })
-    .onConflictDoUpdate({
-      target: [shareContacts.ownerId, shareContacts.email],
-      set: { declinedAt: null },
-    })
-    .returning(contactColumns);
-  return contact!;
+  return database.transaction(async (transaction) => {
+    // The lock keeps concurrent invitations from passing the limit together.
+    await lockAccount(transaction, owner.id);
+    const isOtherContact = and(eq(shareContacts.ownerId, owner.id), ne(shareContacts.email, email));
+    if ((await transaction.$count(shareContacts, isOtherContact)) >= MAX_CONTACT_COUNT) {
+      const message = `You can have at most ${MAX_CONTACT_COUNT} contacts. Remove one first.`;
+      throw new HttpError(409, 'too_many_contacts', message);
+    }
+    const [contact] = await transaction
+      .insert(shareContacts)
+      .values({ ownerId: owner.id, email })
+      .onConflictDoUpdate({
+        target: [shareContacts.ownerId, shareContacts.email],
+        set: { declinedAt: null },
+      })
+      .returning(contactColumns);
+    return contact!;
+  });
 }
 
 /** Returns the id of the user who had accepted the invitation, if any. */
