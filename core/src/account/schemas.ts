@@ -47,10 +47,15 @@ export const newPasswordSchema = passwordSchema.min(
   `Use at least ${MIN_PASSWORD_LENGTH} characters`,
 );
 
-/** Accepts a code as people type it: in either case, with spaces or hyphens. */
+/**
+ * Accepts a code as people type it: in either case, with spaces or hyphens, and with 0 or 1, which
+ * base32 lacks, for the letter O or I.
+ */
 const signInCodeSchema = z
   .string()
-  .overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase())
+  .overwrite((code) =>
+    code.replace(/[\s-]/g, '').toUpperCase().replaceAll('0', 'O').replaceAll('1', 'I'),
+  )
   .length(SIGN_IN_CODE_LENGTH, `Enter the ${SIGN_IN_CODE_LENGTH}-character code from the e-mail`);
 
 export const signInRequestSchema = z.object({
