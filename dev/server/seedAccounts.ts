@@ -22,7 +22,7 @@ export async function seedAccounts(database: Database, nowMs: number): Promise<v
     if (newUser && hasSamples) {
       const { changes, trackId, trackPoints } = createSampleRecords(nowMs);
       await applyPush(database, newUser.id, changes, nowMs);
-      await storeTrackPoints(database, newUser.id, trackId, trackPoints);
+      await storeTrackPoints(database, newUser.id, trackId, [trackPoints]);
     }
   }
 }

@@ -159,20 +159,22 @@ describe('log', () => {
     expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
   });
 
-  it('reports no error for an upload that the client aborts', async () => {
+  it('records an upload that the client aborts as 408, and not as a server error', async () => {
+    const { token } = await server.createAccount();
     logLines.length = 0;
     const headers = {
-      'Content-Type': 'application/json',
+      Authorization: `Bearer ${token}`,
+      'Content-Type': 'image/jpeg',
       'Content-Length': 100,
       Expect: '100-continue',
     };
-    const upload = request(`${server.url}/auth/sign-in`, { method: 'POST', headers });
+    const upload = request(`${server.url}/photos/${PATH_PARAMETER}`, { method: 'PUT', headers });
     await once(upload, 'continue');
 
     await once(upload.destroy(), 'error');
 
-    await vi.waitUntil(() => logLines.join('').includes('/auth/sign-in'), { timeout: 60_000 });
-    expect(logLines.join('')).not.toContain('Request failed');
+    await vi.waitUntil(() => logLines.join('').includes('/photos'), { timeout: 60_000 });
+    expect(logLines.map((line) => JSON.parse(line))).toMatchObject([{ status: 408 }]);
   });
 
   it('holds the cause of a failed query without its parameters', async () => {

@@ -35,7 +35,11 @@ export function countBlocks(grid: ModelGrid): number {
   return countBlockColumns(grid) * (Math.floor((grid.rowCount - 1) / CELLS_PER_SIDE) + 1);
 }
 
-export function encodeBlock(grid: ModelGrid, fields: ForecastFields, blockIndex: number): Buffer {
+export function encodeBlock(
+  grid: ModelGrid,
+  fields: ForecastFields,
+  blockIndex: number,
+): Buffer<ArrayBuffer> {
   const firstColumn = (blockIndex % countBlockColumns(grid)) * CELLS_PER_SIDE;
   const firstRow = Math.floor(blockIndex / countBlockColumns(grid)) * CELLS_PER_SIDE;
   const orderedFields = WEATHER_VARIABLES.map((variable) => fields[variable]);

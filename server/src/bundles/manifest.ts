@@ -10,7 +10,7 @@ import {
   getBundleTileRange,
 } from '@sidehill/core/offline';
 import { iterateTiles } from '@sidehill/core/tiles';
-import { HttpError } from '../http/errors';
+import { createAbortedRequestError } from '../http/errors';
 
 /** Reads and hashes every file, which can take minutes, so it stops when `signal` is aborted. */
 export async function createBundleManifest(
@@ -21,13 +21,14 @@ export async function createBundleManifest(
   const files: BundleManifest['files'] = {};
   for (const layer of BUNDLE_LAYER_NAMES) {
     for (const tile of iterateTiles(getBundleTileRange(bbox, layer))) {
-      if (signal.aborted) throw new HttpError(408, 'request_aborted', 'The request was cancelled.');
+      if (signal.aborted) throw createAbortedRequestError();
       const bytes = await readFile(layer, tile);
-      if (bytes)
+      if (bytes) {
         files[getBundleFilePath(layer, tile)] = {
           byteCount: bytes.length,
           sha256: hash('sha256', bytes),
         };
+      }
       // SQLite reads are synchronous, so other requests run between files.
       await setImmediate();
     }

@@ -18,13 +18,23 @@ export class HttpError extends Error {
   }
 }
 
+export function createInvalidRequestError(message: string): HttpError {
+  return new HttpError(400, 'invalid_request', message);
+}
+
+export function createAbortedRequestError(): HttpError {
+  return new HttpError(408, 'request_aborted', 'The request was cancelled.');
+}
+
 /** Returns the handler that turns every error into `{ error: { code, message } }`. */
 export function createErrorHandler(logger: Logger): ErrorHandler<AppEnv> {
   return (error, context) => {
-    const { status, code, message, cause } = toHttpError(error);
     // A phone that loses its signal during an upload is no server fault.
     const isAbortedUpload = error === context.env.incoming.errored;
-    if (status >= 500 && !isAbortedUpload) logger.error({ code, err: cause }, 'Request failed');
+    const { status, code, message, cause } = isAbortedUpload
+      ? createAbortedRequestError()
+      : toHttpError(error);
+    if (status >= 500) logger.error({ code, err: cause }, 'Request failed');
     return context.json({ error: { code, message } }, status);
   };
 }

@@ -2,7 +2,7 @@ import type { HttpBindings } from '@hono/node-server';
 import { OpenAPIHono } from '@hono/zod-openapi';
 import type { User } from '@sidehill/core/account';
 import type { ZodError } from 'zod';
-import { HttpError } from './errors';
+import { createInvalidRequestError, type HttpError } from './errors';
 
 const MAX_REPORTED_ISSUE_COUNT = 3;
 
@@ -24,13 +24,19 @@ export function createRouter(): Router {
 }
 
 export function createValidationError(error: ZodError): HttpError {
-  return new HttpError(400, 'invalid_request', formatIssues(error));
+  return createInvalidRequestError(formatIssues(error));
 }
 
-/** Returns one line that names the first invalid fields and the reason for each. */
-export function formatIssues(error: ZodError): string {
+/**
+ * Returns one line that names the first invalid fields and the reason for each.
+ * @param parentPath Where the validated value is within the request.
+ */
+export function formatIssues(error: ZodError, parentPath: PropertyKey[] = []): string {
   return error.issues
     .slice(0, MAX_REPORTED_ISSUE_COUNT)
-    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
+    .map(({ path, message }) => {
+      const fieldName = [...parentPath, ...path].join('.');
+      return fieldName ? `${fieldName}: ${message}` : message;
+    })
     .join('; ');
 }

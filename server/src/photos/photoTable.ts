@@ -1,8 +1,8 @@
 import type { Database, Queryable } from '@sidehill/db/connection';
 import { photos, records } from '@sidehill/db/schema/sync';
 import { and, eq, ne, notExists, sum } from 'drizzle-orm';
-import { HttpError } from '../http/errors';
 import { lockAccount } from '../account/accountLock';
+import { HttpError } from '../http/errors';
 
 const MAX_ACCOUNT_PHOTO_BYTES = 5_000_000_000;
 
@@ -10,7 +10,7 @@ export async function readPhoto(
   database: Database,
   userId: string,
   id: string,
-): Promise<Buffer | undefined> {
+): Promise<Buffer<ArrayBuffer> | undefined> {
   const [row] = await database
     .select({ jpeg: photos.jpeg })
     .from(photos)
@@ -23,7 +23,7 @@ export async function storePhoto(
   database: Database,
   userId: string,
   id: string,
-  jpeg: Buffer,
+  jpeg: Buffer<ArrayBuffer>,
 ): Promise<void> {
   await database.transaction(async (transaction) => {
     await lockAccount(transaction, userId);

@@ -48,7 +48,7 @@ export function createPhotoRoutes(dependencies: AppDependencies): Router {
   router.openapi(getPhotoRoute, async (context) => {
     const jpeg = await readPhoto(database, context.var.user.id, context.req.valid('param').id);
     if (!jpeg) throw new HttpError(404, 'not_found', "This photo hasn't synced yet.");
-    return context.body(new Uint8Array(jpeg), 200, { 'Content-Type': 'image/jpeg' });
+    return context.body(jpeg, 200, { 'Content-Type': 'image/jpeg' });
   });
 
   return router;

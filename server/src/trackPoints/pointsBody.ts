@@ -1,48 +1,65 @@
+/**
+ * Reads the body of `PUT /tracks/{id}/points` in chunks. Parsing the largest body in one call would
+ * block every other request for seconds, and put hundreds of megabytes on the heap.
+ */
+import { setImmediate } from 'node:timers/promises';
 import { MAX_TRACK_POINT_COUNT, type TrackPoint, trackPointSchema } from '@sidehill/core/records';
-import type { MiddlewareHandler } from 'hono';
+import { JSONParser, type ParsedElementInfo } from '@streamparser/json';
 import { z } from 'zod';
-import { HttpError } from '../http/errors';
-import type { AppEnv } from '../http/router';
+import { createInvalidRequestError } from '../http/errors';
+import { formatIssues } from '../http/router';
 
-const POINT_LIMIT_MESSAGE = 'A track can have at most 500,000 points';
-/** Allows for a few unknown fields in each point. */
-const MAX_JSON_VALUE_COUNT = 12 * MAX_TRACK_POINT_COUNT;
+const CHUNK_BYTE_COUNT = 100_000;
+/** The parser reports only elements, so it cannot tell an empty array from a missing one. */
+const EMPTY_TRACK_PATTERN = /"points"\s*:\s*\[\s*\]/;
 
 const compiledPointSchema = z.compile(trackPointSchema);
 
-export const pointsBodySchema = z.object({
-  points: z
-    .array(z.unknown().describe('A point, as in `GET /tracks/{id}/points`'))
-    .max(MAX_TRACK_POINT_COUNT, POINT_LIMIT_MESSAGE)
-    .transform(parsePoints),
-});
-
-/** Stops at the first invalid point. An array schema would build an issue for every one. */
-function parsePoints(candidates: unknown[], context: z.RefinementCtx): TrackPoint[] {
-  const points: TrackPoint[] = [];
-  for (const [index, candidate] of candidates.entries()) {
-    const { data: point, error } = compiledPointSchema.safeParse(candidate);
-    if (error) {
-      for (const { path, message } of error.issues) {
-        context.addIssue({ code: 'custom', path: [index, ...path], message });
-      }
-      return z.NEVER;
+/**
+ * Yields the points of each chunk of `body`, and lets other requests run between chunks.
+ * @throws HttpError at the first point that is invalid or past the limit.
+ */
+export async function* parsePointsBody(body: Buffer): AsyncGenerator<TrackPoint[]> {
+  const parser = new JSONParser({ paths: ['$.points.*'], keepStack: false });
+  let pointCount = 0;
+  for (let offset = 0; offset < body.length; offset += CHUNK_BYTE_COUNT) {
+    const chunk = body.subarray(offset, offset + CHUNK_BYTE_COUNT);
+    const points = readElements(parser, chunk).map((element, index) =>
+      parsePoint(element, pointCount + index),
+    );
+    if (points.length === 0 && chunk.length === CHUNK_BYTE_COUNT) {
+      throw createInvalidRequestError('A point or another field can take at most 100 kB');
     }
-    points.push(point);
+    pointCount += points.length;
+    yield points;
+    await setImmediate();
   }
-  return points;
+  const hasPointsArray = pointCount > 0 || EMPTY_TRACK_PATTERN.test(body.toString());
+  if (!parser.isEnded || !hasPointsArray) throw createMalformedBodyError();
 }
 
-/** Refuses a body of too many values before it is parsed, which could exhaust the heap. */
-export function limitJsonValues(): MiddlewareHandler<AppEnv> {
-  return async (context, next) => {
-    const json = await context.req.text();
-    const delimiterPattern = /[[{,]/g;
-    for (let valueCount = 1; delimiterPattern.test(json); valueCount++) {
-      if (valueCount > MAX_JSON_VALUE_COUNT) {
-        throw new HttpError(400, 'invalid_request', POINT_LIMIT_MESSAGE);
-      }
-    }
-    await next();
-  };
+/** Returns the elements of `points` that end in `chunk`. */
+function readElements(parser: JSONParser, chunk: Buffer): ParsedElementInfo[] {
+  const elements: ParsedElementInfo[] = [];
+  parser.onValue = (element) => elements.push(element);
+  try {
+    parser.write(chunk);
+  } catch {
+    throw createMalformedBodyError();
+  }
+  return elements;
+}
+
+function parsePoint({ key, value }: ParsedElementInfo, index: number): TrackPoint {
+  if (key !== index) throw createMalformedBodyError();
+  if (index >= MAX_TRACK_POINT_COUNT) {
+    throw createInvalidRequestError('A track can have at most 500,000 points');
+  }
+  const { data: point, error } = compiledPointSchema.safeParse(value);
+  if (error) throw createInvalidRequestError(formatIssues(error, ['points', index]));
+  return point;
+}
+
+function createMalformedBodyError(): Error {
+  return createInvalidRequestError('Expected a JSON object with one "points" array');
 }
