@@ -60,6 +60,15 @@ export const markerSchema = z.object({
 });
 export type Marker = z.infer<typeof markerSchema>;
 
+export const SHAPE_TOO_LARGE_MESSAGE = 'A shape can have at most 100,000 points';
+
+export function countShapeVertices(shape: {
+  coords: unknown[];
+  holes?: unknown[][] | null;
+}): number {
+  return shape.coords.length + (shape.holes?.flat().length ?? 0);
+}
+
 export const shapeSchema = z
   .object({
     ...commonFields,
@@ -81,10 +90,10 @@ export const shapeSchema = z
     path: ['radiusM'],
     error: 'A circle needs a radius',
   })
-  .refine(
-    (shape) => shape.coords.length + (shape.holes?.flat().length ?? 0) <= MAX_SHAPE_VERTEX_COUNT,
-    { path: ['coords'], error: 'A shape can have at most 100,000 points' },
-  );
+  .refine((shape) => countShapeVertices(shape) <= MAX_SHAPE_VERTEX_COUNT, {
+    path: ['coords'],
+    error: SHAPE_TOO_LARGE_MESSAGE,
+  });
 export type Shape = z.infer<typeof shapeSchema>;
 
 export const trackSchema = z.object({

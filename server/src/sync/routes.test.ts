@@ -149,6 +149,16 @@ describe('POST /sync/push', () => {
     ]);
   });
 
+  it('rejects a shape whose vertices are not coordinate pairs', async () => {
+    const record = { ...buildShape({ type: 'line' }), coords: Array(100_000).fill(0) };
+
+    const { results } = await pushChanges(api, [{ type: 'shape', record }]);
+
+    expect(results).toMatchObject([
+      { status: 'rejected', reason: expect.stringContaining('[longitude, latitude]') },
+    ]);
+  });
+
   it('refuses more than 500 changes and stores none', async () => {
     await expect(pushMarkers(...buildMarkers(501))).rejects.toThrow('at most 500 changes');
     expect(await pullRecords()).toEqual([]);
