@@ -1,5 +1,5 @@
 import retry from 'p-retry';
-import { addErrorContext } from './errorContext';
+import { addErrorContext } from '../errorContext';
 import type { GribMessage } from './grib/decodeMessages';
 import { type MessageRange, parseIndexFile } from './grib/indexFile';
 import { parseMessageHeader } from './grib/messageHeader';
@@ -63,6 +63,13 @@ async function downloadWithRetries<Result>(
       { retries: retryCount, minTimeout: firstRetryDelayMs },
     );
   } catch (error) {
-    throw addErrorContext(`GET ${url}`, error);
+    throw addErrorContext(`GET ${url}`, unwrapFetchError(error));
   }
+}
+
+/** The message of `fetch` is "fetch failed" for every DNS, connection and certificate error. */
+function unwrapFetchError(error: unknown): unknown {
+  if (!(error instanceof TypeError && error.cause)) return error;
+  // A host with several addresses has an error for each.
+  return error.cause instanceof AggregateError ? error.cause.errors[0] : error.cause;
 }

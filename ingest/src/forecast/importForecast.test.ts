@@ -134,6 +134,11 @@ describe('refusals', () => {
       createMessages({ ...GFS_STEP, processId: 84 }, WEST_WIND),
       /generating process 84 is not GFS or HRRR/,
     ],
+    [
+      'a corrupt forecast hour',
+      createMessages({ ...GFS_STEP, forecastHour: 2e9 }, WEST_WIND),
+      /the forecast hour is 2000000000/,
+    ],
     ['a step without wind', createMessages(GFS_STEP, { 'GUST:surface': 3 }), /lacks the 10 m wind/],
   ])('names the file and the cause for %s', async (_description, messages, expectedCause) => {
     const result = importFiles(messages);

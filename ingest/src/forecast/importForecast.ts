@@ -6,8 +6,8 @@ import {
   formatRunName,
   storeForecastRun,
 } from '@sidehill/db/forecasts/runs';
+import { addErrorContext } from '../errorContext';
 import { decodeStep } from './decodeStep';
-import { addErrorContext } from './errorContext';
 import { type MessageLocation, readFileRange, scanGribFile } from './grib/gribFile';
 import { createForecastRun } from './models/model';
 

@@ -169,6 +169,14 @@ describe('downloading', () => {
     expect(await runUpdate([SHORT_HRRR], 2000)).toMatchObject({ storedRuns: [{}], errors: [] });
   });
 
+  it('names the cause when the source refuses connections', async () => {
+    await noaa.stop();
+
+    const { errors } = await runUpdate([SHORT_HRRR]);
+
+    expect(errors[0]?.message).toContain('ECONNREFUSED');
+  });
+
   it('refuses a file that holds another step', async () => {
     const otherStep = noaa.files.get(HRRR_12Z_STEP_PATH.replace('f02', 'f03'))!;
     noaa.files.set(HRRR_12Z_STEP_PATH, otherStep);

@@ -1,6 +1,7 @@
 import type { Clock } from '@sidehill/core/clock';
 import type { BoundingBox } from '@sidehill/core/geodesy';
 import type { Database } from '@sidehill/db/connection';
+import { toOperatorError } from '@sidehill/db/errors';
 import {
   type ForecastRun,
   type ForecastStep,
@@ -10,9 +11,9 @@ import {
   storeForecastRun,
 } from '@sidehill/db/forecasts/runs';
 import { millisecondsInHour } from 'date-fns/constants';
+import { addErrorContext } from '../errorContext';
 import { decodeStep } from './decodeStep';
 import { downloadIndex, downloadMessage, type DownloadPolicy } from './download';
-import { addErrorContext } from './errorContext';
 import type { MessageRange } from './grib/indexFile';
 import { includesWind } from './grib/parameters';
 import { createForecastRun, type ForecastModel } from './models/model';
@@ -58,7 +59,9 @@ export async function updateForecast(options: UpdateOptions): Promise<UpdateResu
         await pruneForecastRuns(options.database, options.clock.getNowMs());
       }
     } catch (error) {
-      result.errors.push(addErrorContext(`${source.model.name} update failed`, error));
+      result.errors.push(
+        addErrorContext(`${source.model.name} update failed`, toOperatorError(error)),
+      );
     }
   }
   return result;

@@ -1,7 +1,7 @@
 import { defaultToNull } from '@sidehill/core/fields';
 import type { Place } from '@sidehill/core/search';
 import { z } from 'zod';
-import { createFileError } from '../fileErrors';
+import { addErrorContext } from '../errorContext';
 import { readFirstLine, readRows } from './delimitedFile';
 import {
   featureIdFieldSchema,
@@ -55,7 +55,7 @@ export async function isGeoNamesFile(filePath: string): Promise<boolean> {
   try {
     return /^\d+ *\t/.test(await readFirstLine(filePath));
   } catch (error) {
-    throw createFileError(filePath, error);
+    throw addErrorContext(filePath, error);
   }
 }
 
@@ -69,7 +69,7 @@ export async function* readGeoNamesPlaces(filePath: string): AsyncGenerator<Plac
       yield toPlace(parseRow(row, COLUMN_NAMES, rowSchema));
     }
   } catch (error) {
-    throw createFileError(filePath, error);
+    throw addErrorContext(filePath, error);
   }
 }
 

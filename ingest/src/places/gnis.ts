@@ -2,7 +2,7 @@ import { decimalTextSchema } from '@sidehill/core/decimalText';
 import { defaultToNull } from '@sidehill/core/fields';
 import type { Position } from '@sidehill/core/geodesy';
 import { z } from 'zod';
-import { createFileError } from '../fileErrors';
+import { addErrorContext } from '../errorContext';
 import { readFirstLine, readRows, type Row } from './delimitedFile';
 import {
   featureIdFieldSchema,
@@ -64,7 +64,7 @@ export async function* readGnisFeatures(filePath: string): AsyncGenerator<GnisFe
       }
     }
   } catch (error) {
-    throw createFileError(filePath, error);
+    throw addErrorContext(filePath, error);
   }
 }
 

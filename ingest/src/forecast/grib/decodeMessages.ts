@@ -5,7 +5,7 @@ import type { BoundingBox } from '@sidehill/core/geodesy';
 import type { ModelGrid } from '@sidehill/db/forecasts/modelGrid';
 import { fromArrayBuffer } from 'geotiff';
 import { cropGrid } from '../cropGrid';
-import { loadGdal } from './gdal';
+import { loadGdal, throwAsError } from './gdal';
 import type { MessageHeader } from './messageHeader';
 
 /** GDAL's value for a node that a message's bitmap leaves out. */
@@ -41,7 +41,7 @@ export async function decodeMessages(
       messages.map(({ bytes }) => bytes),
     );
     const isProjected = messages.some(({ header }) => header.isProjected);
-    const decoded = await decodeFile(filePath, isProjected, bounds);
+    const decoded = await decodeFile(filePath, isProjected, bounds).catch(throwAsError);
     if (decoded.bands.length !== messages.length) {
       throw new Error(`${messages.length} messages decoded to ${decoded.bands.length} fields`);
     }
@@ -71,6 +71,7 @@ async function decodeFile(
 }
 
 function toModelGrid(info: DatasetInfo, isProjected: boolean): ModelGrid {
+  if (isProjected && !info.projectionWkt) throw new Error('corrupt: the projection is invalid');
   const transform = info.coordinateTransform!;
   const spacingX = transform[1]!;
   const spacingY = transform[5]!;

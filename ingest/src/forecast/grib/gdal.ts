@@ -13,3 +13,11 @@ export function loadGdal(): ReturnType<typeof initGdalJs> {
     env: { GRIB_NORMALIZE_UNITS: 'NO', GDAL_PAM_ENABLED: 'NO' },
   });
 }
+
+/** gdal3.js rejects with a plain `{ message }` object, or with an array of them. */
+export function throwAsError(rejection: unknown): never {
+  if (rejection instanceof Error) throw rejection;
+  const [failure] = [rejection].flat() as { message?: string }[];
+  const message = failure?.message?.trim() ?? String(rejection);
+  throw new Error(`GDAL cannot decode it: ${message}`, { cause: rejection });
+}

@@ -1,5 +1,5 @@
 import { open, stat } from 'node:fs/promises';
-import { addErrorContext } from '../errorContext';
+import { addErrorContext } from '../../errorContext';
 import {
   INDICATOR_SECTION_LENGTH,
   type MessageHeader,

@@ -15,6 +15,9 @@ const SECTION_NUMBERS = { identification: 1, grid: 3, product: 4, packing: 5 };
 const NCEP_CENTER_ID = 7;
 const INSTANTANEOUS_PRODUCT_TEMPLATE = 0;
 const HOUR_TIME_UNIT = 1;
+/** The last step of GFS, the longest of the models. */
+const MAX_FORECAST_HOUR = 384;
+const MAX_YEAR = 9999;
 const GEOGRAPHIC_GRID_TEMPLATE = 0;
 const LAMBERT_GRID_TEMPLATE = 30;
 const GRID_RELATIVE_WIND_FLAG = 0x08;
@@ -114,6 +117,7 @@ function identifyModel(centerId: number, processId: number): ForecastModel {
 
 function parseReferenceTime(identification: Buffer): Date {
   const year = identification.readUInt16BE(12);
+  if (year > MAX_YEAR) throw new Error(`corrupt: the year is ${year}`);
   const monthIndex = identification.readUInt8(14) - 1;
   const [day, hour, minute] = identification.subarray(15);
   return new Date(Date.UTC(year, monthIndex, day, hour, minute));
@@ -122,7 +126,11 @@ function parseReferenceTime(identification: Buffer): Date {
 function parseForecastHour(product: Buffer): number {
   const timeUnit = product.readUInt8(17);
   if (timeUnit !== HOUR_TIME_UNIT) throw new Error(`time unit ${timeUnit} is not supported`);
-  return product.readUInt32BE(18);
+  const forecastHour = product.readUInt32BE(18);
+  if (forecastHour > MAX_FORECAST_HOUR) {
+    throw new Error(`corrupt: the forecast hour is ${forecastHour}`);
+  }
+  return forecastHour;
 }
 
 function parseGridSection(
