@@ -67,6 +67,25 @@ describe('parseCoordinates', () => {
     );
   });
 
+  it('returns null or a valid position for any damaged text', () => {
+    const originals = fc.constantFrom('45.5, -110.25', `45°30'15"N 110°15'W`, '12T WQ 78815 83436');
+    const insertions = fc.string({
+      unit: fc.constantFrom(...`0169-+.,; °'"NSEWQß\0🦌`),
+      maxLength: 4,
+    });
+
+    fc.assert(
+      fc.property(originals, fc.nat(20), fc.nat(3), insertions, (text, index, count, insertion) => {
+        const position = parseCoordinates(
+          text.slice(0, index) + insertion + text.slice(index + count),
+        );
+
+        return position === null || (Math.abs(position.lat) <= 90 && Math.abs(position.lon) <= 180);
+      }),
+      { seed: 1, numRuns: 2000 },
+    );
+  });
+
   it.each(['dd', 'mgrs'] as const)('reads back %s text within 1 m', (coordFormat) => {
     const positions = fc.record({
       lat: fc.integer({ min: -79e6, max: 83e6 }).map((value) => value / 1e6),
