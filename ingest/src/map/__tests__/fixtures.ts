@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { BoundingBox, LonLat } from '@sidehill/core/geodesy';
@@ -93,6 +93,14 @@ export function createTestDirectory() {
     getPath,
     writeFile,
     writeManifest,
+    /** Writes `files`, by name, into a new directory and returns its path. */
+    writeDirectory(files: Record<string, Uint8Array>) {
+      const subdirectory = mkdtempSync(getPath('files-'));
+      for (const [fileName, contents] of Object.entries(files)) {
+        writeFileSync(path.join(subdirectory, fileName), contents);
+      }
+      return subdirectory;
+    },
     /** Returns the raster's manifest entry. */
     writeRaster: (raster: TestRaster) => ({
       type: raster.type,

@@ -5,7 +5,6 @@ import type { RasterFile } from '../raster/rasterFile';
 import type { VectorSource } from '../sources';
 import { type FeatureCache, openFeatureCache, type SlicedSource } from '../topo/featureCache';
 import { planTopo } from '../topo/planTopo';
-import { runWithFilePathInErrors } from '../../fileErrors';
 import { type BuildContext, executePlan } from './executePlan';
 import { createMetadata, type TilesetInput } from './metadata';
 import type { TilePlan } from './tilePlan';
@@ -38,10 +37,7 @@ async function sliceSources(
   if (newSources.length > 0) reportProgress();
   await pool.forEachConcurrently(newSources, async (source) => {
     const task = { source, featureCachePath, scratchDirectory };
-    cache.completeSource(
-      source,
-      await runWithFilePathInErrors(source.path, () => pool.sliceSource(task)),
-    );
+    cache.completeSource(source, await pool.sliceSource(task));
     completedCount++;
     reportProgress();
   });

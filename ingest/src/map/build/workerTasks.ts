@@ -1,5 +1,6 @@
 /** The worker thread tasks. Modules load on first use, because each thread loads its own copy. */
 import type { BoundingBox } from '@sidehill/core/geodesy';
+import { runWithFilePathInErrors } from '../../fileErrors';
 import type { TerrainTask } from '../elevation/terrain';
 import { type PyramidTask, renderPyramidTile } from '../raster/renderPyramidTile';
 import type { TopoTask } from '../topo/renderTopoTile';
@@ -37,5 +38,5 @@ export async function renderTiles(tasks: TileTask[]): Promise<(Uint8Array | unde
 
 export async function sliceSource(task: SliceTask): Promise<BoundingBox> {
   const slicer = await import('../topo/sliceSource');
-  return slicer.sliceSource(task);
+  return runWithFilePathInErrors(task.source.path, () => slicer.sliceSource(task));
 }

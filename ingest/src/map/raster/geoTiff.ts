@@ -1,10 +1,11 @@
-import { stat } from 'node:fs/promises';
 import { inflateSync } from 'node:zlib';
-import { addDecoder, BaseDecoder, fromFile, type GeoTIFF, type GeoTIFFImage } from 'geotiff';
+import { addDecoder, BaseDecoder, GeoTIFF, type GeoTIFFImage } from 'geotiff';
 import { LRUCache } from 'lru-cache';
+import { openFileSource } from './fileSource';
 
 const DEFLATE_COMPRESSION_CODES = [8, 32_946];
 const MASK_SUBFILE_TYPE = 4;
+const MAX_IMAGE_COUNT = 64;
 const MAX_OPEN_FILE_COUNT = 16;
 
 /** Several times faster than the JavaScript inflater that geotiff ships. */
@@ -23,10 +24,12 @@ export interface GeoTiffFile {
   close(): Promise<void>;
 }
 
+/** Does not call `getImageCount`, which never returns if the file's directories form a cycle. */
 async function findMask(tiff: GeoTIFF): Promise<GeoTIFFImage | undefined> {
-  const imageCount = await tiff.getImageCount();
-  for (let index = 1; index < imageCount; index++) {
-    const image = await tiff.getImage(index);
+  let image = await tiff.getImage();
+  for (let index = 1; image.fileDirectory.nextIFDByteOffset !== 0; index++) {
+    if (index === MAX_IMAGE_COUNT) throw new Error(`the file has over ${MAX_IMAGE_COUNT} images`);
+    image = await tiff.getImage(index);
     if ((await image.fileDirectory.loadValue('NewSubfileType')) === MASK_SUBFILE_TYPE) return image;
   }
   return undefined;
@@ -39,31 +42,38 @@ export async function loadBlockByteCounts(image: GeoTIFFImage): Promise<ArrayLik
   );
 }
 
-/** geotiff reads zeros past the end of a file, so an interrupted download would pass unnoticed. */
-async function assertNotTruncated(filePath: string, image: GeoTIFFImage): Promise<void> {
-  const { size } = await stat(filePath);
-  const offsets = await image.fileDirectory.loadValue(
-    image.isTiled ? 'TileOffsets' : 'StripOffsets',
+/** Finds an interrupted download or a corrupt header at the start of a build, not hours into it. */
+async function assertBlocksPresent(image: GeoTIFFImage, fileSize: number): Promise<void> {
+  const offsets = Array.from(
+    (await image.fileDirectory.loadValue(image.isTiled ? 'TileOffsets' : 'StripOffsets')) ?? [],
   );
   const byteCounts = await loadBlockByteCounts(image);
-  if (!offsets || Array.from(offsets).some((offset, index) => offset + byteCounts[index]! > size)) {
-    throw new Error(`the file is truncated at ${size} bytes`);
+  if (
+    offsets.length === 0 ||
+    offsets.some((offset, index) => offset + byteCounts[index]! > fileSize)
+  ) {
+    throw new Error(`the file is truncated at ${fileSize} bytes`);
+  }
+  const expectedCount =
+    Math.ceil(image.getWidth() / image.getTileWidth()) *
+    Math.ceil(image.getHeight() / image.getTileHeight()) *
+    (image.planarConfiguration === 1 ? 1 : image.getSamplesPerPixel());
+  if (offsets.length !== expectedCount) {
+    throw new Error(`the file is corrupt: it has ${offsets.length} blocks, not ${expectedCount}`);
   }
 }
 
 export async function openGeoTiff(filePath: string): Promise<GeoTiffFile> {
-  const tiff = await fromFile(filePath).catch((error: Error) => {
-    throw new Error(`not a readable TIFF file (${error.message})`, { cause: error });
-  });
-  const closeFile = async (): Promise<void> => {
-    await tiff.close();
-  };
+  const source = await openFileSource(filePath);
   try {
+    const tiff = await GeoTIFF.fromSource(source).catch((error: Error) => {
+      throw new Error(`not a readable TIFF file (${error.message})`, { cause: error });
+    });
     const image = await tiff.getImage();
-    await assertNotTruncated(filePath, image);
-    return { image, mask: await findMask(tiff), close: closeFile };
+    await assertBlocksPresent(image, source.fileSize);
+    return { image, mask: await findMask(tiff), close: source.close };
   } catch (error) {
-    await closeFile();
+    await source.close();
     throw error;
   }
 }

@@ -23,6 +23,8 @@ export const BLEND_WIDTH_PX = 16;
 const OUTLINE_SEGMENT_COUNT = 16;
 /** Losing up to 10% of a file's resolution is better than storing four times the tiles. */
 const ZOOM_TOLERANCE = 0.15;
+const MIN_PIXEL_SIZE_M = 0.01;
+const MAX_PIXEL_SIZE_M = 2000;
 
 interface Footprint {
   bounds: BoundingBox;
@@ -32,6 +34,14 @@ interface Footprint {
 }
 
 export type RasterFile = RasterSource & Georeference & Footprint;
+
+/** Outside these limits the georeference is wrong, and resampling would take unbounded time. */
+function assertPixelSize(sizeM: number): void {
+  if (sizeM >= MIN_PIXEL_SIZE_M && sizeM <= MAX_PIXEL_SIZE_M) return;
+  throw new RangeError(
+    `the pixel size (${sizeM.toPrecision(2)} m) must be between ${MIN_PIXEL_SIZE_M} and ${MAX_PIXEL_SIZE_M} m`,
+  );
+}
 
 function measureFootprint(image: GeoTIFFImage, georeference: Georeference): Footprint {
   const { crs, originX, originY, pixelWidth, pixelHeight } = georeference;
@@ -52,10 +62,11 @@ function measureFootprint(image: GeoTIFFImage, georeference: Georeference): Foot
   }
 
   const center = toPosition(locatePixel(right / 2, bottom / 2));
-  const pixelHeightM = calculateDistanceM(
-    center,
-    toPosition(locatePixel(right / 2, bottom / 2 + 1)),
-  );
+  const measureStepM = (columns: number, rows: number): number =>
+    calculateDistanceM(center, toPosition(locatePixel(right / 2 + columns, bottom / 2 + rows)));
+  const pixelHeightM = measureStepM(0, 1);
+  assertPixelSize(measureStepM(1, 0));
+  assertPixelSize(pixelHeightM);
   return {
     bounds: calculatePathBounds(outline),
     // Rounded, so that the files of one survey are equal despite the projection's varying scale.

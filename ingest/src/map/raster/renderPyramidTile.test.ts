@@ -162,6 +162,12 @@ describe('an imagery tile', () => {
 describe('a bad raster file', () => {
   const encodeElevation = (overrides?: Partial<TestRaster>) =>
     encodeGeoTiff(createRaster('elevation', [2000], overrides));
+  const encodeDirectoryCycle = () => {
+    const bytes = Buffer.from(encodeElevation());
+    const offset = bytes.readUInt32BE(4);
+    bytes.writeUInt32BE(offset, offset + 2 + 12 * bytes.readUInt16BE(offset));
+    return bytes;
+  };
   const encodePhoto = () =>
     sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
       .tiff()
@@ -179,6 +185,11 @@ describe('a bad raster file', () => {
       'the NAD27 datum is not supported',
       () => encodeElevation({ metadata: { GeographicTypeGeoKey: 4267 } }),
     ],
+    [
+      'the pixel size (0.00011 m) must be between',
+      () => encodeElevation({ metadata: { ModelPixelScale: [0.0002, 1e-9, 0] } }),
+    ],
+    ['the file has over 64 images', encodeDirectoryCycle],
     ['elevation must have 1 band, not 3', () => encodeGeoTiff(createRaster('imagery', [1, 2, 3]))],
   ])('is named with the cause: %s', async (cause, createContents) => {
     const filePath = writeFile('bad.tif', await createContents());

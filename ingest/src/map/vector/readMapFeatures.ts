@@ -7,7 +7,8 @@ import { LAYER_GEOMETRY_TYPES, type MapFeature } from '../topo/mapFeature';
 import { type AttributeSource, classifyAttributes } from './classifyAttributes';
 import { readGeoJson } from './readGeoJson';
 import { readGnisPlaces } from './readGnisPlaces';
-import { readShapefile, readZippedShapefile } from './readShapefile';
+import { readShapefile } from './readShapefile';
+import { readZippedShapefile } from './readZippedShapefile';
 
 /** More than this many unmapped values means that the manifest names the wrong attribute. */
 const MAX_UNMAPPED_VALUE_COUNT = 50;

@@ -1,11 +1,9 @@
 import { createReadStream } from 'node:fs';
-import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { Feature } from 'geojson';
-import StreamZip from 'node-stream-zip';
 import { open } from 'shapefile';
-import { glob } from 'tinyglobby';
 import { createProjection } from '../crs';
 import { reprojectFeature } from './reprojectFeature';
 import { findSidecarFiles } from './sidecarFiles';
@@ -76,33 +74,4 @@ export async function* readShapefile(filePath: string): AsyncGenerator<Feature> 
     shapeStream.destroy();
     attributeStream.destroy();
   }
-}
-
-/** Reads the shapefile named `layer`, which may be omitted if the archive holds only one. */
-export async function* readZippedShapefile(
-  zipPath: string,
-  layer: string | undefined,
-  scratchDirectory: string,
-): AsyncGenerator<Feature> {
-  const directory = await mkdtemp(path.join(scratchDirectory, 'zip-'));
-  const archive = new StreamZip.async({ file: zipPath });
-  await archive.extract(null, directory);
-  await archive.close();
-
-  const filePaths = await glob('**/*.shp', {
-    cwd: directory,
-    absolute: true,
-    caseSensitiveMatch: false,
-  });
-  const layers = filePaths.map((filePath) => path.parse(filePath).name);
-  const [selectedPath, ...otherPaths] = filePaths.filter(
-    (_, index) => !layer || layers[index] === layer,
-  );
-  if (!selectedPath || otherPaths.length > 0) {
-    throw new Error(
-      `"layer" must name one of the archive's shapefiles: ${layers.toSorted().join(', ') || 'it has none'}`,
-    );
-  }
-  yield* readShapefile(selectedPath);
-  await rm(directory, { recursive: true });
 }

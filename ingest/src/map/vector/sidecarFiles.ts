@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 
 const SHAPEFILE_EXTENSION = /\.shp$/i;
-const SIDECAR_EXTENSIONS = ['dbf', 'prj', 'cpg'] as const;
+export const SIDECAR_EXTENSIONS = ['dbf', 'prj', 'cpg'] as const;
 
 type SidecarFiles = Partial<Record<(typeof SIDECAR_EXTENSIONS)[number], string>>;
 
