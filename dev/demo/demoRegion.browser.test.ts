@@ -6,6 +6,8 @@ import { renderMap } from '../testing/renderMap';
 import { startTestServer } from '../testing/testServer';
 import { prepareDemoRegion } from './prepareDemoRegion';
 
+const NO_OVERLAYS = { land: false, huntingUnits: false, contours: false };
+
 let browser;
 let server;
 
@@ -50,6 +52,8 @@ describe('the demo region in the topo style', () => {
     'land-boundary',
     'land-access-hatch',
     'hunting-unit-boundary',
+    'hunting-unit-boundary-label',
+    'land-label',
   ])('draws the %s layer', (layerId) => {
     expect(new Set(map.features.map((feature) => feature.layerId))).toContain(layerId);
   });
@@ -65,10 +69,28 @@ it('labels index contours at zoom 14.5', async () => {
   expect(features.map(({ layerId }) => layerId)).toContain('contour-label');
 });
 
+describe.each(['topo', 'hybrid'])('the %s style just west of the region', (styleName) => {
+  it.each([
+    { zoom: 10, center: [-110.24, 45] },
+    { zoom: 14, center: [-110.04, 45] },
+  ])('is one flat color at zoom $zoom', async (camera) => {
+    const { png } = await renderRegion({ styleName, overlays: NO_OVERLAYS }, camera);
+
+    const westernPart = await sharp(png)
+      .extract({ left: 0, top: 0, width: 520, height: 580 })
+      .toBuffer();
+    const { channels } = await sharp(westernPart).stats();
+    expect(channels.filter(({ min, max }) => min !== max)).toEqual([]);
+  });
+});
+
 describe("the demo region's imagery", () => {
   async function measureMeanColor(themeName) {
-    const overlays = { land: false, huntingUnits: false, contours: false };
-    const { png } = await renderRegion({ styleName: 'satellite', themeName, overlays });
+    const { png } = await renderRegion({
+      styleName: 'satellite',
+      themeName,
+      overlays: NO_OVERLAYS,
+    });
     return (await sharp(png).stats()).channels.map(({ mean }) => mean);
   }
 

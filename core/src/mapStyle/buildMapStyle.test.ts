@@ -121,6 +121,21 @@ describe('the land overlay', () => {
   });
 });
 
+it('labels land that has no name with its owner', () => {
+  const { layout } = findLayer(buildStyle(), 'land-label');
+
+  expect(evaluateExpression(layout['text-field'], { class: 'usfs' })).toBe('USFS');
+});
+
+it.each(['topo', 'hybrid'])(
+  'hides only the hillshade with the mask of the %s style',
+  (styleName) => {
+    const layerIds = buildStyle({ styleName }).layers.map(({ id }) => id);
+
+    expect(layerIds.slice(0, 3)).toEqual(['background', 'hillshade', 'hillshade-mask']);
+  },
+);
+
 it('labels a seasonal road with its open dates', () => {
   const { layout } = findLayer(buildStyle(), 'road-label');
 

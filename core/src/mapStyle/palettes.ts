@@ -30,8 +30,8 @@ const lightTopo: MapPalette = {
   background: '#F8F6EF',
   shadow: 'rgba(46, 52, 66, 0.62)',
   highlight: 'rgba(255, 253, 240, 0.45)',
-  forest: 'rgba(140, 186, 108, 0.4)',
-  wetland: 'rgba(110, 185, 190, 0.3)',
+  forest: 'rgba(75, 150, 30, 0.25)',
+  wetland: 'rgba(40, 155, 165, 0.22)',
   building: '#7A756E',
   contour: '#96622F',
   contourText: '#74451A',
@@ -104,8 +104,9 @@ const nightTopo: MapPalette = {
 /** Imagery is mostly dark, so both day themes draw light lines and text with a dark halo. */
 const dayImagery: MapPalette = {
   ...darkTopo,
-  shadow: 'rgba(0, 6, 16, 0.42)',
-  highlight: 'rgba(255, 250, 230, 0.14)',
+  background: '#4A514D',
+  shadow: '#000000',
+  highlight: 'rgba(235, 240, 215, 0.62)',
   contour: 'rgba(255, 233, 184, 0.7)',
   contourText: '#FFEFC9',
   waterFill: 'rgba(70, 160, 225, 0.22)',
@@ -131,5 +132,5 @@ export const TOPO_PALETTES: Record<ThemeName, MapPalette> = {
 export const IMAGERY_PALETTES: Record<ThemeName, MapPalette> = {
   light: dayImagery,
   dark: dayImagery,
-  night: { ...nightTopo, shadow: 'rgba(0, 0, 0, 0.6)', contour: '#F02A1E' },
+  night: { ...nightTopo, contour: '#F02A1E' },
 };

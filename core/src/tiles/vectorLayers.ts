@@ -33,7 +33,6 @@ export const PLACE_KINDS = [
   'valley',
   'landform',
   'lake',
-  'stream',
   'spring',
   'waterfall',
   'campsite',
@@ -42,6 +41,8 @@ export const PLACE_KINDS = [
   'other',
 ] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
+
+export type BaselineLayerName = 'stream' | 'trail' | 'land' | 'hunting_unit';
 
 interface ContourProperties {
   /** In the layer's unit. */
@@ -54,15 +55,27 @@ interface ContourProperties {
 export interface VectorLayerProperties {
   contour_ft: ContourProperties;
   contour_m: ContourProperties;
+  /** The ground near the elevation data that has none. */
+  elevation_mask: Record<string, never>;
   /** `season` is the text of the open dates, present only on a seasonal road. */
   road: { class: RoadClass; name?: string; season?: string };
   trail: { name?: string };
   stream: { class: StreamClass; name?: string };
   water: { name?: string };
+  /** One point a lake. `radiusM` is its distance from the shore. */
+  water_label: { name: string; radiusM: number };
   landcover: { class: LandcoverClass };
   building: Record<string, never>;
   land: { class: LandClass; name?: string; access?: LandAccess; source: string };
   hunting_unit: { name: string; source: string };
+  /** Straight lines for the labels of a feature of `layer`, with that feature's properties. */
+  baseline: {
+    layer: BaselineLayerName;
+    class?: string;
+    name?: string;
+    access?: LandAccess;
+    source?: string;
+  };
   place: { kind: PlaceKind; name?: string; elevationM?: number };
 }
 export type VectorLayerName = keyof VectorLayerProperties;

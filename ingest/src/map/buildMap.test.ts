@@ -21,13 +21,15 @@ const DISTANT_BOUNDS: BoundingBox = [-70.01, 45.01, -70.008, 45.012];
 const directory = createTestDirectory();
 const { buildSources, getPath, writeFile, writeGeoJson, writeManifest, writeRaster } = directory;
 
+let rasterSources: Manifest['sources'];
 let vectorSources: Manifest['sources'];
 let manifestPath: string;
 let mapDirectory: string;
 
 beforeAll(async () => {
   vectorSources = writeVectorSources(directory);
-  manifestPath = writeManifest([...writeRasters(directory, BOUNDS), ...vectorSources]);
+  rasterSources = writeRasters(directory, BOUNDS);
+  manifestPath = writeManifest([...rasterSources, ...vectorSources]);
   mapDirectory = getPath('map');
   await buildMap({ manifestPaths: [manifestPath], outputDirectory: mapDirectory });
 });
@@ -36,6 +38,15 @@ function copyMap() {
   const outputDirectory = getPath(randomUUID());
   cpSync(mapDirectory, outputDirectory, { recursive: true });
   return outputDirectory;
+}
+
+/** Returns the manifest of a file with two gates in different tiles. */
+function writeGates(northernGateName: string) {
+  const filePath = writeGeoJson([
+    createFeature({ type: 'Point', coordinates: [-110.002, 45.001] }, { name: northernGateName }),
+    createFeature({ type: 'Point', coordinates: [-109.99, 44.99] }, { name: 'South Gate' }),
+  ]);
+  return writeManifest([{ type: 'places', path: filePath, class: 'gate', nameField: 'name' }]);
 }
 
 /** Returns the number of tiles or files that each stage processed. */
@@ -83,6 +94,25 @@ describe('buildMap', { timeout: BUILD_TIMEOUT_MS }, () => {
     expect(counts).toEqual(await countBuildWork([distantManifestPath], getPath('distant')));
   });
 
+  it('renders no tile for a vector file that is written again with the same features', async () => {
+    const rewrittenManifestPath = writeManifest([
+      ...rasterSources,
+      ...writeVectorSources(directory),
+    ]);
+
+    expect(await countBuildWork([rewrittenManifestPath], copyMap())).toEqual({ features: 3 });
+  });
+
+  it('renders only the tiles of the feature that changed in a vector file', async () => {
+    const outputDirectory = copyMap();
+    await buildMap({ manifestPaths: [manifestPath, writeGates('North Gate')], outputDirectory });
+
+    const counts = await countBuildWork([manifestPath, writeGates('Elk Gate')], outputDirectory);
+
+    // A gate is in one tile of zoom 13 and one of zoom 14.
+    expect(counts).toEqual({ features: 1, topo: 2 });
+  });
+
   it('removes the features of a source that is no longer listed', async () => {
     const outputDirectory = copyMap();
     const lakes = writeGeoJson(
@@ -124,6 +154,15 @@ describe('buildMap', { timeout: BUILD_TIMEOUT_MS }, () => {
     await expect(buildSources([{ type: 'water', path: filePath }])).rejects.toThrow(
       `${filePath}: the file has no features`,
     );
+  });
+
+  it('refuses a polygon with a stray vertex at 0, 0', async () => {
+    const lake = createRectangle(BOUNDS);
+    lake.coordinates[0]![1] = [0, 0];
+
+    const result = buildSources([{ type: 'water', path: writeGeoJson([createFeature(lake)]) }]);
+
+    await expect(result).rejects.toThrow('a feature spans over 40°');
   });
 
   it('refuses a directory that another build is using', async () => {

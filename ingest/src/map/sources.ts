@@ -8,7 +8,7 @@ import { type ManifestSource, parseManifest } from './manifest';
 import { findSidecarFiles } from './vector/sidecarFiles';
 
 /** Increment this when the same input gives different tiles, so that the next build redoes them. */
-const TILE_FORMAT_VERSION = 1;
+const TILE_FORMAT_VERSION = 2;
 
 type SourceType = ManifestSource['type'];
 
@@ -22,13 +22,17 @@ export type Source<Type extends SourceType = SourceType> = Extract<
 export type RasterSource = Source<'elevation' | 'imagery'>;
 export type VectorSource = Source<Exclude<SourceType, RasterSource['type']>>;
 
-function hashJson(value: unknown): string {
-  return createHash('sha256').update(JSON.stringify(value)).digest('hex').slice(0, 24);
+/** Returns a hash of `values`, which must be serializable as JSON, and of the tile format. */
+export function hashInputs(values: unknown[]): string {
+  return createHash('sha256')
+    .update(JSON.stringify([TILE_FORMAT_VERSION, values]))
+    .digest('hex')
+    .slice(0, 24);
 }
 
 /** Returns a hash that identifies `inputs` and their order. */
 export function combineHashes(inputs: { hash: string }[]): string {
-  return hashJson(inputs.map(({ hash }) => hash));
+  return hashInputs(inputs.map(({ hash }) => hash));
 }
 
 /** Uses size and modification time: reading a state's imagery only to hash it would take hours. */
@@ -36,7 +40,7 @@ function hashSource(entry: ManifestSource): string {
   const fileVersions = [entry.path, ...Object.values(findSidecarFiles(entry.path))]
     .map((filePath) => statSync(filePath))
     .map(({ size, mtimeMs }) => [size, mtimeMs]);
-  return hashJson([TILE_FORMAT_VERSION, entry, fileVersions]);
+  return hashInputs([entry, fileVersions]);
 }
 
 async function findFiles(pattern: string, directory: string): Promise<string[]> {

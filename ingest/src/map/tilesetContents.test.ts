@@ -3,7 +3,7 @@ import { TILE_SIZE_PX } from '@sidehill/core/tiles';
 import { coordAll } from '@turf/meta';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createTestDirectory } from './__tests__/fixtures';
+import { createFeature, createRectangle, createTestDirectory } from './__tests__/fixtures';
 import {
   BOUNDS,
   FOREST_BOUNDS,
@@ -28,9 +28,11 @@ const directory = createTestDirectory();
 let mapDirectory: string;
 
 beforeAll(async () => {
+  const lake = createFeature(createRectangle(HOLE_BOUNDS), { name: 'Elk Lake' });
   mapDirectory = await directory.buildSources([
     ...writeRasters(directory, BOUNDS),
     ...writeVectorSources(directory),
+    { type: 'water', path: directory.writeGeoJson([lake]), nameField: 'name' },
   ]);
 });
 
@@ -152,6 +154,27 @@ describe('the topo tileset', () => {
     ]);
 
     expect(owners.map((owner) => owner.class)).toEqual(expectedClasses);
+  });
+
+  it.each<[string, LonLat]>([
+    ['10 m inside a nodata hole', [-109.996, 44.9979]],
+    ['10 m outside the coverage', [-110, 45.0041]],
+    ['20 km outside the coverage', [-110, 45.18]],
+  ])('masks the hillshade %s', (_, position) => {
+    expect(queryPolygons(mapDirectory, 'elevation_mask', position)).toHaveLength(1);
+  });
+
+  it.each<[string, LonLat]>([
+    ['10 m outside a nodata hole', [-109.996, 44.9981]],
+    ['10 m inside the coverage', [-110, 45.0039]],
+  ])('does not mask the hillshade %s', (_, position) => {
+    expect(queryPolygons(mapDirectory, 'elevation_mask', position)).toEqual([]);
+  });
+
+  it('labels a lake that spans four tiles at one position', () => {
+    const positions = readFeatures(mapDirectory, 'water_label').flatMap((label) => coordAll(label));
+
+    expect(new Set(positions.map(String)).size).toBe(1);
   });
 
   it('shows a peak that two sources name once', () => {

@@ -2,7 +2,7 @@ import type {
   ExpressionSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import type { TilesetName, VectorLayerName } from '../../tiles';
+import type { BaselineLayerName, TilesetName, VectorLayerName } from '../../tiles';
 import type { MapPalette } from '../palettes';
 import { MAP_FONT } from '../resources';
 
@@ -13,6 +13,13 @@ export function selectVectorLayer(name: VectorLayerName): {
   'source-layer': VectorLayerName;
 } {
   return { source: 'topo', 'source-layer': name };
+}
+
+/** Selects the straight lines that carry the labels of the features of `layerName`. */
+export function selectBaselines(
+  layerName: BaselineLayerName,
+): Pick<SymbolLayerSpecification, 'source' | 'source-layer' | 'filter'> {
+  return { ...selectVectorLayer('baseline'), filter: matchProperty('layer', layerName) };
 }
 
 export function interpolateByZoom(...stops: ZoomStop[]): ExpressionSpecification {
@@ -41,7 +48,7 @@ export function buildLineTextLayout(
     'text-field': text,
     'text-font': [MAP_FONT],
     'text-size': interpolateByZoom([12, 11], [16, 13]),
-    'text-max-angle': 35,
+    'text-max-angle': 25,
   };
 }
 

@@ -3,13 +3,27 @@ import type {
   RasterLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { ThemeName } from '../../theme';
+import type { MapStyleName } from '../../tiles';
 import type { StyleContext } from './context';
 import { selectVectorLayer } from './expressions';
 
-const IMAGERY_PAINTS: Record<ThemeName, RasterLayerSpecification['paint']> = {
-  light: {},
-  dark: { 'raster-brightness-max': 0.8 },
-  night: { 'raster-saturation': -1, 'raster-contrast': 0.35, 'raster-brightness-max': 0.45 },
+type ImageryStyleName = Exclude<MapStyleName, 'topo'>;
+type RasterPaint = RasterLayerSpecification['paint'];
+
+const NIGHT_IMAGERY_PAINT: RasterPaint = { 'raster-saturation': -1, 'raster-contrast': 0.35 };
+
+/** Hybrid lets the hillshade show through, and restores the contrast that this costs. */
+const IMAGERY_PAINTS: Record<ImageryStyleName, Record<ThemeName, RasterPaint>> = {
+  satellite: {
+    light: {},
+    dark: { 'raster-brightness-max': 0.8 },
+    night: { ...NIGHT_IMAGERY_PAINT, 'raster-brightness-max': 0.45 },
+  },
+  hybrid: {
+    light: { 'raster-opacity': 0.72, 'raster-contrast': 0.22, 'raster-saturation': 0.08 },
+    dark: { 'raster-opacity': 0.7, 'raster-contrast': 0.25, 'raster-brightness-max': 0.8 },
+    night: { ...NIGHT_IMAGERY_PAINT, 'raster-opacity': 0.45 },
+  },
 };
 
 /** A raster layer cannot be colourised, so at night a red wash covers dim grey imagery. */
@@ -27,9 +41,17 @@ export function buildBackgroundLayer({ palette }: StyleContext): LayerSpecificat
   };
 }
 
-export function buildImageryLayers({ themeName }: StyleContext): LayerSpecification[] {
+export function buildImageryLayers(
+  styleName: ImageryStyleName,
+  { themeName }: StyleContext,
+): LayerSpecification[] {
   return [
-    { id: 'imagery', type: 'raster', source: 'satellite', paint: IMAGERY_PAINTS[themeName] },
+    {
+      id: 'imagery',
+      type: 'raster',
+      source: 'satellite',
+      paint: IMAGERY_PAINTS[styleName][themeName],
+    },
     ...(themeName === 'night' ? [NIGHT_WASH_LAYER] : []),
   ];
 }

@@ -5,6 +5,7 @@ import {
   buildLineTextLayout,
   buildTextPaint,
   interpolateByZoom,
+  selectBaselines,
   selectVectorLayer,
 } from './expressions';
 
@@ -45,7 +46,7 @@ export function buildHuntingUnitBoundaryLayers({ palette }: StyleContext): Layer
   ];
 }
 
-/** Labels each unit once per tile, and at high zooms also along the inside of its boundary. */
+/** Labels each unit once per tile, and from zoom 13 along the inside of its boundary. */
 export function buildHuntingUnitLabelLayers({ palette }: StyleContext): LayerSpecification[] {
   const name: ExpressionSpecification = ['to-string', ['get', 'name']];
   // Digits sort before letters.
@@ -53,7 +54,6 @@ export function buildHuntingUnitLabelLayers({ palette }: StyleContext): LayerSpe
   const text: ExpressionSpecification = ['case', startsWithDigit, ['concat', 'Unit ', name], name];
   const label = {
     type: 'symbol',
-    ...selectVectorLayer('hunting_unit'),
     paint: buildTextPaint(palette.huntingUnit, palette),
   } as const;
   const lettering = {
@@ -65,18 +65,19 @@ export function buildHuntingUnitLabelLayers({ palette }: StyleContext): LayerSpe
     {
       id: 'hunting-unit-label',
       ...label,
-      maxzoom: 14,
+      ...selectVectorLayer('hunting_unit'),
+      maxzoom: 13,
       layout: { 'text-field': text, 'text-font': [MAP_FONT], ...lettering },
     },
     {
       id: 'hunting-unit-boundary-label',
       ...label,
-      minzoom: 13,
+      ...selectBaselines('hunting_unit'),
       layout: {
         ...buildLineTextLayout(text),
         ...lettering,
-        'text-max-angle': 50,
-        'text-offset': [0, 1.2],
+        'symbol-spacing': 480,
+        'text-offset': [0, 0.3],
       },
     },
   ];

@@ -1,6 +1,6 @@
 import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { ThemeName } from '../../theme';
-import { LAND_CLASSES } from '../../tiles';
+import { LAND_CLASSES, type LandClass } from '../../tiles';
 import { getLandColor, LIMITED_ACCESS_COLORS } from '../landLegend';
 import type { StyleContext } from './context';
 import {
@@ -9,10 +9,23 @@ import {
   buildTextPaint,
   interpolateByZoom,
   matchProperty,
+  selectBaselines,
   selectVectorLayer,
 } from './expressions';
 
 export const LAND_AREA_LAYER_ID = 'land-area';
+
+const SHORT_CLASS_LABELS: Record<LandClass, string> = {
+  blm: 'BLM',
+  usfs: 'USFS',
+  nps: 'NPS',
+  fws: 'USFWS',
+  otherFederal: 'Federal',
+  state: 'State',
+  local: 'County or city',
+  tribal: 'Tribal',
+  private: 'Private',
+};
 
 const IS_CLOSED = matchProperty('access', 'closed');
 const HAS_LIMITED_ACCESS = matchProperty('access', 'restricted', 'closed');
@@ -81,20 +94,22 @@ export function buildLandBoundaryLayers({ themeName }: StyleContext): LayerSpeci
   ];
 }
 
-/** Writes the name and any access limit along the inside of the boundary. */
+/** Writes the name, or else the owner, and any access limit along the inside of the boundary. */
 export function buildLandLabelLayer({ palette, themeName }: StyleContext): LayerSpecification {
   const text: ExpressionSpecification = [
     'concat',
     ['match', ['get', 'access'], 'closed', 'CLOSED  ', 'restricted', 'RESTRICTED  ', ''],
-    ['coalesce', ['get', 'name'], ''],
+    [
+      'coalesce',
+      ['get', 'name'],
+      buildLookup('class', LAND_CLASSES, (name) => SHORT_CLASS_LABELS[name], ''),
+    ],
   ];
   return {
     id: 'land-label',
     type: 'symbol',
-    ...selectVectorLayer('land'),
-    minzoom: 13,
-    filter: ['any', ['has', 'name'], HAS_LIMITED_ACCESS],
-    layout: { ...buildLineTextLayout(text), 'symbol-spacing': 420, 'text-offset': [0, 1.5] },
+    ...selectBaselines('land'),
+    layout: { ...buildLineTextLayout(text), 'symbol-spacing': 420, 'text-offset': [0, 0.3] },
     paint: buildTextPaint(buildAccessColor(themeName, palette.landformText), palette),
   };
 }

@@ -58,7 +58,7 @@ function listPlaceGroups({ palette, units }: StyleContext): PlaceGroup[] {
     },
     {
       id: 'water-name',
-      kinds: ['lake', 'stream'],
+      kinds: ['lake'],
       minzoom: 11.5,
       color: palette.waterText,
       hasDot: false,

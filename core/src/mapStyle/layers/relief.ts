@@ -16,19 +16,31 @@ const CONTOUR_LAYER_NAMES: Record<UnitSystem, VectorLayerName> = {
 
 const IS_INDEX_CONTOUR: ExpressionSpecification = ['==', ['get', 'isIndex'], true];
 
-export function buildHillshadeLayer({ palette }: StyleContext): LayerSpecification {
-  return {
-    id: 'hillshade',
-    type: 'hillshade',
-    source: 'terrain',
-    paint: {
-      'hillshade-illumination-direction': 315,
-      'hillshade-exaggeration': interpolateByZoom([9, 0.5], [14, 0.5], [16, 0.42]),
-      'hillshade-shadow-color': palette.shadow,
-      'hillshade-highlight-color': palette.highlight,
-      'hillshade-accent-color': 'rgba(0, 0, 0, 0.15)',
+/**
+ * The mask restores the background wherever there is no elevation data. It would hide any other
+ * layer below it, so land cover and imagery are drawn above, translucent.
+ */
+export function buildHillshadeLayers({ palette }: StyleContext): LayerSpecification[] {
+  return [
+    {
+      id: 'hillshade',
+      type: 'hillshade',
+      source: 'terrain',
+      paint: {
+        'hillshade-illumination-direction': 315,
+        'hillshade-exaggeration': interpolateByZoom([14, 0.5], [16, 0.42]),
+        'hillshade-shadow-color': palette.shadow,
+        'hillshade-highlight-color': palette.highlight,
+        'hillshade-accent-color': 'rgba(0, 0, 0, 0.15)',
+      },
     },
-  };
+    {
+      id: 'hillshade-mask',
+      type: 'fill',
+      ...selectVectorLayer('elevation_mask'),
+      paint: { 'fill-color': palette.background, 'fill-antialias': false },
+    },
+  ];
 }
 
 export function buildContourLayer({ palette, units }: StyleContext): LayerSpecification {
@@ -60,7 +72,8 @@ export function buildContourLabelLayer({ palette, units }: StyleContext): LayerS
     filter: IS_INDEX_CONTOUR,
     layout: {
       ...buildLineTextLayout(['to-string', ['get', 'elevation']]),
-      'symbol-spacing': 240,
+      'symbol-spacing': interpolateByZoom([12, 120], [15, 260]),
+      'text-max-angle': 40,
       'text-size': interpolateByZoom([14, 11], [16, 12]),
       'text-padding': 12,
     },

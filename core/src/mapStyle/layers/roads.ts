@@ -9,6 +9,7 @@ import {
   buildTextPaint,
   interpolateByZoom,
   matchProperty,
+  selectBaselines,
   selectVectorLayer,
 } from './expressions';
 
@@ -89,10 +90,9 @@ export function buildRoadLabelLayers({ palette }: StyleContext): LayerSpecificat
     {
       id: 'trail-label',
       type: 'symbol',
-      ...selectVectorLayer('trail'),
+      ...selectBaselines('trail'),
       minzoom: 12,
-      filter: ['has', 'name'],
-      layout: { ...buildLineTextLayout(['get', 'name']), 'text-offset': [0, -0.9] },
+      layout: { ...buildLineTextLayout(['get', 'name']), 'text-offset': [0, 0.8] },
       paint: buildTextPaint(palette.trail, palette),
     },
     {

@@ -9,9 +9,9 @@ import {
 } from './huntingUnits';
 import { buildLandAreaLayer, buildLandBoundaryLayers, buildLandLabelLayer } from './land';
 import { buildPlaceLayers } from './places';
-import { buildContourLabelLayer, buildContourLayer, buildHillshadeLayer } from './relief';
+import { buildContourLabelLayer, buildContourLayer, buildHillshadeLayers } from './relief';
 import { buildRoadLabelLayers, buildRoadLayers, buildTrailLayers } from './roads';
-import { buildWaterLabelLayers, buildWaterLayers } from './water';
+import { buildLakeLabelLayer, buildStreamLabelLayer, buildWaterLayers } from './water';
 
 /** Returns the layers of a style from bottom to top. Where labels collide, the upper one wins. */
 export function buildLayerStack(
@@ -22,10 +22,10 @@ export function buildLayerStack(
   const hasTopography = styleName !== 'satellite';
   return [
     buildBackgroundLayer(context),
-    styleName === 'topo' ? buildLandcoverLayers(context) : buildImageryLayers(context),
+    hasTopography && buildHillshadeLayers(context),
+    styleName === 'topo' ? buildLandcoverLayers(context) : buildImageryLayers(styleName, context),
     buildLandAreaLayer(context),
     HUNTING_UNIT_AREA_LAYER,
-    hasTopography && buildHillshadeLayer(context),
     hasTopography && contours && buildContourLayer(context),
     hasTopography && buildWaterLayers(context),
     land && buildLandBoundaryLayers(context),
@@ -34,8 +34,9 @@ export function buildLayerStack(
     hasTopography && buildRoadLayers(context),
     hasTopography && contours && buildContourLabelLayer(context),
     land && buildLandLabelLayer(context),
-    hasTopography && buildWaterLabelLayers(context),
+    hasTopography && buildStreamLabelLayer(context),
     hasTopography && buildRoadLabelLayers(context),
+    hasTopography && buildLakeLabelLayer(context),
     hasTopography && buildPlaceLayers(context),
     huntingUnits && buildHuntingUnitLabelLayers(context),
   ].flatMap((layers) => layers || []);

@@ -6,6 +6,7 @@ import {
   buildTextPaint,
   interpolateByZoom,
   matchProperty,
+  selectBaselines,
   selectVectorLayer,
 } from './expressions';
 
@@ -66,35 +67,33 @@ export function buildWaterLayers({ palette }: StyleContext): LayerSpecification[
   ];
 }
 
-export function buildWaterLabelLayers({ palette }: StyleContext): LayerSpecification[] {
-  const paint = buildTextPaint(palette.waterText, palette);
-  return [
-    {
-      id: 'stream-label',
-      type: 'symbol',
-      ...selectVectorLayer('stream'),
-      minzoom: 11,
-      filter: ['has', 'name'],
-      layout: {
-        ...buildLineTextLayout(['get', 'name']),
-        'text-letter-spacing': 0.08,
-        'text-offset': [0, -0.8],
-      },
-      paint,
+export function buildStreamLabelLayer({ palette }: StyleContext): LayerSpecification {
+  return {
+    id: 'stream-label',
+    type: 'symbol',
+    ...selectBaselines('stream'),
+    layout: {
+      ...buildLineTextLayout(['get', 'name']),
+      'text-letter-spacing': 0.04,
+      'text-offset': [0, 0.7],
     },
-    {
-      id: 'water-label',
-      type: 'symbol',
-      ...selectVectorLayer('water'),
-      minzoom: 11,
-      filter: ['has', 'name'],
-      layout: {
-        'text-field': ['get', 'name'],
-        'text-font': [MAP_FONT],
-        'text-size': interpolateByZoom([11, 11], [16, 14]),
-        'text-max-width': 6,
-      },
-      paint,
+    paint: buildTextPaint(palette.waterText, palette),
+  };
+}
+
+export function buildLakeLabelLayer({ palette }: StyleContext): LayerSpecification {
+  return {
+    id: 'water-label',
+    type: 'symbol',
+    ...selectVectorLayer('water_label'),
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': [MAP_FONT],
+      'text-size': interpolateByZoom([11, 11], [16, 14]),
+      'text-max-width': 6,
+      // Where labels collide, the wider lake keeps its name.
+      'symbol-sort-key': ['-', 0, ['get', 'radiusM']],
     },
-  ];
+    paint: buildTextPaint(palette.waterText, palette),
+  };
 }

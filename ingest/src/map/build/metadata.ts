@@ -9,14 +9,23 @@ const VECTOR_LAYER_FIELDS: {
 } = {
   contour_ft: { elevation: 'Number', isIndex: 'Boolean' },
   contour_m: { elevation: 'Number', isIndex: 'Boolean' },
+  elevation_mask: {},
   road: { class: 'String', name: 'String', season: 'String' },
   trail: { name: 'String' },
   stream: { class: 'String', name: 'String' },
   water: { name: 'String' },
+  water_label: { name: 'String', radiusM: 'Number' },
   landcover: { class: 'String' },
   building: {},
   land: { class: 'String', name: 'String', access: 'String', source: 'String' },
   hunting_unit: { name: 'String', source: 'String' },
+  baseline: {
+    layer: 'String',
+    class: 'String',
+    name: 'String',
+    access: 'String',
+    source: 'String',
+  },
   place: { kind: 'String', name: 'String', elevationM: 'Number' },
 };
 

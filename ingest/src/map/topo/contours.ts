@@ -1,12 +1,12 @@
 import { type TileCoordinates, TILESET_MAX_ZOOMS } from '@sidehill/core/tiles';
 import { METERS_PER_FOOT } from '@sidehill/core/units';
 import maplibreContour from 'maplibre-contour';
-import simplify from 'simplify-js';
 import { getTileGrid, padGrid, type PixelGrid } from '../raster/pixelGrid';
 import type { RasterFile } from '../raster/rasterFile';
-import { TILE_EXTENT, type TileFeature } from './mapFeature';
+import type { TileFeature } from './mapFeature';
+import { simplifyLine, TILE_EXTENT, type TilePoint } from './tileGeometry';
 
-export const MIN_CONTOUR_ZOOM = 10;
+const MIN_CONTOUR_ZOOM = 10;
 
 /** Zoom 13 is about 1:24,000, the scale of a USGS quadrangle. Intervals start at MIN_CONTOUR_ZOOM. */
 const CONTOUR_LAYERS = [
@@ -16,7 +16,7 @@ const CONTOUR_LAYERS = [
 const LINES_PER_INDEX_LINE = 5;
 
 /** Continues each line beyond the tile's edge, so that it joins the next tile's without a gap. */
-const GRID_PADDING_PX = 2;
+export const GRID_PADDING_PX = 2;
 /** About one metre a pixel, the resolution of lidar surveys. */
 const MAX_GRID_ZOOM = 16;
 /** In tile coordinates. The top zoom is the more exact, because clients magnify it. */
@@ -26,34 +26,37 @@ const TOP_ZOOM_SIMPLIFY_TOLERANCE = 1.5;
 /** Returns the elevation samples to trace: every second pixel, and at the top zoom the source's. */
 export function getContourGrid(tile: TileCoordinates, files: RasterFile[]): PixelGrid {
   const nativeZooms = tile.z === TILESET_MAX_ZOOMS.topo ? files.map((file) => file.nativeZoom) : [];
-  const gridZoom = Math.min(MAX_GRID_ZOOM, Math.max(tile.z - 1, ...nativeZooms));
+  const gridZoom = Math.min(MAX_GRID_ZOOM, Math.max(0, tile.z - 1, ...nativeZooms));
   return padGrid(getTileGrid(tile, gridZoom), GRID_PADDING_PX);
 }
 
-function convertLine(
-  flatCoordinates: number[],
-  offset: number,
-  tolerance: number,
-): [number, number][] {
-  const points = [];
-  for (let index = 0; index < flatCoordinates.length; index += 2) {
-    points.push({ x: flatCoordinates[index]! - offset, y: flatCoordinates[index + 1]! - offset });
-  }
-  return simplify(points, tolerance, true).map(({ x, y }) => [x, y]);
+/** Returns the distance between the samples of a contour grid, in tile coordinates. */
+export function getUnitsPerSample({ size }: PixelGrid): number {
+  return TILE_EXTENT / (size - 2 * GRID_PADDING_PX);
 }
 
-function hasLength(line: [number, number][]): boolean {
+function convertLine(flatCoordinates: number[], offset: number, tolerance: number): TilePoint[] {
+  const line: TilePoint[] = [];
+  for (let index = 0; index < flatCoordinates.length; index += 2) {
+    line.push([flatCoordinates[index]! - offset, flatCoordinates[index + 1]! - offset]);
+  }
+  return simplifyLine(line, tolerance);
+}
+
+function hasLength(line: TilePoint[]): boolean {
   return line.some(([x, y]) => x !== line[0]![0] || y !== line[0]![1]);
 }
 
 /** Traces both contour layers of a tile at `zoom` from the elevations of its contour grid. */
 export function traceContours(
   elevationsM: Float32Array,
-  { size }: PixelGrid,
+  grid: PixelGrid,
   zoom: number,
 ): TileFeature[] {
-  const unitsPerPixel = TILE_EXTENT / (size - 2 * GRID_PADDING_PX);
-  const offset = (GRID_PADDING_PX - 0.5) * unitsPerPixel;
+  if (zoom < MIN_CONTOUR_ZOOM) return [];
+  const { size } = grid;
+  const unitsPerSample = getUnitsPerSample(grid);
+  const offset = (GRID_PADDING_PX - 0.5) * unitsPerSample;
   const tolerance =
     zoom === TILESET_MAX_ZOOMS.topo ? TOP_ZOOM_SIMPLIFY_TOLERANCE : SIMPLIFY_TOLERANCE;
 
@@ -67,7 +70,7 @@ export function traceContours(
     const linesByElevation = maplibreContour.generateIsolines(
       interval,
       heights,
-      (size - 1) * unitsPerPixel,
+      (size - 1) * unitsPerSample,
       0,
     );
     return Object.entries(linesByElevation).flatMap(([key, lines]): TileFeature[] => {

@@ -18,8 +18,7 @@ export type SlicedSource = VectorSource & { bounds: BoundingBox };
 /** Some of one source's features in one tile. */
 export interface Slice {
   tile: TileCoordinates;
-  /** A JSON array of TileFeature. */
-  featuresJson: string;
+  serializedFeatures: string;
 }
 
 /** The features of the vector sources, cut into tiles. It keeps them on disk and between builds. */
@@ -31,7 +30,7 @@ export interface FeatureCache {
   /** Returns undefined until the source is complete. */
   getBounds(source: VectorSource): BoundingBox | undefined;
   listTiles(zoom: number): { tile: TileCoordinates; sourceHashes: string[] }[];
-  /** Returns the `featuresJson` of each slice, in the order of the source file. */
+  /** Returns the `serializedFeatures` of each slice, in the order of the source file. */
   readSlices(source: VectorSource, tile: TileCoordinates): string[];
   close(): void;
 }
@@ -66,8 +65,8 @@ export function openFeatureCache(filePath: string): FeatureCache {
       `);
     },
     addSlices: database.transaction<FeatureCache['addSlices']>(({ hash }, slices) => {
-      for (const { tile, featuresJson } of slices) {
-        insertSlice.run([tile.z, tile.x, tile.y, hash, featuresJson]);
+      for (const { tile, serializedFeatures } of slices) {
+        insertSlice.run([tile.z, tile.x, tile.y, hash, serializedFeatures]);
       }
     }),
     completeSource({ hash }, bounds) {

@@ -1,60 +1,64 @@
-import { type TileCoordinates, TILESET_MAX_ZOOMS } from '@sidehill/core/tiles';
-import type { TilePlan } from '../build/tilePlan';
+import { TILESET_MAX_ZOOMS } from '@sidehill/core/tiles';
+import type { PlannedTile, TilePlan } from '../build/tilePlan';
 import type { TileReader } from '../build/tileStore';
 import { readElevationTiles } from '../elevation/elevationTiles';
+import { getTileGrid } from '../raster/pixelGrid';
 import { iterateCoveredTiles } from '../raster/planPyramid';
-import type { RasterFile } from '../raster/rasterFile';
-import { combineHashes, type VectorSource } from '../sources';
-import { getContourGrid, MIN_CONTOUR_ZOOM } from './contours';
+import { type RasterFile, selectFilesForGrid } from '../raster/rasterFile';
+import { combineHashes, hashInputs, type VectorSource } from '../sources';
+import { getContourGrid } from './contours';
+import { getMaskMarginPx } from './elevationMask';
 import type { FeatureCache } from './featureCache';
 import type { TopoTask } from './renderTopoTile';
 
-interface TopoSources {
+interface TopoInputs {
   elevationFiles: RasterFile[];
   vectorSources: VectorSource[];
-}
-
-interface TopoInputs extends TopoSources {
   elevationStore: TileReader;
   featureCache: FeatureCache;
 }
 
-interface TopoTile extends TopoSources {
-  tile: TileCoordinates;
+interface TopoTile extends Pick<TopoTask, 'tile' | 'elevationFiles'> {
+  vectorSources: VectorSource[];
 }
 
-/** Returns the tiles of `zoom` that have features or contours, each with its sources. */
+/** Returns the tiles of `zoom` that have features, contours or a mask, each with its sources. */
 function listTopoTiles(inputs: TopoInputs, zoom: number): Iterable<TopoTile> {
   const tiles = new Map<string, TopoTile>();
-  if (zoom >= MIN_CONTOUR_ZOOM) {
-    for (const { tile, files } of iterateCoveredTiles(inputs.elevationFiles, zoom)) {
-      tiles.set(`${tile.x}/${tile.y}`, { tile, elevationFiles: files, vectorSources: [] });
-    }
+  const paddingPx = getMaskMarginPx(zoom);
+  for (const { tile, files } of iterateCoveredTiles(inputs.elevationFiles, zoom, { paddingPx })) {
+    const elevationFiles = selectFilesForGrid(files, getTileGrid(tile));
+    tiles.set(`${tile.x}/${tile.y}`, { tile, elevationFiles, vectorSources: [] });
   }
   for (const { tile, sourceHashes } of inputs.featureCache.listTiles(zoom)) {
     const key = `${tile.x}/${tile.y}`;
-    tiles.set(key, {
-      tile,
-      elevationFiles: tiles.get(key)?.elevationFiles ?? [],
-      vectorSources: inputs.vectorSources.filter(({ hash }) => sourceHashes.includes(hash)),
-    });
+    const vectorSources = inputs.vectorSources.filter(({ hash }) => sourceHashes.includes(hash));
+    tiles.set(key, { ...tiles.get(key), tile, vectorSources });
   }
   return tiles.values();
 }
 
-function createTopoTask(
+/** The hash covers the tile's own features, so a new edition of a file redoes only what it changes. */
+function planTile(
   { tile, elevationFiles, vectorSources }: TopoTile,
   { elevationStore, featureCache }: TopoInputs,
-): TopoTask {
+): PlannedTile {
+  const serializedFeatures = vectorSources
+    .flatMap((source) => featureCache.readSlices(source, tile))
+    .join('');
   return {
-    type: 'topo',
     tile,
-    slices: vectorSources.flatMap((source) => featureCache.readSlices(source, tile)),
-    elevationFiles,
-    elevationTiles:
-      tile.z < TILESET_MAX_ZOOMS.topo
-        ? readElevationTiles(elevationStore, getContourGrid(tile, elevationFiles))
-        : undefined,
+    inputHash: hashInputs([elevationFiles && combineHashes(elevationFiles), serializedFeatures]),
+    createTask: () => ({
+      type: 'topo',
+      tile,
+      serializedFeatures,
+      elevationFiles,
+      elevationTiles:
+        elevationFiles?.length && tile.z < TILESET_MAX_ZOOMS.topo
+          ? readElevationTiles(elevationStore, getContourGrid(tile, elevationFiles))
+          : undefined,
+    }),
   };
 }
 
@@ -62,13 +66,7 @@ export function planTopo(inputs: TopoInputs): TilePlan {
   return {
     maxZoom: TILESET_MAX_ZOOMS.topo,
     *iterateTiles(zoom) {
-      for (const topoTile of listTopoTiles(inputs, zoom)) {
-        yield {
-          tile: topoTile.tile,
-          inputHash: combineHashes([...topoTile.elevationFiles, ...topoTile.vectorSources]),
-          createTask: () => createTopoTask(topoTile, inputs),
-        };
-      }
+      for (const topoTile of listTopoTiles(inputs, zoom)) yield planTile(topoTile, inputs);
     },
   };
 }

@@ -7,12 +7,16 @@ import { getChildTiles } from '../raster/pixelGrid';
 import type { VectorSource } from '../sources';
 import { readMapFeatures } from '../vector/readMapFeatures';
 import { openFeatureCache, type Slice } from './featureCache';
-import { getMinZoom, type MapFeature, TILE_EXTENT, type TileFeature } from './mapFeature';
+import { getMinZoom, type MapFeature, serializeTileFeatures, type TileFeature } from './mapFeature';
+import { TILE_EXTENT, UNITS_PER_PIXEL } from './tileGeometry';
+import { createWaterLabels } from './waterLabels';
 
 /** Bounds the memory of a worker thread, whatever the size of the file. */
 const BATCH_VERTEX_COUNT = 50_000;
-/** 16 px in tile coordinates, so that a wide line does not show where a polygon was clipped. */
-const TILE_BUFFER = 128;
+/** Keeps a wide line from showing where a polygon was clipped. */
+const TILE_BUFFER = 16 * UNITS_PER_PIXEL;
+/** Mainland Alaska spans 38°. */
+const MAX_FEATURE_SPAN_DEG = 40;
 
 export interface SliceTask {
   source: VectorSource;
@@ -31,6 +35,16 @@ async function* iterateBatches(features: AsyncIterable<MapFeature>): AsyncGenera
     vertexCount = 0;
   }
   if (batch.length > 0) yield batch;
+}
+
+/** @throws RangeError for a feature that a stray vertex, such as 0, 0, spreads over millions of tiles. */
+function measureFeatureBounds({ geometry }: MapFeature): BoundingBox {
+  const bounds = bbox(geometry, { recompute: true }) as BoundingBox;
+  const [west, south, east, north] = bounds;
+  if (Math.max(east - west, north - south) <= MAX_FEATURE_SPAN_DEG) return bounds;
+  throw new RangeError(
+    `a feature spans over ${MAX_FEATURE_SPAN_DEG}° (${bounds.join(', ')}); remove its stray vertex or split it`,
+  );
 }
 
 /** Cuts `features` into tiles. They are simplified at every zoom except the highest. */
@@ -60,7 +74,10 @@ function sliceFeatures(features: MapFeature[]): Slice[] {
     if (!clippedFeatures) return;
     const visibleFeatures = clippedFeatures.filter(({ id }) => minZooms[id as number]! <= tile.z);
     if (visibleFeatures.length > 0) {
-      slices.push({ tile, featuresJson: JSON.stringify(visibleFeatures.map(toTileFeature)) });
+      slices.push({
+        tile,
+        serializedFeatures: serializeTileFeatures(visibleFeatures.map(toTileFeature)),
+      });
     }
     if (tile.z < TILESET_MAX_ZOOMS.topo) getChildTiles(tile).forEach(visitTile);
   };
@@ -78,12 +95,8 @@ export async function sliceSource({
   const batchBounds: BoundingBox[] = [];
   try {
     for await (const features of iterateBatches(readMapFeatures(source, scratchDirectory))) {
-      cache.addSlices(source, sliceFeatures(features));
-      batchBounds.push(
-        mergeBounds(
-          features.map(({ geometry }) => bbox(geometry, { recompute: true }) as BoundingBox),
-        ),
-      );
+      batchBounds.push(mergeBounds(features.map(measureFeatureBounds)));
+      cache.addSlices(source, sliceFeatures([...features, ...createWaterLabels(features)]));
     }
   } finally {
     cache.close();

@@ -14,6 +14,8 @@ import type { Classification } from '../topo/mapFeature';
 const YEAR_ROUND_SEASON = /^(01\/01-12\/31|yearlong)$/i;
 /** Includes the NUL characters with which some programs pad dBASE fields. */
 const BLANK_CHARACTERS = /[\s\p{Cc}]+/gu;
+/** Where USGS hydrography keeps the names of streams and lakes. */
+const DEFAULT_NAME_FIELD = 'gnis_name';
 
 export type AttributeSource = Exclude<VectorSource, Source<'osm'>>;
 
@@ -61,6 +63,14 @@ function readClass<Value extends string>(
   return reader.readMapped(source.classField, source.classMapping, values) ?? undefined;
 }
 
+function findNameField(
+  source: AttributeSource,
+  attributes: Record<string, unknown>,
+): string | undefined {
+  if ('nameField' in source) return source.nameField;
+  return Object.keys(attributes).find((field) => field.toLowerCase() === DEFAULT_NAME_FIELD);
+}
+
 /**
  * Applies the manifest entry to one feature's attributes. Returns undefined for a feature that is
  * left out, and adds each value that the entry's mappings do not cover to `unmappedValues`.
@@ -71,7 +81,7 @@ export function classifyAttributes(
   unmappedValues: Set<string>,
 ): Classification | undefined {
   const reader = createAttributeReader(attributes, unmappedValues);
-  const name = 'nameField' in source ? reader.readText(source.nameField) : undefined;
+  const name = reader.readText(findNameField(source, attributes));
   const credit = source.attribution ?? path.basename(source.path);
   switch (source.type) {
     case 'roads': {

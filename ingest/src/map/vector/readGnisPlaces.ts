@@ -2,7 +2,10 @@ import type { PlaceKind } from '@sidehill/core/tiles';
 import { readGnisFeatures } from '../../places/gnis';
 import type { MapFeature } from '../topo/mapFeature';
 
-/** Other classes, such as schools and census areas, are left off the map. */
+/**
+ * Other classes, such as schools and census areas, are left off the map. So are streams: GNIS
+ * locates one at its mouth, where its name would label the river or lake that it enters.
+ */
 const FEATURE_CLASSES: [PlaceKind, string[]][] = [
   ['town', ['Populated Place']],
   ['peak', ['Summit']],
@@ -12,7 +15,6 @@ const FEATURE_CLASSES: [PlaceKind, string[]][] = [
   ['landform', ['Flat', 'Bench', 'Plain', 'Slope', 'Cliff', 'Pillar', 'Arch', 'Crater']],
   ['landform', ['Glacier', 'Island', 'Cape', 'Lava']],
   ['lake', ['Lake', 'Reservoir', 'Bay', 'Swamp']],
-  ['stream', ['Stream']],
   ['spring', ['Spring']],
   ['waterfall', ['Falls']],
   ['other', ['Area', 'Woods', 'Crossing', 'Locale', 'Mine']],

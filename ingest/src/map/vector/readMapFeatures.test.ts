@@ -54,6 +54,12 @@ describe('attributes', () => {
     expect(properties).toMatchObject([{ class: 'private', name: 'Peña Ranch' }]);
   });
 
+  it('names a stream by GNIS_NAME when there is no nameField', async () => {
+    const path = writeLines({ GNIS_NAME: 'Lime Creek' });
+
+    expect(await readProperties({ type: 'streams', path })).toMatchObject([{ name: 'Lime Creek' }]);
+  });
+
   it('removes padding and line breaks from text', async () => {
     const path = writeLines({ NAME: ' Cross\r\nCreek\0\0' });
 
