@@ -2,18 +2,20 @@ import { hash } from 'node:crypto';
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { startTestServer } from '@sidehill/dev/testing/testServer';
+import { prepareDemoRegion } from '@sidehill/dev/demo/prepareDemoRegion';
+import { startTestServer, type TestServerOptions } from '@sidehill/dev/testing/testServer';
 import { startServer } from '@sidehill/server/server';
 import type { Page } from 'playwright-core';
 import { describe, it, onTestFinished } from 'vitest';
 import { DEFAULT_PATH, expect, startHarness } from './harness';
-import { addMarker, getRows } from './pageActions';
+import { addMarker, clickMap, getPanel, getRows } from './pageActions';
 import { createPageFactory } from './pages';
 
+const { mapDataDirectory } = await prepareDemoRegion({ size: 'test' });
 const { server, browser, webDirectory } = await startHarness();
 
 /** Starts another instance on the harness's database, which a test may stop. */
-async function startInstance(options: { port?: number; webDirectory?: string } = {}) {
+async function startInstance(options: TestServerOptions = {}) {
   const instance = await startTestServer({
     databaseUrl: server.databaseUrl,
     webDirectory,
@@ -94,11 +96,12 @@ describe('with the server stopped', () => {
     await instance.stop();
     await page.reload();
     await page.getByText('The map loads when you reconnect').waitFor();
-    const tileResponse = page.waitForResponse(/\/tiles\/topo\//);
+    await clickMap(page, [0, -100]);
+    await page.getByText('Owner unknown').waitFor();
 
-    await startInstance({ port: instance.port });
+    await startInstance({ port: instance.port, mapDataDirectory });
 
-    expect((await tileResponse).ok()).toBe(true);
+    await expect(getPanel(page, 'This spot')).toContainText(/Unit 4[12]/);
   });
 });
 

@@ -2,7 +2,7 @@ import { calculateUpdatedAt, type RecordByType, type RecordType } from '@sidehil
 import {
   changeSchema,
   formatKey,
-  getRecordKey,
+  formatRecordKey,
   type LocalRecord,
   type RecordStorage,
   type SyncClient,
@@ -14,6 +14,9 @@ export interface RecordEdit<Type extends RecordType = RecordType> {
   id: string;
   fields: Partial<RecordByType[Type]>;
 }
+
+export const SAVE_FAILURE_MESSAGE =
+  "Can't save on this computer. Free up some space and try again.";
 
 const DETAIL_FIELD_NAMES = ['name', 'icon', 'color', 'notes'];
 
@@ -50,7 +53,7 @@ export function createRecordSaver(storage: RecordStorage, sync: SyncClient): Sav
   return async (edits) => {
     const keys = edits.map(({ type, id }) => ({ type, id }));
     await storage.updateRecords(keys, (rows) => {
-      const rowsByKey = new Map(rows.map((row) => [formatKey(getRecordKey(row)), row]));
+      const rowsByKey = new Map(rows.map((row) => [formatRecordKey(row), row]));
       return edits.map((edit) => applyEdit(edit, rowsByKey.get(formatKey(edit))));
     });
     sync.enqueueRecords(keys);

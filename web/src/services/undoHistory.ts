@@ -1,10 +1,7 @@
 import { toast } from 'sonner';
-import type { RecordEdit, SaveRecords } from './records';
+import { type RecordEdit, SAVE_FAILURE_MESSAGE, type SaveRecords } from './records';
 
 const UNDO_TOAST_DURATION_MS = 10_000;
-
-export const SAVE_FAILURE_MESSAGE =
-  "Can't save on this computer. Free up some space and try again.";
 
 export interface UndoableChange {
   /** Tells the user what happened, such as "Deleted 3 items". */

@@ -10,7 +10,7 @@ export type PanelState =
   | { kind: 'editor'; savedRecord: SavedRecord }
   | { kind: 'tool'; toolId: string; startPosition?: Position };
 
-export type DialogState =
+type DialogState =
   | { kind: 'account' | 'signOut' | 'deleteAccount' | 'shortcuts' }
   | { kind: 'upgrade'; feature: ProFeature }
   | { kind: 'import'; file?: File }

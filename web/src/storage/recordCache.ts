@@ -1,6 +1,6 @@
 import {
   type Change,
-  formatKey,
+  formatRecordKey,
   getRecordKey,
   type LocalRecord,
   type RecordKey,
@@ -39,10 +39,7 @@ export function createRecordCache(database: AccountDatabase): RecordCache {
   const channel = new BroadcastChannel(database.name);
 
   function isCached(row: LocalRecord): boolean {
-    return shallow(
-      store.getState().savedRecords.get(formatKey(getRecordKey(row)))?.record,
-      row.record,
-    );
+    return shallow(store.getState().savedRecords.get(formatRecordKey(row))?.record, row.record);
   }
 
   function applyRows(rows: LocalRecord[]): void {
@@ -50,7 +47,7 @@ export function createRecordCache(database: AccountDatabase): RecordCache {
     if (rows.every(isCached)) return;
     const savedRecords = new Map(store.getState().savedRecords);
     for (const { syncedUpdatedAt, ...change } of rows) {
-      const key = formatKey(getRecordKey(change));
+      const key = formatRecordKey(change);
       if (change.record.deletedAt === null) savedRecords.set(key, { ...change, key });
       else savedRecords.delete(key);
     }

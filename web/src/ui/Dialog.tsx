@@ -34,7 +34,11 @@ export function Dialog({ title, description, onClose, actions, children }: Dialo
                 {description}
               </RadixDialog.Description>
             </div>
-            <div className="flex flex-col gap-4 overflow-y-auto px-6 py-1 empty:hidden">
+            {/* Focusable so that the keyboard can scroll a body that has no controls. */}
+            <div
+              tabIndex={0}
+              className="flex flex-col gap-4 overflow-y-auto px-6 py-1 -outline-offset-2 empty:hidden"
+            >
               {children}
             </div>
             {actions && <div className="flex flex-wrap justify-end gap-2 px-6">{actions}</div>}

@@ -12,6 +12,7 @@ import { Moon, Sun } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../services/context';
 import { useUnits } from '../../services/hooks';
+import { SAVE_FAILURE_MESSAGE } from '../../services/records';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -45,7 +46,7 @@ export function StandDetails(props: StandDetailsProps): ReactNode {
           }
           onChange={saving.mutate}
         />
-        {saving.isError && <Notice tone="error">The direction was not saved. Try again.</Notice>}
+        {saving.isError && <Notice tone="error">{SAVE_FAILURE_MESSAGE}</Notice>}
       </Section>
       {stand.approachBearingDeg !== null && hours.length > 0 && <GoodHours {...props} />}
     </>

@@ -49,11 +49,6 @@ export function LayersMenu(): ReactNode {
           />
         ))}
       </Section>
-      {overlays.land && (
-        <Section title="Land legend">
-          <LandLegend />
-        </Section>
-      )}
       <Section title="Saved items">
         {RECORD_TYPES.map((type) => (
           <Switch
@@ -66,6 +61,11 @@ export function LayersMenu(): ReactNode {
           />
         ))}
       </Section>
+      {overlays.land && (
+        <Section title="Land legend">
+          <LandLegend />
+        </Section>
+      )}
     </Popover>
   );
 }

@@ -21,7 +21,7 @@ export function MapView({ children }: { children: ReactNode }): ReactNode {
   const units = useUnits();
   const [isTilted, setIsTilted] = useState(false);
   const [hasStartFailed, setHasStartFailed] = useState(false);
-  useReloadOnReconnect();
+  useReloadOnReconnect(mapStyle);
 
   if (hasStartFailed) {
     return (

@@ -4,7 +4,7 @@ import type { Map as MapLibreMap, MapEventType, Point } from 'maplibre-gl';
 import { useEffect, useEffectEvent } from 'react';
 import { fromLngLat } from './camera';
 
-export interface MapClick {
+interface MapClick {
   position: Position;
   /** In pixels from the map's top left corner. */
   point: Point;

@@ -22,7 +22,7 @@ export function ColorPicker({ value, onChange }: ColorPickerProps): ReactNode {
         aria-label="Colour"
         value={value}
         onValueChange={onChange}
-        className="relative flex justify-between"
+        className="relative grid grid-cols-12 justify-items-center gap-y-2 @max-sm:grid-cols-6"
       >
         {RECORD_COLORS.map((color) => {
           const { label, fill, glyph } = RECORD_COLOR_STYLES[color];

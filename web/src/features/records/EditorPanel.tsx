@@ -5,8 +5,11 @@ import { type ReactNode, useId } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useAccount } from '../../services/context';
 import { useWorkspace } from '../../services/hooks';
-import { omitUnchangedDetails, type RecordEdit } from '../../services/records';
-import { SAVE_FAILURE_MESSAGE } from '../../services/undoHistory';
+import {
+  omitUnchangedDetails,
+  type RecordEdit,
+  SAVE_FAILURE_MESSAGE,
+} from '../../services/records';
 import { createSelectionPanel } from '../../services/workspace';
 import { Button } from '../../ui/Button';
 import { Form } from '../../ui/Form';

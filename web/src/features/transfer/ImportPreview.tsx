@@ -9,7 +9,7 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { toast } from 'sonner';
 import { useAccount } from '../../services/context';
 import { useSyncStatus } from '../../services/hooks';
-import { SAVE_FAILURE_MESSAGE } from '../../services/undoHistory';
+import { SAVE_FAILURE_MESSAGE } from '../../services/records';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Notice } from '../../ui/Notice';
