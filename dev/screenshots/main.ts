@@ -82,10 +82,14 @@ function scrollToEnd(page: Page): Promise<void> {
     .evaluateAll((views) => views.forEach((view) => view.scrollTo({ top: view.scrollHeight })));
 }
 
-async function drawViewTrees(treeDirectory: string): Promise<void> {
+async function startMapServer(): ReturnType<typeof startTestServer> {
   const mapDataDirectory =
     process.env.MAP_DATA_DIR ?? (await prepareDemoRegion({ size: 'full' })).mapDataDirectory;
-  const server = await startTestServer({ mapDataDirectory });
+  return startTestServer({ mapDataDirectory });
+}
+
+async function drawViewTrees(treeDirectory: string): Promise<void> {
+  const server = options['blank-map'] ? null : await startMapServer();
   const browser = await launchBrowser();
   try {
     const page = await browser.newPage({ viewport: screen.size, deviceScaleFactor: 2 });
@@ -99,8 +103,7 @@ async function drawViewTrees(treeDirectory: string): Promise<void> {
       await page.evaluate((html) => void (document.body.innerHTML = html), renderViewTree(tree));
       if (isScrolledToEnd) await scrollToEnd(page);
       const mapNode = findNode(tree, 'Map');
-      if (mapNode && !options['blank-map'])
-        await drawMap(browser, page.locator('.Map'), mapNode, server.url);
+      if (mapNode && server) await drawMap(browser, page.locator('.Map'), mapNode, server.url);
       const imagePath = path.join(
         OUTPUT_DIRECTORY,
         fileName.replace('.json', `-${screen.size.width}.png`),
@@ -112,7 +115,7 @@ async function drawViewTrees(treeDirectory: string): Promise<void> {
     }
   } finally {
     await browser.close();
-    await server.stop();
+    await server?.stop();
   }
 }
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { takePhoto } from '@/__tests__/support/camera';
+import { emitCameraEvent, takePhoto } from '@/__tests__/support/camera';
 import { pressFeature } from '@/__tests__/support/map';
 import { HOME, launchPhone } from '@/__tests__/support/phone';
 import { setUpServer } from '@/__tests__/support/server';
@@ -35,6 +35,10 @@ test('photo', async () => {
   const phone = await launchPhone(server);
   await phone.moveTo(HOME);
   await pressButton('Photo');
+  await emitCameraEvent('onMountError');
+  await captureScreen(phone, 'photo-camera-failed');
+  await pressButton('Try again');
+  await emitCameraEvent('onCameraReady');
   await captureScreen(phone, 'photo-camera');
   await takePhoto();
   await screen.findByText('New marker');

@@ -6,6 +6,7 @@ import { deliverFixes } from '@/__tests__/support/tracking';
 import { chooseOption, pressButton, typeText } from '@/__tests__/support/user';
 import { createHike } from '../../testing/gpsSimulation';
 import { captureScreen } from './support/captureScreen';
+import { openTool } from './support/openTool';
 
 const server = setUpServer();
 
@@ -64,7 +65,7 @@ test('navigate and compass', async () => {
   await captureScreen(phone, 'compass');
   await pressButton('Back');
 
-  await pressButton('Navigate');
+  await openTool('Navigate');
   await pressButton('Choose a marker or favourite');
   await captureScreen(phone, 'navigate-targets');
   await pressButton(/Spike camp/);

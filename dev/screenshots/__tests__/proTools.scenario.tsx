@@ -11,6 +11,7 @@ import {
 } from '@/__tests__/support/sharing';
 import { pressButton, typeText } from '@/__tests__/support/user';
 import { captureScreen } from './support/captureScreen';
+import { openTool } from './support/openTool';
 
 const server = setUpServer();
 
@@ -20,7 +21,7 @@ test('remote marker and devices', async () => {
   phone.device.bluetooth.addPeripheral(rangefinder);
   phone.device.compassSensors.setMagneticHeading(60);
   await phone.moveTo({ ...HOME, accuracyM: 22 });
-  await pressButton('Remote Marker');
+  await openTool('Remote Marker');
   await typeText('Range', '4000');
   await pressButton('Save');
   await captureScreen(phone, 'remote-marker-invalid');
@@ -50,7 +51,7 @@ test('live sharing', async () => {
   const partner = await startProPhone(server, { email: 'dana.whitlock@example.com' });
   const phone = await launchPhone(server, { plan: 'pro' });
   await phone.moveTo({ lat: 44.998, lon: -110.003 });
-  await pressButton('Share');
+  await openTool('Share');
   await captureScreen(phone, 'share-empty');
 
   await partner.account.share.inviteContact({ email: phone.login.email });
