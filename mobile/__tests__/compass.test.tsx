@@ -1,5 +1,7 @@
 import { calculateDeclinationDeg } from '@sidehill/core/compass';
+import { calculateBearingDeg, toPosition } from '@sidehill/core/geodesy';
 import { act, screen } from '@testing-library/react-native';
+import { getSourceData } from './support/map';
 import { createSignedInPhone, HOME, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import { chooseOption, openTab, pressButton, toggleSwitch } from './support/user';
@@ -120,5 +122,38 @@ describe('the compass on the Map', () => {
     await openTab('Saved');
 
     expect(phone.device.compassSensors.isRunning()).toBe(false);
+  });
+});
+
+describe('the heading cone on the Map', () => {
+  /** The declination at HOME is 10.5° east. */
+  async function launchFacingEast() {
+    const phone = await launchPhone(server);
+    await phone.moveTo(HOME);
+    await act(async () => phone.device.compassSensors.setMagneticHeading(80));
+    return phone;
+  }
+
+  it('points along the true heading', async () => {
+    await launchFacingEast();
+
+    const arc = getSourceData('heading-cone').coordinates[0].slice(1, -1);
+    const [leftDeg, rightDeg] = [arc[0], arc.at(-1)].map((lonLat) =>
+      calculateBearingDeg(HOME, toPosition(lonLat)),
+    );
+    expect((leftDeg + rightDeg) / 2).toBeCloseTo(90);
+  });
+
+  it('is hidden while a magnet disturbs the compass', async () => {
+    const phone = await launchFacingEast();
+
+    await act(async () =>
+      phone.device.compassSensors.setSample({
+        up: { x: 0, y: 0, z: 1 },
+        fieldUt: { x: 60, y: 40, z: -50 },
+      }),
+    );
+
+    expect(getSourceData('heading-cone')).toBeUndefined();
   });
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FavoriteLayers } from '@/components/favorites/FavoriteLayers';
 import { MarkerLayers } from '@/components/markers/MarkerLayers';
 import { ShapeLayers } from '@/components/measure/ShapeLayers';
@@ -11,6 +12,7 @@ import { RecordingLayers } from '@/components/tracks/RecordingLayers';
 import { TrackLayers } from '@/components/tracks/TrackLayers';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { ActiveMode } from './ActiveMode';
+import { HeadingLayers } from './HeadingLayers';
 import { MapCanvas } from './MapCanvas';
 import { MapOverlay } from './MapOverlay';
 import { PositionLayers } from './PositionLayers';
@@ -18,6 +20,7 @@ import { PositionLayers } from './PositionLayers';
 /** Subscribes to no store: each child selects its own state, so a GPS fix redraws only the dot. */
 export function MapScreen(): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
       <MapCanvas>
@@ -31,8 +34,10 @@ export function MapScreen(): ReactNode {
         <ActiveMode part="layers" />
         <SavedSightingLayers />
         <PeerLayers />
+        <HeadingLayers />
         <PositionLayers />
       </MapCanvas>
+      <View style={[styles.statusBarBackdrop, { height: insets.top }]} />
       <MapOverlay />
     </View>
   );
@@ -40,4 +45,11 @@ export function MapScreen(): ReactNode {
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screen },
+  // Keeps the clock and the battery level readable over imagery.
+  statusBarBackdrop: {
+    position: 'absolute',
+    width: '100%',
+    opacity: 0.7,
+    backgroundColor: colors.mapPanel,
+  },
 }));

@@ -3,7 +3,7 @@ import { SPACING } from '@sidehill/core/theme';
 import { calculateSheetMaxHeight } from '@/components/ui/sheetSize';
 import type { MapMode } from '@/lib/map/mapMode';
 
-const CONTROLS_PADDING = { top: 110, right: 48, bottom: 110, left: 48 };
+const CONTROLS_PADDING = { top: 110, right: 72, bottom: 110, left: 72 };
 
 /** Returns the margins of the map that its controls and the sheet of `mode` may cover. */
 export function getCameraPadding(
