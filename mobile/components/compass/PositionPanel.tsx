@@ -16,6 +16,7 @@ import { useCopyCoordinates } from '@/components/ui/useCopyCoordinates';
 import { useCurrentFix } from '@/lib/location/hooks';
 import { useUser } from '@/lib/profile/hooks';
 import { useAccount } from '@/lib/services/hooks';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook } from '@/lib/theme/useTheme';
 
 export function PositionPanel(): ReactNode {
@@ -36,7 +37,11 @@ export function PositionPanel(): ReactNode {
   return (
     <Section title="Your position">
       <View style={styles.card}>
-        <Text variant="coordinates" style={styles.coordinates}>
+        <Text
+          variant="coordinates"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+          style={styles.coordinates}
+        >
           {coordinates}
         </Text>
         <IconButton

@@ -17,7 +17,7 @@ export function HuntWindButton(): ReactNode {
   return (
     <Button
       variant="text"
-      icon="map-outline"
+      icon="leaf-outline"
       label="HuntWind"
       onPress={() => requirePro('huntWind', showHuntWind)}
     />

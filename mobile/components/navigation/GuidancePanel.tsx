@@ -12,6 +12,7 @@ import { useHeading } from '@/lib/heading/useHeading';
 import { useCurrentFix } from '@/lib/location/hooks';
 import { usePreference } from '@/lib/preferences/usePreference';
 import { useUnits } from '@/lib/profile/hooks';
+import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { GuidanceArrow } from './GuidanceArrow';
 
 interface GuidancePanelProps {
@@ -40,13 +41,21 @@ export function GuidancePanel({ guidance, isLocked }: GuidancePanelProps): React
         <GuidanceArrow turnDeg={deviation && -deviation.deviationDeg} isOffCourse={isOffCourse} />
         <View style={styles.figures}>
           <Text variant="display">{formatDistance(guidance.distanceM, units)}</Text>
-          <Text variant="heading" color="secondaryText">
+          <Text
+            variant="heading"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.fixedCell}
+          >
             {northReference === 'magnetic' && declinationDeg !== null
               ? describeBearing(guidance.bearingDeg - declinationDeg, 'magnetic')
               : describeBearing(guidance.bearingDeg, 'true')}
           </Text>
           {isLocked && deviation && (
-            <Text variant="strong" color={isOffCourse ? 'warningText' : 'text'}>
+            <Text
+              variant="strong"
+              color={isOffCourse ? 'warningText' : 'text'}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.control}
+            >
               {describeDeviation(deviation)}
             </Text>
           )}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useThemeName } from '@/lib/theme/useTheme';
 
 /** In the night theme, dims and reddens its earlier siblings, such as a photo or a camera preview. */
@@ -10,9 +10,9 @@ export function NightFilter(): ReactNode {
 const styles = StyleSheet.create({
   filter: {
     ...StyleSheet.absoluteFill,
-    // Translucent, because Android cannot blend with a camera preview, or at all before version 10.
-    backgroundColor: '#780000CC',
-    mixBlendMode: 'multiply',
+    backgroundColor: '#600000C8',
+    // Android blends in an offscreen layer, which would cover the camera's surface.
+    mixBlendMode: Platform.select({ ios: 'multiply' }),
     pointerEvents: 'none',
   },
 });

@@ -22,7 +22,7 @@ const BENEFITS: { icon: IconName; title: string; description: string }[] = [
     title: 'Offline maps',
     description: 'Up to 20 areas, with no signal',
   },
-  { icon: 'navigate-outline', title: 'HuntWind', description: 'Good hours for every stand' },
+  { icon: 'leaf-outline', title: 'HuntWind', description: 'Good hours for every stand' },
   { icon: 'scan-outline', title: 'Remote Marker', description: 'Works with any rangefinder' },
   { icon: 'people-outline', title: 'Live sharing', description: 'Only with partners you choose' },
   {
