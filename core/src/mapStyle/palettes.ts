@@ -104,6 +104,7 @@ const nightTopo: MapPalette = {
 /** Imagery is mostly dark, so both day themes draw light lines and text with a dark halo. */
 const dayImagery: MapPalette = {
   ...darkTopo,
+  // The hillshade lies below the imagery, and needs a grey that it can both darken and lighten.
   background: '#4A514D',
   shadow: '#000000',
   highlight: 'rgba(235, 240, 215, 0.62)',
@@ -131,6 +132,6 @@ export const TOPO_PALETTES: Record<ThemeName, MapPalette> = {
 
 export const IMAGERY_PALETTES: Record<ThemeName, MapPalette> = {
   light: dayImagery,
-  dark: dayImagery,
+  dark: { ...dayImagery, background: '#2E3431' },
   night: { ...nightTopo, contour: '#F02A1E' },
 };

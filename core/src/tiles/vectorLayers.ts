@@ -63,7 +63,7 @@ export interface VectorLayerProperties {
   stream: { class: StreamClass; name?: string };
   water: { name?: string };
   /** One point a lake. `radiusM` is its distance from the shore. */
-  water_label: { name: string; radiusM: number };
+  water_label: { kind: 'lake'; name: string; radiusM: number };
   landcover: { class: LandcoverClass };
   building: Record<string, never>;
   land: { class: LandClass; name?: string; access?: LandAccess; source: string };

@@ -3,7 +3,7 @@ import type {
   LayerSpecification,
   SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
-import type { PlaceKind } from '../../tiles';
+import type { PlaceKind, VectorLayerName } from '../../tiles';
 import { METERS_PER_FOOT, type UnitSystem } from '../../units';
 import type { MapPalette } from '../palettes';
 import { MAP_FONT } from '../resources';
@@ -12,6 +12,8 @@ import { buildTextPaint, interpolateByZoom, matchProperty, selectVectorLayer } f
 
 interface PlaceGroup {
   id: string;
+  /** Defaults to `place`. */
+  layerName?: VectorLayerName;
   kinds: PlaceKind[];
   minzoom: number;
   color: string;
@@ -63,6 +65,16 @@ function listPlaceGroups({ palette, units }: StyleContext): PlaceGroup[] {
       color: palette.waterText,
       hasDot: false,
       layout: {},
+    },
+    {
+      id: 'water',
+      layerName: 'water_label',
+      kinds: ['lake'],
+      minzoom: 8,
+      color: palette.waterText,
+      hasDot: false,
+      // Where labels collide, the wider lake keeps its name.
+      layout: { 'symbol-sort-key': ['-', 0, ['get', 'radiusM']] },
     },
     {
       id: 'water-source',
@@ -135,7 +147,7 @@ function buildLabelLayer(group: PlaceGroup, palette: MapPalette): LayerSpecifica
   return {
     id: `${group.id}-label`,
     type: 'symbol',
-    ...selectVectorLayer('place'),
+    ...selectVectorLayer(group.layerName ?? 'place'),
     minzoom: group.minzoom,
     filter: matchProperty('kind', ...group.kinds),
     layout: {

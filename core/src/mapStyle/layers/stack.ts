@@ -11,7 +11,7 @@ import { buildLandAreaLayer, buildLandBoundaryLayers, buildLandLabelLayer } from
 import { buildPlaceLayers } from './places';
 import { buildContourLabelLayer, buildContourLayer, buildHillshadeLayers } from './relief';
 import { buildRoadLabelLayers, buildRoadLayers, buildTrailLayers } from './roads';
-import { buildLakeLabelLayer, buildStreamLabelLayer, buildWaterLayers } from './water';
+import { buildStreamLabelLayer, buildWaterLayers } from './water';
 
 /** Returns the layers of a style from bottom to top. Where labels collide, the upper one wins. */
 export function buildLayerStack(
@@ -36,7 +36,6 @@ export function buildLayerStack(
     land && buildLandLabelLayer(context),
     hasTopography && buildStreamLabelLayer(context),
     hasTopography && buildRoadLabelLayers(context),
-    hasTopography && buildLakeLabelLayer(context),
     hasTopography && buildPlaceLayers(context),
     huntingUnits && buildHuntingUnitLabelLayers(context),
   ].flatMap((layers) => layers || []);

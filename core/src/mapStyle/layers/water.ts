@@ -1,5 +1,4 @@
 import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { MAP_FONT } from '../resources';
 import type { StyleContext } from './context';
 import {
   buildLineTextLayout,
@@ -76,23 +75,6 @@ export function buildStreamLabelLayer({ palette }: StyleContext): LayerSpecifica
       ...buildLineTextLayout(['get', 'name']),
       'text-letter-spacing': 0.04,
       'text-offset': [0, 0.7],
-    },
-    paint: buildTextPaint(palette.waterText, palette),
-  };
-}
-
-export function buildLakeLabelLayer({ palette }: StyleContext): LayerSpecification {
-  return {
-    id: 'water-label',
-    type: 'symbol',
-    ...selectVectorLayer('water_label'),
-    layout: {
-      'text-field': ['get', 'name'],
-      'text-font': [MAP_FONT],
-      'text-size': interpolateByZoom([11, 11], [16, 14]),
-      'text-max-width': 6,
-      // Where labels collide, the wider lake keeps its name.
-      'symbol-sort-key': ['-', 0, ['get', 'radiusM']],
     },
     paint: buildTextPaint(palette.waterText, palette),
   };

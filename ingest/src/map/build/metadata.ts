@@ -14,7 +14,7 @@ const VECTOR_LAYER_FIELDS: {
   trail: { name: 'String' },
   stream: { class: 'String', name: 'String' },
   water: { name: 'String' },
-  water_label: { name: 'String', radiusM: 'Number' },
+  water_label: { kind: 'String', name: 'String', radiusM: 'Number' },
   landcover: { class: 'String' },
   building: {},
   land: { class: 'String', name: 'String', access: 'String', source: 'String' },

@@ -17,7 +17,7 @@ function createWaterLabel(name: string, { coordinates }: Polygon): MapFeature {
   const radiusM = calculateDistanceM({ lon, lat }, { lon, lat: lat + center.distance });
   return {
     layer: 'water_label',
-    properties: { name, radiusM: Math.round(radiusM) },
+    properties: { kind: 'lake', name, radiusM: Math.round(radiusM) },
     geometry: { type: 'Point', coordinates: [lon, lat] },
   };
 }

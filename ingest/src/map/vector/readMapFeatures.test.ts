@@ -222,6 +222,16 @@ describe('GeoJSON', () => {
     );
   });
 
+  it('quotes the attributes of a feature with invalid geometry', async () => {
+    const path = writeGeoJson([
+      createFeature({ type: 'Point', coordinates: [NaN, 45] }, { ID: 7 }),
+    ]);
+
+    await expect(readVectorSource({ type: 'places', path })).rejects.toThrow(
+      'the feature {"ID":7}',
+    );
+  });
+
   it('rejects an error page that was saved as GeoJSON', async () => {
     const path = writeFile('page.geojson', '<html>Access denied</html>');
 
