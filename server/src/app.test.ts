@@ -7,7 +7,7 @@ import { startTestServer, type TestServer } from '@sidehill/dev/testing/testServ
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { sendRequest } from './__tests__/http';
-import { createApp } from './app';
+import { createApi, createApp } from './app';
 import { createSignInCode } from './auth/signInCodes';
 import { createLogger } from './logger';
 
@@ -23,8 +23,9 @@ beforeAll(async () => {
   server = await startTestServer({
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
   });
-  const signatures = createApp(server.dependencies)
-    .routes.filter(({ method }) => method !== 'ALL')
+  const signatures = [createApp, createApi]
+    .flatMap((createRoutes) => createRoutes(server.dependencies).routes)
+    .filter(({ method }) => method !== 'ALL')
     .map(({ method, path }) => `${method} ${path.replace(/:\w+/g, PATH_PARAMETER)}`);
   routes = [...new Set(signatures)].map((signature) => {
     const [method, path] = signature.split(' ');

@@ -16,28 +16,42 @@ import { createSyncRoutes } from './sync/routes';
 import { createTrackPointRoutes } from './trackPoints/routes';
 import { createWeatherRoutes } from './weather/routes';
 
+/**
+ * Answers map resources itself and passes every other request to the API. The API's middleware
+ * would log, and slow, the up to 100,000 anonymous requests of one download.
+ */
 export function createApp(dependencies: AppDependencies): Router {
+  const mapRoutes = createMapRoutes(dependencies);
+  const api = createApi(dependencies);
+  // This only lists them in the OpenAPI document.
+  api.route('/', mapRoutes);
+
   const app = createRouter();
   app.onError(createErrorHandler(dependencies.logger));
-  app.notFound(() => {
+  app.route('/', mapRoutes);
+  app.notFound(({ req, env }) => api.fetch(req.raw, env));
+  return app;
+}
+
+export function createApi(dependencies: AppDependencies): Router {
+  const api = createRouter();
+  api.onError(createErrorHandler(dependencies.logger));
+  api.notFound(() => {
     throw new HttpError(404, 'not_found', 'Not found.');
   });
 
-  // These precede the middleware: one download makes up to 100,000 anonymous requests.
-  app.route('/', createMapRoutes(dependencies));
+  api.use(logRequests(dependencies.logger), addSecurityHeaders());
+  api.route('/', createHealthRoutes(dependencies));
+  api.route('/', createAuthRoutes(dependencies));
+  api.route('/', createAccountRoutes(dependencies));
+  api.route('/', createWeatherRoutes(dependencies));
+  api.route('/', createSyncRoutes(dependencies));
+  api.route('/', createPhotoRoutes(dependencies));
+  api.route('/', createTrackPointRoutes(dependencies));
+  api.route('/', createShareRoutes(dependencies));
+  api.route('/', createSearchRoutes(dependencies));
+  publishOpenApiDocument(api, dependencies.publicUrl);
+  api.route('/', createDesktopAppRoutes(dependencies));
 
-  app.use(logRequests(dependencies.logger), addSecurityHeaders());
-  app.route('/', createHealthRoutes(dependencies));
-  app.route('/', createAuthRoutes(dependencies));
-  app.route('/', createAccountRoutes(dependencies));
-  app.route('/', createWeatherRoutes(dependencies));
-  app.route('/', createSyncRoutes(dependencies));
-  app.route('/', createPhotoRoutes(dependencies));
-  app.route('/', createTrackPointRoutes(dependencies));
-  app.route('/', createShareRoutes(dependencies));
-  app.route('/', createSearchRoutes(dependencies));
-  publishOpenApiDocument(app, dependencies.publicUrl);
-  app.route('/', createDesktopAppRoutes(dependencies));
-
-  return app;
+  return api;
 }

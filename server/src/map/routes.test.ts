@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
@@ -79,6 +80,15 @@ describe('tiles', () => {
     ['..%2Fsatellite/10/199/368', 400],
   ])('answers %s with status %i', async (tilePath, expectedStatus) => {
     expect((await fetchTile(tilePath)).status).toBe(expectedStatus);
+  });
+
+  it('sends the whole of a tile that exceeds the socket buffers', async () => {
+    const tile = randomBytes(20_000_000);
+    publishTileset({ name: 'satellite', maxZoom: 0, createTile: () => tile });
+
+    const body = await (await fetchTile('satellite/0/0/0')).arrayBuffer();
+
+    expect(tile.equals(Buffer.from(body))).toBe(true);
   });
 
   it('allows an expired tile to be drawn offline', async () => {

@@ -6,6 +6,7 @@ import { accepts } from 'hono/accepts';
 import { z } from 'zod';
 import { ERROR_RESPONSE } from '../http/openApi';
 import { createRouter, createValidationError, type Router } from '../http/router';
+import { freeBuffer } from './freeBuffer';
 import type { TileFormat, Tileset } from './tileset';
 import type { TilesetCatalog } from './tilesetCatalog';
 
@@ -62,7 +63,11 @@ export function createTileRoutes(catalog: TilesetCatalog): Router {
     const tilesetName = parameters.style === 'hybrid' ? 'topo' : parameters.style;
     const tileset = catalog.findTileset(tilesetName);
     const tile = tileset?.readTile(parameters);
-    if (tileset && tile) return sendTile(context, tileset, tile);
+    if (tileset && tile) {
+      // Left to the garbage collector, sent tiles cause several full collections a second.
+      context.env.outgoing.once('finish', () => freeBuffer(tile.buffer));
+      return sendTile(context, tileset, tile);
+    }
     // MapLibre draws the parent of a missing raster tile only after a 404.
     return tilesetName === 'topo'
       ? context.body(null, 204, MISSING_TILE_HEADERS)

@@ -26,7 +26,7 @@ export interface Tileset {
   bounds: BoundingBox;
   maxZoom: number;
   attribution?: string;
-  /** Returns the stored bytes, gzipped for a vector tile. */
+  /** Returns a copy of the stored bytes in its own ArrayBuffer, gzipped for a vector tile. */
   readTile(tile: TileCoordinates): Buffer<ArrayBuffer> | undefined;
   hasTiles(range: TileRange): boolean;
   /** Returns the total size of the stored tiles in `range`. */
