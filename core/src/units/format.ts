@@ -12,14 +12,18 @@ import {
 
 const CARDINAL_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
+/** By decimal count. Creating a format costs far more than using one. */
+const numberFormats: Intl.NumberFormat[] = [];
+
 /** Returns `value` with `decimalCount` decimals and thousands separators. */
 export function formatNumber(value: number, decimalCount = 0): string {
   // Adding 0 turns a rounded -0 into 0.
   const rounded = Number(value.toFixed(decimalCount)) + 0;
-  return rounded.toLocaleString('en-US', {
+  numberFormats[decimalCount] ??= new Intl.NumberFormat('en-US', {
     minimumFractionDigits: decimalCount,
     maximumFractionDigits: decimalCount,
   });
+  return numberFormats[decimalCount].format(rounded);
 }
 
 /** Returns a line-of-sight distance in yards or metres, as a rangefinder shows it. */
