@@ -20,6 +20,7 @@ export function connectDatabase(
   databaseUrl: string,
   onConnectionError?: (error: Error) => void,
 ): Database {
+  assertValidUrl(databaseUrl);
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -47,4 +48,14 @@ export function connectDatabase(
 
 export function closeDatabase(database: Database): Promise<void> {
   return database.$client.end();
+}
+
+/** The pool would parse `databaseUrl` only at its first query, and report just "Invalid URL". */
+function assertValidUrl(databaseUrl: string): void {
+  try {
+    new pg.Client(databaseUrl);
+  } catch (cause) {
+    const advice = 'Percent-encode any punctuation in its password.';
+    throw new Error(`DATABASE_URL is invalid (${String(cause)}). ${advice}`, { cause });
+  }
 }
