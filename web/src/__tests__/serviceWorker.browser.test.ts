@@ -25,11 +25,11 @@ async function startInstance(options: TestServerOptions = {}) {
   return instance;
 }
 
-async function openCachedApp() {
+async function openCachedApp(appPath = DEFAULT_PATH) {
   const instance = await startInstance();
   const createPage = createPageFactory(browser, instance.url);
   const page = await createPage({ session: await server.createAccount(), serviceWorkers: 'allow' });
-  await page.goto(DEFAULT_PATH);
+  await page.goto(appPath);
   await page.getByText('Everything is synced').waitFor();
   await expect
     .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
@@ -92,9 +92,11 @@ describe('with the server stopped', () => {
   });
 
   it('loads the missing tiles once the server is back', async () => {
-    const { page, instance } = await openCachedApp();
+    // Another view first, so that the HTTP cache holds no tile of the default one.
+    const { page, instance } = await openCachedApp('/#map=14/40/-100');
+    await page.goto('about:blank');
     await instance.stop();
-    await page.reload();
+    await page.goto(DEFAULT_PATH);
     await page.getByText('The map loads when you reconnect').waitFor();
     await clickMap(page, [0, -100]);
     await page.getByText('Owner unknown').waitFor();
