@@ -6,12 +6,24 @@ const createList = (items) => (
   <List items={items} getKey={String} renderItem={(item) => <Text>{item}</Text>} />
 );
 
-// React Native drops the events of an unmounted view, so none can carry an index out of bounds.
-it('unmounts every row when the list shrinks', () => {
+function findLayoutHandler(element) {
+  return element.props.onLayout ?? findLayoutHandler(element.parent);
+}
+
+it('ignores the late layout event of a row that is gone', () => {
   render(createList(['Bear', 'Beaver', 'Elk']));
-  const lastRow = screen.getByText('Elk');
+  const handleLayout = findLayoutHandler(screen.getByText('Elk'));
 
-  screen.rerender(createList(['Elk']));
+  screen.rerender(createList(['Bear']));
 
-  expect(screen.getByText('Elk') === lastRow).toBe(false);
+  expect(() => handleLayout({ nativeEvent: { layout: { width: 300, height: 60 } } })).not.toThrow();
+});
+
+it('keeps the remaining rows mounted when one is removed', () => {
+  render(createList(['Bear', 'Beaver', 'Elk']));
+  const firstRow = screen.getByText('Bear');
+
+  screen.rerender(createList(['Bear', 'Beaver']));
+
+  expect(screen.getByText('Bear') === firstRow).toBe(true);
 });
