@@ -18,8 +18,8 @@ const listToolLabels = () =>
     .getAllByRole('button')
     .map(({ props }) => props.accessibilityLabel);
 
-it('shows all seven tools at 360 points', async () => {
-  await launchWithWidth(360);
+it('shows all seven tools at 390 points', async () => {
+  await launchWithWidth(390);
 
   expect(listToolLabels()).toEqual([
     'Marker',
@@ -32,10 +32,13 @@ it('shows all seven tools at 360 points', async () => {
   ]);
 });
 
-it('shows four tools and More at 320 points', async () => {
-  await launchWithWidth(320);
+it.each([
+  [320, ['Marker', 'Photo', 'Measure', 'Track', 'More tools']],
+  [360, ['Marker', 'Photo', 'Measure', 'Track', 'Navigate', 'More tools']],
+])('keeps each tool 56 points wide at %i points', async (width, expectedLabels) => {
+  await launchWithWidth(width);
 
-  expect(listToolLabels()).toEqual(['Marker', 'Photo', 'Measure', 'Track', 'More tools']);
+  expect(listToolLabels()).toEqual(expectedLabels);
 });
 
 it('shows the other three tools after More', async () => {

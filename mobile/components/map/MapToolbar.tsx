@@ -11,8 +11,6 @@ import { MAX_FONT_SCALES } from '@/lib/theme/typography';
 import { createStylesHook } from '@/lib/theme/useTheme';
 import { type MapTool, useMapTools } from './useMapTools';
 
-const FIRST_PAGE_TOOL_COUNT = 4;
-
 export function MapToolbar(): ReactNode {
   const styles = useStyles();
   const tools = useVisibleTools();
@@ -30,8 +28,9 @@ function useVisibleTools(): MapTool[] {
   const tools = useMapTools();
   const { width } = useWindowDimensions();
   const [isFirstPage, setIsFirstPage] = useState(true);
-  if (width >= tools.length * TOUCH_TARGETS.minimum) return tools;
+  if (Math.round(width / tools.length) >= TOUCH_TARGETS.field) return tools;
 
+  const firstPageToolCount = Math.floor(width / TOUCH_TARGETS.field) - 1;
   const pageButton: MapTool = {
     label: 'More tools',
     shortLabel: 'More',
@@ -39,8 +38,8 @@ function useVisibleTools(): MapTool[] {
     openTool: () => setIsFirstPage(!isFirstPage),
   };
   return isFirstPage
-    ? [...tools.slice(0, FIRST_PAGE_TOOL_COUNT), pageButton]
-    : [...tools.slice(FIRST_PAGE_TOOL_COUNT), pageButton];
+    ? [...tools.slice(0, firstPageToolCount), pageButton]
+    : [...tools.slice(firstPageToolCount), pageButton];
 }
 
 function ToolButton({
