@@ -71,12 +71,12 @@ describe('the GPS position', () => {
     expect(getLastCameraStop()).toBeUndefined();
   });
 
-  it('is followed again after "Center on me"', async () => {
+  it('is followed again after "Centre on me"', async () => {
     const phone = await launchPhone(server);
     await panMap({ center: [-111, 44] });
     await phone.moveTo(HOME);
 
-    await pressButton('Center on me');
+    await pressButton('Centre on me');
     await phone.moveTo({ lat: 45.001, lon: -110 });
 
     expect(getLastCameraStop()).toMatchObject({ center: [-110, 45.001] });
@@ -111,7 +111,7 @@ describe('location permission', () => {
     expect(await screen.findByRole('button', { name: 'Marker' })).toBeOnTheScreen();
   });
 
-  it.each(['Center on me', 'Mark my position', 'Track', 'Navigate'])(
+  it.each(['Centre on me', 'Mark my position', 'Track', 'Navigate'])(
     'when denied, makes %s offer Settings',
     async (buttonName) => {
       await launchWithLocation({ permission: 'denied' });

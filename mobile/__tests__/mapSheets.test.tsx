@@ -155,7 +155,7 @@ it("hides the Map's controls while a sheet leaves too little height for them", a
 
   await reportHeight(screen.getByTestId('map-controls'), 40);
 
-  expect(screen.queryByRole('button', { name: 'Center on me' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Centre on me' })).toBeNull();
 });
 
 it('scrolls to the focused field when the keyboard shrinks a sheet', async () => {

@@ -14,7 +14,7 @@ export function formatShapeFigures(
     case 'line':
       return {
         Distance: formatLength(lengthM, units),
-        [units === 'imperial' ? 'In yards' : 'In meters']: formatRange(lengthM, units),
+        [units === 'imperial' ? 'In yards' : 'In metres']: formatRange(lengthM, units),
       };
     case 'polygon':
       return { Area: area, Perimeter: formatDistance(lengthM, units) };

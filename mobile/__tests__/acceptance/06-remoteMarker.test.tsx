@@ -10,7 +10,7 @@ test('Remote marker', async () => {
   await phone.moveTo({ lat: 45, lon: -110 });
 
   await pressButton('Remote Marker');
-  await chooseOption('Meters');
+  await chooseOption('Metres');
   await typeText('Range', '500');
   await typeText('Bearing', '90');
   await typeText('Inclination', '0');

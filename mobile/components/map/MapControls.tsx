@@ -72,7 +72,7 @@ function LocateButton(): ReactNode {
   return (
     <MapButton
       icon="locate-outline"
-      label="Center on me"
+      label="Centre on me"
       isActive={isFollowing}
       onPress={() => requireFix(map.followPosition)}
     />

@@ -95,6 +95,6 @@ function getInstruction(drawing: Drawing): string {
     case 'polygon':
       return 'Tap at least 3 corners on the map';
     case 'circle':
-      return drawing.handles.length === 0 ? 'Tap the center on the map' : 'Tap the edge';
+      return drawing.handles.length === 0 ? 'Tap the centre on the map' : 'Tap the edge';
   }
 }

@@ -74,7 +74,7 @@ export function SightingFields({
       <Row>
         <SegmentedControl
           label="Range unit"
-          options={{ yd: 'Yards', m: 'Meters' }}
+          options={{ yd: 'Yards', m: 'Metres' }}
           value={form.rangeUnit}
           onChange={(rangeUnit) => onChange(applyRangeUnit(draft, rangeUnit))}
         />

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useGpsCell, useMapCenterCell } from '@/lib/weather/hooks';
 import { CellWeather } from './CellWeather';
 
-const SOURCE_LABELS = { gps: 'My position', map: 'Map center' };
+const SOURCE_LABELS = { gps: 'My position', map: 'Map centre' };
 
 export function WeatherScreen(): ReactNode {
   const source = useLocalSearchParams().source === 'map' ? 'map' : 'gps';
@@ -24,7 +24,7 @@ export function WeatherScreen(): ReactNode {
         />
       ) : (
         <Text variant="secondary" color="secondaryText">
-          At the map center, until GPS finds you.
+          At the map centre, until GPS finds you.
         </Text>
       )}
       <CellWeather cell={source === 'gps' && gpsCell ? gpsCell : mapCenterCell} />

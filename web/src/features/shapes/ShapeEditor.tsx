@@ -33,7 +33,7 @@ const MAX_DISPOSABLE_HANDLE_COUNT = 2;
 const START_HINTS: Record<Shape['type'], string> = {
   line: 'Click the map to add points.',
   polygon: 'Click the map to add at least 3 corners.',
-  circle: 'Click the center, then the edge.',
+  circle: 'Click the centre, then the edge.',
 };
 
 function createInitialDrawing(shape?: Shape, startPosition?: Position): Drawing {
