@@ -11,15 +11,18 @@ import {
 import {
   countTiles,
   getTileRange,
+  iterateTiles,
   STYLE_TILESETS,
   type TileRange,
   TILESET_MAX_ZOOMS,
+  type TilesetName,
 } from '@sidehill/core/tiles';
 import { formatNumber } from '@sidehill/core/units';
 import { GLYPH_BYTE_COUNT } from '../glyphs/glyphRanges';
 import { HttpError } from '../http/errors';
 import type { Tileset } from './tileset';
 import type { TilesetCatalog } from './tilesetCatalog';
+import { splitLayers } from './vectorTileLayers';
 
 /** A tile at this zoom is about 7 km wide at 45° latitude. */
 const COVERAGE_ZOOM = 12;
@@ -75,14 +78,15 @@ function listBundleTileRanges({
 }
 
 function assertCoverage(catalog: TilesetCatalog, { bbox, style }: AreaDefinition): void {
-  const coveringNames = STYLE_TILESETS[style].filter((name) => {
+  function hasData(name: TilesetName): boolean {
     const tileset = catalog.findTileset(name);
-    return tileset && hasDataWithin(tileset, bbox);
-  });
-  if (coveringNames.length === 0) {
+    return tileset !== undefined && hasDataWithin(tileset, bbox);
+  }
+
+  if (!STYLE_TILESETS[style].some(hasData)) {
     throw new HttpError(422, 'outside_coverage', "This area is outside Sidehill's map coverage.");
   }
-  if (style === 'satellite' && !coveringNames.includes('satellite')) {
+  if (style === 'satellite' && !hasData('satellite')) {
     const message = "This area is outside Sidehill's satellite coverage. Choose Topo instead.";
     throw new HttpError(422, 'outside_coverage', message);
   }
@@ -91,5 +95,17 @@ function assertCoverage(catalog: TilesetCatalog, { bbox, style }: AreaDefinition
 /** The bounds alone are not enough: they also span the gap between two separate regions. */
 function hasDataWithin(tileset: Tileset, bbox: BoundingBox): boolean {
   const range = getTileRange(bbox, Math.min(COVERAGE_ZOOM, tileset.maxZoom));
-  return doBoundsOverlap(bbox, tileset.bounds) && tileset.hasTiles(range);
+  if (!doBoundsOverlap(bbox, tileset.bounds) || !tileset.hasTiles(range)) return false;
+  return (
+    tileset.format !== 'pbf' ||
+    [...iterateTiles(range)].some((tile) => hasMapFeatures(tileset.readTile(tile)))
+  );
+}
+
+/** The vector tiles around the coverage hold only the mask that hides the hillshade there. */
+function hasMapFeatures(vectorTile: Uint8Array | undefined): boolean {
+  return (
+    vectorTile !== undefined &&
+    splitLayers(vectorTile).some(({ name }) => name !== 'elevation_mask')
+  );
 }
