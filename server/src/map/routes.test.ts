@@ -7,6 +7,7 @@ import { fetchMapInfo } from '@sidehill/core/mapStyle';
 import { type AreaDefinition, fetchAreaEstimate } from '@sidehill/core/offline';
 import { startTestServer, type TestServer } from '@sidehill/dev/testing/testServer';
 import { type TilesetFixture, writeTileset } from '@sidehill/dev/testing/tilesetFixture';
+import { PbfWriter } from 'pbf';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { sendRequest } from '../__tests__/http';
 import { GLYPH_BYTE_COUNT } from '../glyphs/glyphRanges';
@@ -27,6 +28,13 @@ function publishTileset(fixture: Pick<TilesetFixture, 'name'> & Partial<TilesetF
     },
     ...fixture,
   });
+}
+
+function publishTopoWithLayer(layerName: string) {
+  const writer = new PbfWriter();
+  writer.writeMessage(3, () => writer.writeStringField(1, layerName), undefined);
+  const tile = gzipSync(writer.finish());
+  publishTileset({ name: 'topo', createTile: () => tile });
 }
 
 function getSatellitePath() {
@@ -118,6 +126,20 @@ describe('tiles', () => {
     expect(await response.text()).toBe('new imagery');
   });
 
+  it('serves a vector tile again from the cache', async () => {
+    await fetchTile('topo/10/199/368');
+
+    expect(await (await fetchTile('topo/10/199/368')).text()).toBe('topo 10/199/368');
+  });
+
+  it('serves no cached vector tile of a replaced file', async () => {
+    await fetchTile('topo/10/199/368');
+
+    publishTileset({ name: 'topo', createTile: () => gzipSync('new roads') });
+
+    expect(await (await fetchTile('topo/10/199/368')).text()).toBe('new roads');
+  });
+
   it('serves a file that appears after a request missed it', async () => {
     await rm(getSatellitePath());
     expect((await fetchTile('satellite/10/199/368')).status).toBe(404);
@@ -206,7 +228,22 @@ describe('size estimate', () => {
     });
   });
 
+  it('refuses an area whose tiles hold only the elevation mask', async () => {
+    publishTileset({ name: 'terrain', createTile: () => undefined });
+    publishTopoWithLayer('elevation_mask');
+
+    await expect(fetchEstimate({ style: 'topo' })).rejects.toThrow('map coverage');
+  });
+
+  it('accepts an area that has roads and no elevation', async () => {
+    publishTileset({ name: 'terrain', createTile: () => undefined });
+    publishTopoWithLayer('road');
+
+    expect((await fetchEstimate({ style: 'topo' })).byteCount).toBeGreaterThan(GLYPH_BYTE_COUNT);
+  });
+
   it('refuses a satellite area within the bounds that has no imagery', async () => {
+    publishTopoWithLayer('road');
     publishTileset({
       name: 'satellite',
       createTile: ({ z }) => (z < 8 ? Buffer.alloc(1) : undefined),

@@ -9,6 +9,7 @@ import { createTilesetCatalog } from './tilesetCatalog';
 
 /** Returns the map resources. They hold only public data and take no token, so a CDN can cache them. */
 export function createMapRoutes({
+  clock,
   database,
   mapDataDirectory,
   publicUrl,
@@ -18,7 +19,7 @@ export function createMapRoutes({
   shutdownHooks.addHook(catalog.close);
 
   const router = createRouter();
-  router.route('/', createTileRoutes(catalog));
+  router.route('/', createTileRoutes(catalog, clock));
   router.route('/', createGlyphRoutes());
   router.route('/', createStyleRoutes(catalog, publicUrl));
   router.route('/', createEstimateRoutes(catalog));

@@ -1,12 +1,13 @@
 import { gunzipSync } from 'node:zlib';
 import { createRoute } from '@hono/zod-openapi';
+import type { Clock } from '@sidehill/core/clock';
 import { TILESET_NAMES } from '@sidehill/core/tiles';
 import type { Context } from 'hono';
 import { accepts } from 'hono/accepts';
 import { z } from 'zod';
 import { ERROR_RESPONSE } from '../http/openApi';
 import { createRouter, createValidationError, type Router } from '../http/router';
-import { freeBuffer } from './freeBuffer';
+import { createTileLoader } from './tileLoader';
 import type { TileFormat, Tileset } from './tileset';
 import type { TilesetCatalog } from './tilesetCatalog';
 
@@ -51,9 +52,10 @@ const tileRoute = createRoute({
   },
 });
 
-export function createTileRoutes(catalog: TilesetCatalog): Router {
+export function createTileRoutes(catalog: TilesetCatalog, clock: Clock): Router {
   const router = createRouter();
   const parametersSchema = z.compile(tileRoute.request.params);
+  const loadTile = createTileLoader(clock);
 
   // The handler validates, which spares the busiest route the middleware that router.openapi adds.
   router.openAPIRegistry.registerPath(tileRoute);
@@ -62,12 +64,8 @@ export function createTileRoutes(catalog: TilesetCatalog): Router {
     if (error) throw createValidationError(error);
     const tilesetName = parameters.style === 'hybrid' ? 'topo' : parameters.style;
     const tileset = catalog.findTileset(tilesetName);
-    const tile = tileset?.readTile(parameters);
-    if (tileset && tile) {
-      // Left to the garbage collector, sent tiles cause several full collections a second.
-      context.env.outgoing.once('finish', () => freeBuffer(tile.buffer));
-      return sendTile(context, tileset, tile);
-    }
+    const tile = tileset && loadTile(tileset, parameters, context.env.outgoing);
+    if (tileset && tile) return sendTile(context, tileset, tile);
     // MapLibre draws the parent of a missing raster tile only after a 404.
     return tilesetName === 'topo'
       ? context.body(null, 204, MISSING_TILE_HEADERS)

@@ -5,8 +5,6 @@ import SqliteDatabase from 'libsql';
 import { z } from 'zod';
 import { boundingBoxParameterSchema, createNumberParameterSchema } from '../http/querySchemas';
 
-/** SQLite maps at most 2 GB of a file, and reads the rest with system calls. */
-const MAPPED_BYTE_COUNT = 2 ** 31;
 const IN_RANGE = 'zoom_level = ? and tile_column between ? and ? and tile_row between ? and ?';
 
 const metadataSchema = z.object({
@@ -47,7 +45,6 @@ export function openTileset(filePath: string, version: string): Tileset {
 }
 
 function createTileset(database: SqliteDatabase.Database, version: string): Tileset {
-  database.exec(`pragma mmap_size = ${MAPPED_BYTE_COUNT}`);
   const metadataRows = database.prepare('select name, value from metadata').raw().all();
   const { maxzoom, ...metadata } = metadataSchema.parse(
     Object.fromEntries(metadataRows as [string, string][]),
