@@ -49,4 +49,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 600_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 600_000,
+  // Each test file loads the whole app again, which adds over 100 MB to its worker's heap.
+  workerIdleMemoryLimit: '1GB',
+};
