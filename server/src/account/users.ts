@@ -3,6 +3,7 @@ import type { Queryable } from '@sidehill/db/connection';
 import { type UserRow, users } from '@sidehill/db/schema/accounts';
 import { eq } from 'drizzle-orm';
 import { deleteSignInCodes } from '../auth/signInCodes';
+import { notifyContacts } from '../share/notifications';
 
 export function toUser(row: UserRow): User {
   return {
@@ -47,6 +48,8 @@ export async function setPlan(
 export function deleteUser(database: Queryable, { id, email }: User): Promise<void> {
   return database.transaction(async (transaction) => {
     await deleteSignInCodes(transaction, email);
+    // The contacts are read before they cascade, and notified at the commit.
+    await notifyContacts(transaction, id);
     await transaction.delete(users).where(eq(users.id, id));
   });
 }

@@ -9,6 +9,7 @@ import type { AppDependencies } from '../dependencies';
 import { limitBody } from '../http/bodyLimit';
 import { describeJsonBody, describeJsonResponse, ERROR_RESPONSE } from '../http/openApi';
 import { createRouter, type Router } from '../http/router';
+import { notifyContacts } from '../share/notifications';
 import { sendMagicLink } from './magicLink';
 import { requireSession } from './middleware';
 import { createRateLimiter } from './rateLimits';
@@ -80,6 +81,7 @@ export function createAuthRoutes(dependencies: AppDependencies): Router {
 
   router.openapi(signOutRoute, async (context) => {
     await deleteSession(dependencies.database, context.var.token);
+    await notifyContacts(dependencies.database, context.var.user.id);
     return context.body(null, 204);
   });
 

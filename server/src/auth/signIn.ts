@@ -3,6 +3,7 @@ import { users } from '@sidehill/db/schema/accounts';
 import { eq } from 'drizzle-orm';
 import type { AppDependencies } from '../dependencies';
 import { HttpError } from '../http/errors';
+import { notifyContacts } from '../share/notifications';
 import { hashPassword, verifyPassword } from './passwords';
 import { createSession, deleteUserSessions } from './sessions';
 import { consumeSignInCode, deleteSignInCodes } from './signInCodes';
@@ -46,6 +47,7 @@ export function signInWithCode(
     if (password !== undefined) {
       await deleteUserSessions(transaction, user.id);
       await deleteSignInCodes(transaction, email);
+      await notifyContacts(transaction, user.id);
     }
     return createSession(transaction, user, nowMs);
   });

@@ -1,4 +1,4 @@
-import { signOut } from '@sidehill/core/account';
+import { deleteAccount, requestMagicLink, signOut, verifyCode } from '@sidehill/core/account';
 import {
   acceptInvitation,
   HEARTBEAT_INTERVAL_MS,
@@ -15,7 +15,9 @@ import {
   createPendingShare,
   LAPSED_PLAN,
   openPeerSocket,
+  type Share,
   START_MS,
+  type TestUser,
   waitForLatitudes,
   waitUntil,
 } from './__tests__/shareFixture';
@@ -28,6 +30,12 @@ beforeAll(async () => {
   server = await startTestServer({ clock });
 });
 afterAll(() => server.stop());
+
+async function resetPassword({ api, email }: TestUser) {
+  await requestMagicLink(api, { email });
+  const { code } = await server.readSignInMail(email);
+  await verifyCode(api, { email, code, password: 'a new password' });
+}
 
 describe('the handshake', () => {
   it('answers 401 to an unknown token', async () => {
@@ -73,25 +81,26 @@ describe('the socket', () => {
     await waitForLatitudes(socket, [45]);
   });
 
-  it('pushes an empty list when the owner stops', async () => {
-    const { owner, viewer, session, publishLatitude } = await createAcceptedShare(server);
-    await publishLatitude(45);
-    const socket = await openPeerSocket(server, viewer);
+  const withdrawals: Record<string, (share: Share) => Promise<unknown>> = {
+    stops: ({ owner, session }) => stopShareSession(owner.api, session.id),
+    'removes the contact': ({ owner, contact }) => removeContact(owner.api, contact.id),
+    'signs out': ({ owner }) => signOut(owner.api),
+    'resets their password': ({ owner }) => resetPassword(owner),
+    'deletes their account': ({ owner }) => deleteAccount(owner.api),
+  };
 
-    await stopShareSession(owner.api, session.id);
+  it.each(Object.entries(withdrawals))(
+    'pushes an empty list when the owner %s',
+    async (_, withdrawPosition) => {
+      const share = await createAcceptedShare(server);
+      await share.publishLatitude(45);
+      const socket = await openPeerSocket(server, share.viewer);
 
-    await waitForLatitudes(socket, []);
-  });
+      await withdrawPosition(share);
 
-  it('pushes an empty list when the contact is removed', async () => {
-    const { owner, viewer, contact, publishLatitude } = await createAcceptedShare(server);
-    await publishLatitude(45);
-    const socket = await openPeerSocket(server, viewer);
-
-    await removeContact(owner.api, contact.id);
-
-    await waitForLatitudes(socket, []);
-  });
+      await waitForLatitudes(socket, []);
+    },
+  );
 
   it('closes with 4401 after sign-out', async () => {
     const account = await createTestUser(server);
