@@ -2,10 +2,21 @@ import createMetroConfig from '../createMetroConfig';
 
 jest.mock('expo/metro-config', () => ({ getDefaultConfig: () => ({ transformer: {} }) }));
 
-function getTransformOptions(apiUrl, options) {
+function createConfig({ apiUrl = 'https://maps.example.com', projectRoot = '/checkout/mobile' }) {
   process.env.EXPO_PUBLIC_API_URL = apiUrl;
-  return createMetroConfig(__dirname).transformer.getTransformOptions([], options);
+  return createMetroConfig(projectRoot);
 }
+
+function getTransformOptions(apiUrl, options) {
+  return createConfig({ apiUrl }).transformer.getTransformOptions([], options);
+}
+
+it.each([{ projectRoot: '/other-checkout/mobile' }, { apiUrl: 'https://staging.example.com' }])(
+  'uses another transform cache for %j',
+  (settings) => {
+    expect(createConfig(settings).cacheVersion).not.toBe(createConfig({}).cacheVersion);
+  },
+);
 
 it.each(['', 'maps.example.com', 'http://maps.example.com'])(
   'fails a release build with the API URL "%s"',
