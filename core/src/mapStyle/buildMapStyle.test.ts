@@ -2,7 +2,13 @@ import { Color, createExpression } from '@maplibre/maplibre-gl-style-spec';
 import { findStyleProblems } from '@sidehill/dev/testing/nativeStyleSupport';
 import { describe, expect, it } from 'vitest';
 import { MAP_STYLE_NAMES } from '../tiles';
-import { buildMapStyle, formatMapCredits, getLandLegend, LAND_INFO_LAYER_IDS } from '.';
+import {
+  buildMapStyle,
+  formatMapCredits,
+  getLandLegend,
+  getLineLegend,
+  LAND_INFO_LAYER_IDS,
+} from '.';
 
 const NO_OVERLAYS = { land: false, huntingUnits: false, contours: false };
 
@@ -136,15 +142,36 @@ it.each(['topo', 'hybrid'])(
   },
 );
 
-it('labels a seasonal road with its open dates', () => {
-  const { layout } = findLayer(buildStyle(), 'road-label');
+it.each([
+  [{ number: 'FR 365' }, 'FR 365'],
+  [{ number: 'FR 365', season: '06/16-10/14' }, 'FR 365\nOpen 06/16-10/14'],
+  [{ restriction: 'private' }, 'Private road'],
+  [{ restriction: 'noVehicles' }, 'No vehicles'],
+])('labels a road with %j as %j', (properties, expectedText) => {
+  const { layout } = findLayer(buildStyle(), 'road-sign');
 
-  const text = evaluateExpression(layout['text-field'], {
-    name: 'Elk Road',
-    season: '06/16-10/14',
+  expect(evaluateExpression(layout['text-field'], properties)).toBe(expectedText);
+});
+
+describe('the line legend', () => {
+  it.each([
+    ['Fence', 'fence'],
+    ['Power line', 'power-line'],
+    ['Railroad', 'railway'],
+    ['Section line', 'section'],
+  ])('draws "%s" in the colour of the %s layer', (label, layerId) => {
+    const { paint } = findLayer(buildStyle({ styleName: 'topo', themeName: 'dark' }), layerId);
+
+    const { strokes } = getLineLegend('dark').find((entry) => entry.label === label);
+
+    expect(strokes[0].stroke).toBe(paint['line-color']);
   });
 
-  expect(text).toBe('Elk Road (open 06/16-10/14)');
+  it('converts dash lengths from line widths to pixels', () => {
+    const { strokes } = getLineLegend('light').find(({ label }) => label === '4WD road');
+
+    expect(strokes.at(-1)).toMatchObject({ strokeWidth: 2.6, strokeDasharray: '13 5.2' });
+  });
 });
 
 it("credits each publisher of a style's tilesets once", () => {

@@ -18,12 +18,18 @@ export interface MapPalette {
   track: string;
   trail: string;
   seasonalRoad: string;
+  restrictedRoad: string;
+  infrastructure: string;
+  section: string;
   huntingUnit: string;
   text: string;
   landformText: string;
   /** Behind text, trails and tracks, to separate them from what lies below. */
   halo: string;
+  /** The property line. An agency's own colour is invisible where it matches the ground. */
+  landBoundary: string;
   landOpacity: number;
+  landBandOpacity: number;
 }
 
 const lightTopo: MapPalette = {
@@ -44,17 +50,22 @@ const lightTopo: MapPalette = {
   track: '#3D3A36',
   trail: '#A61E1E',
   seasonalRoad: '#F5A623',
+  restrictedRoad: '#D0211C',
+  infrastructure: '#2B2F36',
+  section: '#C4351C',
   huntingUnit: '#7B2D9E',
   text: '#1B1A18',
   landformText: '#4A3A28',
   halo: 'rgba(250, 248, 241, 0.88)',
+  landBoundary: '#3D3A36',
   landOpacity: 0.2,
+  landBandOpacity: 0.4,
 };
 
 const darkTopo: MapPalette = {
-  background: '#1F2422',
+  background: '#272D2A',
   shadow: 'rgba(0, 0, 0, 0.9)',
-  highlight: 'rgba(190, 200, 190, 0.24)',
+  highlight: 'rgba(190, 200, 190, 0.3)',
   forest: 'rgba(60, 110, 70, 0.28)',
   wetland: 'rgba(50, 115, 125, 0.3)',
   building: '#7C837E',
@@ -69,11 +80,16 @@ const darkTopo: MapPalette = {
   track: '#C9CEC9',
   trail: '#FF9585',
   seasonalRoad: '#A8700F',
+  restrictedRoad: '#FF6B61',
+  infrastructure: '#D5DCE3',
+  section: '#F0906E',
   huntingUnit: '#D9A0F5',
   text: '#F2F4F1',
   landformText: '#E3D8C6',
   halo: 'rgba(16, 19, 17, 0.88)',
+  landBoundary: '#C9CEC9',
   landOpacity: 0.13,
+  landBandOpacity: 0.4,
 };
 
 const nightTopo: MapPalette = {
@@ -94,11 +110,16 @@ const nightTopo: MapPalette = {
   track: '#E62418',
   trail: '#FF3020',
   seasonalRoad: '#70100D',
+  restrictedRoad: '#B81400',
+  infrastructure: '#F5332A',
+  section: '#F02A1E',
   huntingUnit: '#FA3B30',
   text: '#FF4A3D',
   landformText: '#FA3B30',
   halo: 'rgba(0, 0, 0, 0.9)',
+  landBoundary: '#FF3020',
   landOpacity: 0.1,
+  landBandOpacity: 0.4,
 };
 
 /** Imagery is mostly dark, so both day themes draw light lines and text with a dark halo. */
@@ -108,7 +129,7 @@ const dayImagery: MapPalette = {
   background: '#4A514D',
   shadow: '#000000',
   highlight: 'rgba(235, 240, 215, 0.62)',
-  contour: 'rgba(255, 233, 184, 0.7)',
+  contour: '#FFE9B8',
   contourText: '#FFEFC9',
   waterFill: 'rgba(70, 160, 225, 0.22)',
   waterLine: '#6EC3FF',
@@ -117,11 +138,15 @@ const dayImagery: MapPalette = {
   minorRoad: '#FFFFFF',
   roadCasing: 'rgba(16, 19, 17, 0.75)',
   track: '#FFFFFF',
-  trail: '#FFA08F',
+  trail: '#FFB8A8',
+  infrastructure: '#FFFFFF',
+  section: '#FFC9A3',
   huntingUnit: '#EBB8FF',
   text: '#FFFFFF',
   landformText: '#FFFFFF',
+  landBoundary: '#000000',
   landOpacity: 0.12,
+  landBandOpacity: 0.8,
 };
 
 export const TOPO_PALETTES: Record<ThemeName, MapPalette> = {

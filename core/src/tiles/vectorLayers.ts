@@ -3,6 +3,17 @@
 export const ROAD_CLASSES = ['major', 'minor', 'track'] as const;
 export type RoadClass = (typeof ROAD_CLASSES)[number];
 
+export type RoadRestriction = 'private' | 'noVehicles';
+
+export const INFRASTRUCTURE_CLASSES = [
+  'cutline',
+  'pipeline',
+  'fence',
+  'powerLine',
+  'railway',
+] as const;
+export type InfrastructureClass = (typeof INFRASTRUCTURE_CLASSES)[number];
+
 export const STREAM_CLASSES = ['perennial', 'intermittent', 'ephemeral'] as const;
 export type StreamClass = (typeof STREAM_CLASSES)[number];
 
@@ -58,8 +69,15 @@ export interface VectorLayerProperties {
   /** The ground near the elevation data that has none. */
   elevation_mask: Record<string, never>;
   /** `season` is the text of the open dates, present only on a seasonal road. */
-  road: { class: RoadClass; name?: string; season?: string };
+  road: {
+    class: RoadClass;
+    name?: string;
+    number?: string;
+    season?: string;
+    restriction?: RoadRestriction;
+  };
   trail: { name?: string };
+  infrastructure: { class: InfrastructureClass };
   stream: { class: StreamClass; name?: string };
   water: { name?: string };
   /** One point a lake. `radiusM` is its distance from the shore. */
@@ -68,6 +86,9 @@ export interface VectorLayerProperties {
   building: Record<string, never>;
   land: { class: LandClass; name?: string; access?: LandAccess; source: string };
   hunting_unit: { name: string; source: string };
+  /** A section of the Public Land Survey System. `name` is its number. */
+  section: { name?: string };
+  section_label: { name: string };
   /** Straight lines for the labels of a feature of `layer`, with that feature's properties. */
   baseline: {
     layer: BaselineLayerName;

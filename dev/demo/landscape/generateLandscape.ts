@@ -1,7 +1,13 @@
 import { routeDrainage } from './drainage';
 import type { Grid } from './grid';
 import { carveLakes, type Lake } from './lakes';
-import { generateHuntingUnits, type Parcel, type HuntingUnit, generateParcels } from './land';
+import {
+  generateHuntingUnits,
+  generateParcels,
+  generateSections,
+  type NamedArea,
+  type Parcel,
+} from './land';
 import { buildTown, findLandmarks, findPeaks, type Town } from './places';
 import { generateRoutes, type Routes } from './routes';
 import type { Site } from './sites';
@@ -19,7 +25,8 @@ export interface Landscape extends Vegetation, Routes {
   ridges: Site[];
   town: Town;
   parcels: Parcel[];
-  huntingUnits: HuntingUnit[];
+  huntingUnits: NamedArea[];
+  sections: NamedArea[];
 }
 
 /** Returns a synthetic landscape on a grid of `gridSize` cells a side. It is deterministic. */
@@ -30,7 +37,7 @@ export function generateLandscape(gridSize: number): Landscape {
   const streams = traceStreams(terrain, drainage);
   const { moisture, canopy } = generateVegetation(terrain, drainage);
   const peaks = findPeaks(terrain);
-  const { roads, trails } = generateRoutes({ terrain, moisture, streams, lakes, peaks });
+  const { roads, trails, powerLine } = generateRoutes({ terrain, moisture, streams, lakes, peaks });
   const highway = roads[0]!.line;
   return {
     terrain,
@@ -41,9 +48,11 @@ export function generateLandscape(gridSize: number): Landscape {
     peaks,
     roads,
     trails,
+    powerLine,
     ...findLandmarks(terrain, drainage, canopy),
     town: buildTown(highway),
     parcels: generateParcels(),
     huntingUnits: generateHuntingUnits(highway),
+    sections: generateSections(),
   };
 }

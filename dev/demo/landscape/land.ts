@@ -4,9 +4,10 @@ import { getRiverY } from './drainage';
 import { createGrid, LANDSCAPE_WIDTH_M, type Point } from './grid';
 import { RANCH_NAMES } from './names';
 import { createFractalNoise } from './noise';
-import { type Polygon, tracePolygons } from './polygons';
+import { createRectangle, type Polygon, tracePolygons } from './polygons';
 
 const QUARTER_SECTION_WIDTH_M = METERS_PER_MILE / 2;
+const SECTIONS_PER_TOWNSHIP_SIDE = 6;
 
 const sampleSettlement = createFractalNoise(60, 2500, 1);
 
@@ -20,7 +21,7 @@ export interface Parcel extends Owner {
   polygons: Polygon[];
 }
 
-export interface HuntingUnit {
+export interface NamedArea {
   name: string;
   polygons: Polygon[];
 }
@@ -50,7 +51,7 @@ export function generateParcels(): Parcel[] {
 }
 
 /** The highway divides the landscape into two units. */
-export function generateHuntingUnits(highway: Point[]): HuntingUnit[] {
+export function generateHuntingUnits(highway: Point[]): NamedArea[] {
   const boundary: Point[] = [
     [0, highway[0]![1]],
     ...highway,
@@ -63,6 +64,22 @@ export function generateHuntingUnits(highway: Point[]): HuntingUnit[] {
     { name: '41', polygons: [closeAlongEdge(0)] },
     { name: '42', polygons: [closeAlongEdge(LANDSCAPE_WIDTH_M)] },
   ];
+}
+
+/** A township numbers its sections from the northeast corner, in rows of alternating direction. */
+export function generateSections(): NamedArea[] {
+  const side = SECTIONS_PER_TOWNSHIP_SIDE;
+  const indexes = [...Array(Math.round(LANDSCAPE_WIDTH_M / METERS_PER_MILE)).keys()];
+  return indexes.flatMap((row) =>
+    indexes.map((column) => {
+      const numberInRow = row % 2 === 0 ? side - (column % side) : 1 + (column % side);
+      const corner: Point = [column * METERS_PER_MILE, row * METERS_PER_MILE];
+      return {
+        name: String((row % side) * side + numberInRow),
+        polygons: [createRectangle(corner, METERS_PER_MILE, METERS_PER_MILE)],
+      };
+    }),
+  );
 }
 
 function findOwner(point: Point): Owner {

@@ -31,6 +31,7 @@ export interface Routes {
   /** The highway comes first. */
   roads: (Route & { class: RoadClass; season?: string })[];
   trails: Route[];
+  powerLine: Point[];
 }
 
 interface RouteInputs {
@@ -73,6 +74,9 @@ export function generateRoutes({ terrain, moisture, streams, lakes, peaks }: Rou
       ...creekRoads.filter(hasLength),
     ],
     trails: trails.filter(hasLength),
+    powerLine: [0, 0.2, 0.4, 0.6, 0.8, 1]
+      .map((fraction) => fraction * LANDSCAPE_WIDTH_M)
+      .map((x) => [x, getRiverY(x) + 450]),
   };
 }
 

@@ -43,9 +43,17 @@ function listVectorFiles(landscape: Landscape): VectorFile[] {
     class: road.class === 'minor' ? 'campsite' : 'gate',
     point: road.line.at(-1)!,
   }));
+  const refugeFences = parcels
+    .filter(({ access }) => access === 'closed')
+    .flatMap(({ polygons }) => polygons.flat().map((line) => ({ line })));
   return [
     [{ type: 'roads', path: 'roads.geojson', ...classified, seasonField: 'season' }, roads],
     [{ type: 'trails', path: 'trails.geojson', ...named }, trails],
+    [{ type: 'infrastructure', path: 'fences.geojson', class: 'fence' }, refugeFences],
+    [
+      { type: 'infrastructure', path: 'power.geojson', class: 'powerLine' },
+      [{ line: landscape.powerLine }],
+    ],
     [{ type: 'streams', path: 'streams.geojson', ...classified }, streams],
     [{ type: 'water', path: 'lakes.geojson', ...named }, lakes],
     [{ type: 'landcover', path: 'forests.geojson' }, toFeatures(forests)],
@@ -62,6 +70,7 @@ function listVectorFiles(landscape: Landscape): VectorFile[] {
       parcels,
     ],
     [{ type: 'huntingUnits', path: 'units.geojson', ...named }, huntingUnits],
+    [{ type: 'sections', path: 'sections.geojson', ...named }, landscape.sections],
   ];
 }
 

@@ -1,4 +1,5 @@
 import {
+  INFRASTRUCTURE_CLASSES,
   LAND_ACCESS_LEVELS,
   LAND_CLASSES,
   LANDCOVER_CLASSES,
@@ -45,9 +46,15 @@ const sourceSchema = z.discriminatedUnion('type', [
     ...classifiedFileFields,
     class: z.enum(ROAD_CLASSES).default('minor'),
     classMapping: z.record(z.string(), z.enum(ROAD_CLASSES).nullable()).optional(),
+    numberField: attributeName.optional(),
     seasonField: attributeName.optional(),
   }),
   z.strictObject({ type: z.literal('trails'), ...namedFileFields }),
+  z.strictObject({
+    type: z.literal('infrastructure'),
+    ...vectorFileFields,
+    class: z.enum(INFRASTRUCTURE_CLASSES),
+  }),
   z.strictObject({
     type: z.literal('streams'),
     ...classifiedFileFields,
@@ -77,6 +84,7 @@ const sourceSchema = z.discriminatedUnion('type', [
       'A land source needs class or classField',
     ),
   z.strictObject({ type: z.literal('huntingUnits'), ...namedFileFields, nameField: attributeName }),
+  z.strictObject({ type: z.literal('sections'), ...namedFileFields, nameField: attributeName }),
 ]);
 
 const manifestSchema = z.object({ sources: z.array(sourceSchema).min(1) });

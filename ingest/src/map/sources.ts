@@ -8,7 +8,7 @@ import { type ManifestSource, parseManifest } from './manifest';
 import { findSidecarFiles } from './vector/sidecarFiles';
 
 /** Increment this when the same input gives different tiles, so that the next build redoes them. */
-const TILE_FORMAT_VERSION = 2;
+const TILE_FORMAT_VERSION = 3;
 
 type SourceType = ManifestSource['type'];
 

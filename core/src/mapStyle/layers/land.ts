@@ -60,7 +60,10 @@ export function buildLandAreaLayer({
 }
 
 /** A positive `line-offset` moves a band inside its polygon, so each side shows its own owner. */
-export function buildLandBoundaryLayers({ themeName }: StyleContext): LayerSpecification[] {
+export function buildLandBoundaryLayers({
+  palette,
+  themeName,
+}: StyleContext): LayerSpecification[] {
   const boundary = { type: 'line', ...selectVectorLayer('land'), minzoom: 9 } as const;
   const innerBand = {
     'line-width': interpolateByZoom([9, 1], [12, 5], [16, 10]),
@@ -70,15 +73,19 @@ export function buildLandBoundaryLayers({ themeName }: StyleContext): LayerSpeci
     {
       id: 'land-band',
       ...boundary,
-      paint: { ...innerBand, 'line-color': buildLandColor(themeName), 'line-opacity': 0.35 },
+      paint: {
+        ...innerBand,
+        'line-color': buildLandColor(themeName),
+        'line-opacity': palette.landBandOpacity,
+      },
     },
     {
       id: 'land-boundary',
       ...boundary,
       paint: {
-        'line-color': buildLandColor(themeName),
+        'line-color': palette.landBoundary,
+        'line-opacity': interpolateByZoom([9, 0.2], [13, 0.7]),
         'line-width': interpolateByZoom([9, 0.4], [16, 1.6]),
-        'line-offset': interpolateByZoom([9, 0.2], [16, 0.8]),
       },
     },
     {

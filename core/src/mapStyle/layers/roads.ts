@@ -1,91 +1,89 @@
-import type {
-  ExpressionSpecification,
-  LayerSpecification,
-  LineLayerSpecification,
-} from '@maplibre/maplibre-gl-style-spec';
+import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { MapPalette } from '../palettes';
 import type { StyleContext } from './context';
 import {
   buildLineTextLayout,
   buildTextPaint,
-  interpolateByZoom,
   matchProperty,
   selectBaselines,
   selectVectorLayer,
 } from './expressions';
+import type { LineSymbol } from './lineSymbols';
 
-const IS_MAJOR = matchProperty('class', 'major');
-const IS_MAINTAINED = matchProperty('class', 'major', 'minor');
-const IS_TRACK = matchProperty('class', 'track');
+const HAS_LIMITED_ACCESS: ExpressionSpecification = [
+  'any',
+  ['has', 'season'],
+  ['has', 'restriction'],
+];
 
-/** Trails are short red dashes, four-wheel-drive tracks long dark ones, and roads are cased. */
-export function buildRoadLayers({ palette }: StyleContext): LayerSpecification[] {
-  return [
-    buildRoadLayer('road-seasonal', ['has', 'season'], {
-      'line-color': palette.seasonalRoad,
-      'line-opacity': 0.75,
-      'line-width': interpolateByZoom([10, 2.5], [13, 7], [16, 13]),
-    }),
-    buildRoadLayer('road-track-halo', IS_TRACK, {
-      'line-color': palette.halo,
-      'line-opacity': 0.7,
-      'line-width': interpolateByZoom([10, 1.2], [13, 3.4], [16, 6]),
-    }),
-    buildRoadLayer('road-track', IS_TRACK, {
-      'line-color': palette.track,
-      'line-width': interpolateByZoom([10, 0.6], [13, 1.4], [16, 2.6]),
-      'line-dasharray': [5, 2],
-    }),
-    buildRoadLayer('road-casing', IS_MAINTAINED, {
-      'line-color': palette.roadCasing,
-      'line-width': interpolateByZoom(
-        [8, ['case', IS_MAJOR, 1.8, 0.8]],
-        [12, ['case', IS_MAJOR, 4.4, 3]],
-        [16, ['case', IS_MAJOR, 10, 7.4]],
-      ),
-    }),
-    buildRoadLayer('road', IS_MAINTAINED, {
-      'line-color': ['case', IS_MAJOR, palette.majorRoad, palette.minorRoad],
-      'line-width': interpolateByZoom(
-        [8, ['case', IS_MAJOR, 1.2, 0.3]],
-        [12, ['case', IS_MAJOR, 3, 1.7]],
-        [16, ['case', IS_MAJOR, 7.6, 5]],
-      ),
-    }),
-  ];
-}
+/** A road's number, above its restriction or open dates. */
+const ROAD_SIGN_TEXT: ExpressionSpecification = [
+  'concat',
+  ['coalesce', ['get', 'number'], ''],
+  ['case', ['all', ['has', 'number'], HAS_LIMITED_ACCESS], '\n', ''],
+  ['case', ['has', 'season'], ['concat', 'Open ', ['get', 'season']], ''],
+  ['match', ['get', 'restriction'], 'private', 'Private road', 'noVehicles', 'No vehicles', ''],
+];
 
-export function buildTrailLayers({ palette }: StyleContext): LayerSpecification[] {
-  const trail = { type: 'line', ...selectVectorLayer('trail'), minzoom: 10 } as const;
+/** Returns trails and roads from bottom to top. A season or restriction is a band under its road. */
+export function listRoadSymbols(palette: MapPalette): LineSymbol[] {
+  const { halo, roadCasing, seasonalRoad, restrictedRoad } = palette;
   return [
     {
-      id: 'trail-halo',
-      ...trail,
-      layout: { 'line-join': 'round' },
-      paint: {
-        'line-color': palette.halo,
-        'line-opacity': 0.6,
-        'line-width': interpolateByZoom([10, 1.2], [13, 3.2], [16, 5]),
-      },
+      label: 'Trail',
+      layerName: 'trail',
+      strokes: [
+        { id: 'trail-halo', color: halo, opacity: 0.6, widthsPx: [1.2, 3.2, 5] },
+        { id: 'trail', color: palette.trail, widthsPx: [0.7, 1.4, 2.2], dashes: [2.5, 1.5] },
+      ],
     },
     {
-      id: 'trail',
-      ...trail,
-      layout: { 'line-join': 'round' },
-      paint: {
-        'line-color': palette.trail,
-        'line-width': interpolateByZoom([10, 0.7], [13, 1.4], [16, 2.2]),
-        'line-dasharray': [2.5, 1.5],
-      },
+      label: 'Private or no vehicles',
+      layerName: 'road',
+      filter: ['has', 'restriction'],
+      strokes: [
+        { id: 'road-restricted', color: restrictedRoad, widthsPx: [2, 7, 13], dashes: [0.25, 0.6] },
+      ],
+    },
+    {
+      label: 'Seasonal road',
+      layerName: 'road',
+      filter: ['has', 'season'],
+      strokes: [
+        { id: 'road-seasonal', color: seasonalRoad, opacity: 0.75, widthsPx: [2.5, 7, 13] },
+      ],
+    },
+    {
+      label: '4WD road',
+      layerName: 'road',
+      filter: matchProperty('class', 'track'),
+      strokes: [
+        { id: 'road-track-halo', color: halo, opacity: 0.7, widthsPx: [1.2, 3.4, 6] },
+        { id: 'road-track', color: palette.track, widthsPx: [0.6, 1.4, 2.6], dashes: [5, 2] },
+      ],
+    },
+    {
+      label: 'Road',
+      layerName: 'road',
+      filter: matchProperty('class', 'minor'),
+      strokes: [
+        { id: 'road-minor-casing', color: roadCasing, widthsPx: [1.9, 4.1, 7.4] },
+        { id: 'road-minor', color: palette.minorRoad, widthsPx: [1, 2.5, 5] },
+      ],
+    },
+    {
+      label: 'Highway',
+      layerName: 'road',
+      filter: matchProperty('class', 'major'),
+      strokes: [
+        { id: 'road-major-casing', color: roadCasing, widthsPx: [3.1, 5.8, 10] },
+        { id: 'road-major', color: palette.majorRoad, widthsPx: [2.1, 4.1, 7.6] },
+      ],
     },
   ];
 }
 
 export function buildRoadLabelLayers({ palette }: StyleContext): LayerSpecification[] {
-  const roadText: ExpressionSpecification = [
-    'concat',
-    ['coalesce', ['get', 'name'], ''],
-    ['case', ['has', 'season'], ['concat', ' (open ', ['get', 'season'], ')'], ''],
-  ];
   return [
     {
       id: 'trail-label',
@@ -100,24 +98,30 @@ export function buildRoadLabelLayers({ palette }: StyleContext): LayerSpecificat
       type: 'symbol',
       ...selectVectorLayer('road'),
       minzoom: 12,
-      filter: ['any', ['has', 'name'], ['has', 'season']],
-      layout: { ...buildLineTextLayout(roadText), 'text-offset': [0, -1] },
+      filter: ['has', 'name'],
+      layout: { ...buildLineTextLayout(['get', 'name']), 'text-offset': [0, -1] },
       paint: buildTextPaint(palette.text, palette),
     },
+    {
+      id: 'road-sign',
+      type: 'symbol',
+      ...selectVectorLayer('road'),
+      minzoom: 11,
+      filter: ['any', ['has', 'number'], HAS_LIMITED_ACCESS],
+      layout: {
+        ...buildLineTextLayout([
+          'step',
+          ['zoom'],
+          ['coalesce', ['get', 'number'], ''],
+          12,
+          ROAD_SIGN_TEXT,
+        ]),
+        // Horizontal text also fits a road whose bends leave no room for its name.
+        'text-rotation-alignment': 'viewport',
+        'text-max-angle': 360,
+        'text-padding': 16,
+      },
+      paint: { ...buildTextPaint(palette.text, palette), 'text-halo-width': 2.5 },
+    },
   ];
-}
-
-function buildRoadLayer(
-  id: string,
-  filter: ExpressionSpecification,
-  paint: LineLayerSpecification['paint'],
-): LayerSpecification {
-  return {
-    id,
-    type: 'line',
-    ...selectVectorLayer('road'),
-    filter,
-    layout: { 'line-join': 'round', 'line-sort-key': ['case', IS_MAJOR, 1, 0] },
-    paint,
-  };
 }

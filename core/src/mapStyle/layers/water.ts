@@ -1,4 +1,5 @@
 import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { MapPalette } from '../palettes';
 import type { StyleContext } from './context';
 import {
   buildLineTextLayout,
@@ -8,46 +9,40 @@ import {
   selectBaselines,
   selectVectorLayer,
 } from './expressions';
+import { buildLineLayers, type LineSymbol } from './lineSymbols';
 
-/** A solid stream runs all year, a dash-dot one in season, and a dotted one only after rain. */
-export function buildWaterLayers({ palette }: StyleContext): LayerSpecification[] {
+const DASH_DOT_DOT = [7, 1.5, 1, 1.5, 1, 1.5];
+
+export function listStreamSymbols({ waterLine: color }: MapPalette): LineSymbol[] {
   return [
     {
-      id: 'stream-ephemeral',
-      type: 'line',
-      ...selectVectorLayer('stream'),
-      minzoom: 13,
+      label: 'Stream after rain',
+      layerName: 'stream',
       filter: matchProperty('class', 'ephemeral'),
-      paint: {
-        'line-color': palette.waterLine,
-        'line-opacity': 0.6,
-        'line-width': interpolateByZoom([13, 0.7], [16, 1.3]),
-        'line-dasharray': [2, 3],
-      },
+      strokes: [
+        { id: 'stream-ephemeral', color, opacity: 0.6, widthsPx: [0.4, 0.7, 1.3], dashes: [2, 3] },
+      ],
     },
     {
-      id: 'stream-intermittent',
-      type: 'line',
-      ...selectVectorLayer('stream'),
-      minzoom: 11,
+      label: 'Seasonal stream',
+      layerName: 'stream',
       filter: matchProperty('class', 'intermittent'),
-      paint: {
-        'line-color': palette.waterLine,
-        'line-width': interpolateByZoom([11, 0.6], [16, 1.7]),
-        'line-dasharray': [7, 1.5, 1, 1.5, 1, 1.5],
-      },
+      strokes: [
+        { id: 'stream-intermittent', color, widthsPx: [0.4, 1, 1.7], dashes: DASH_DOT_DOT },
+      ],
     },
     {
-      id: 'stream-perennial',
-      type: 'line',
-      ...selectVectorLayer('stream'),
+      label: 'Year-round stream',
+      layerName: 'stream',
       filter: matchProperty('class', 'perennial'),
-      layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: {
-        'line-color': palette.waterLine,
-        'line-width': interpolateByZoom([8, 0.5], [12, 1.2], [16, 2.8]),
-      },
+      strokes: [{ id: 'stream-perennial', color, widthsPx: [0.8, 1.5, 2.8], cap: 'round' }],
     },
+  ];
+}
+
+export function buildWaterLayers({ palette }: StyleContext): LayerSpecification[] {
+  return [
+    ...buildLineLayers(listStreamSymbols(palette)),
     {
       id: 'water',
       type: 'fill',

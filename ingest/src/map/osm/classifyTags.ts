@@ -1,9 +1,17 @@
-import type { LandcoverClass, PlaceKind, RoadClass } from '@sidehill/core/tiles';
+import type {
+  InfrastructureClass,
+  LandcoverClass,
+  PlaceKind,
+  RoadClass,
+  RoadRestriction,
+  StreamClass,
+} from '@sidehill/core/tiles';
 import type { Classification } from '../topo/mapFeature';
 import type { OsmTags } from './readOsmElements';
 
+type TagValues = Record<string, string[]>;
 /** Lists the `key=value` tags that select each result. The first result that matches applies. */
-type TagRules<Result extends string> = Partial<Record<Result, Record<string, string[]>>>;
+type TagRules<Result extends string> = Partial<Record<Result, TagValues>>;
 
 const PLACE_RULES: TagRules<PlaceKind> = {
   town: { place: ['city', 'town', 'village', 'hamlet'] },
@@ -18,7 +26,7 @@ const PLACE_RULES: TagRules<PlaceKind> = {
 
 const MAJOR_HIGHWAYS = ['motorway', 'trunk', 'primary', 'secondary'];
 
-const LINE_RULES: TagRules<RoadClass | 'trail' | 'stream'> = {
+const LINE_RULES: TagRules<RoadClass | 'trail' | 'stream' | InfrastructureClass> = {
   major: { highway: MAJOR_HIGHWAYS.flatMap((highway) => [highway, `${highway}_link`]) },
   minor: {
     highway: [
@@ -34,6 +42,11 @@ const LINE_RULES: TagRules<RoadClass | 'trail' | 'stream'> = {
   track: { highway: ['track'] },
   trail: { highway: ['path', 'footway', 'bridleway', 'cycleway', 'steps'] },
   stream: { waterway: ['river', 'stream', 'canal', 'ditch', 'drain'] },
+  railway: { railway: ['rail', 'narrow_gauge', 'light_rail', 'preserved', 'disused'] },
+  powerLine: { power: ['line', 'minor_line'] },
+  fence: { barrier: ['fence'] },
+  pipeline: { man_made: ['pipeline'] },
+  cutline: { man_made: ['cutline'] },
 };
 
 const AREA_RULES: TagRules<LandcoverClass | 'water'> = {
@@ -43,17 +56,24 @@ const AREA_RULES: TagRules<LandcoverClass | 'water'> = {
 };
 
 /** Ways that are part of a street or a parking lot, and would only clutter a backcountry map. */
-const OMITTED_LINE_RULES: TagRules<'urban'> = {
-  urban: { footway: ['sidewalk', 'crossing'], service: ['parking_aisle'], area: ['yes'] },
+const URBAN_TAGS: TagValues = {
+  footway: ['sidewalk', 'crossing'],
+  service: ['parking_aisle'],
+  area: ['yes'],
 };
+/** A diversion tunnel would otherwise read as a stream across a ridge. */
+const TUNNEL_TAGS: TagValues = { tunnel: ['yes', 'flooded'] };
+const NON_PUBLIC_ACCESS_VALUES = ['no', 'private', 'agricultural', 'forestry', 'emergency'];
+
+function hasAnyTag(tags: OsmTags, tagValues: TagValues): boolean {
+  return Object.entries(tagValues).some(([key, values]) => values.includes(tags[key] ?? ''));
+}
 
 function matchRules<Result extends string>(
   rules: TagRules<Result>,
   tags: OsmTags,
 ): Result | undefined {
-  return (Object.keys(rules) as Result[]).find((result) =>
-    Object.entries(rules[result]!).some(([key, values]) => values.includes(tags[key] ?? '')),
-  );
+  return (Object.keys(rules) as Result[]).find((result) => hasAnyTag(tags, rules[result]!));
 }
 
 export function classifyPlace(tags: OsmTags): Classification | undefined {
@@ -62,18 +82,32 @@ export function classifyPlace(tags: OsmTags): Classification | undefined {
   return kind && { layer: 'place', properties: { kind, name: tags.name, elevationM } };
 }
 
+/** The most specific access tag applies. */
+function getRoadRestriction(tags: OsmTags): RoadRestriction | undefined {
+  const vehicleAccess = tags.motorcar ?? tags.motor_vehicle ?? tags.vehicle ?? tags.access;
+  if (!NON_PUBLIC_ACCESS_VALUES.includes(vehicleAccess ?? '')) return undefined;
+  return tags.access === 'private' ? 'private' : 'noVehicles';
+}
+
+function getStreamClass({ waterway, intermittent, seasonal = 'no' }: OsmTags): StreamClass {
+  const isDitch = waterway === 'ditch' || waterway === 'drain';
+  const isIntermittent = intermittent ? intermittent === 'yes' : isDitch;
+  return isIntermittent || seasonal !== 'no' ? 'intermittent' : 'perennial';
+}
+
 export function classifyLine(tags: OsmTags): Classification | undefined {
   const kind = matchRules(LINE_RULES, tags);
-  if (!kind || matchRules(OMITTED_LINE_RULES, tags)) return undefined;
-  // Forest roads and trails often have only a number.
-  const name = tags.name ?? tags.ref;
-  if (kind === 'trail') return { layer: 'trail', properties: { name } };
-  if (kind !== 'stream') return { layer: 'road', properties: { class: kind, name } };
-  const isIntermittent = tags.intermittent === 'yes' || (tags.seasonal ?? 'no') !== 'no';
-  return {
-    layer: 'stream',
-    properties: { class: isIntermittent ? 'intermittent' : 'perennial', name: tags.name },
-  };
+  if (!kind || hasAnyTag(tags, URBAN_TAGS)) return undefined;
+  if (kind === 'trail') return { layer: 'trail', properties: { name: tags.name ?? tags.ref } };
+  if (kind === 'major' || kind === 'minor' || kind === 'track') {
+    const number = tags.ref?.replaceAll(';', '\n');
+    const restriction = getRoadRestriction(tags);
+    return { layer: 'road', properties: { class: kind, name: tags.name, number, restriction } };
+  }
+  if (hasAnyTag(tags, TUNNEL_TAGS)) return undefined;
+  return kind === 'stream'
+    ? { layer: 'stream', properties: { class: getStreamClass(tags), name: tags.name } }
+    : { layer: 'infrastructure', properties: { class: kind } };
 }
 
 export function classifyArea(tags: OsmTags): Classification | undefined {

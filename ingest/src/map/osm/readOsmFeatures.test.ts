@@ -49,10 +49,20 @@ describe('readOsmFeatures', () => {
       { class: 'major', name: 'Beartooth Highway' },
     ],
     [{ highway: 'unclassified' }, 'road', { class: 'minor' }],
-    [{ highway: 'track', ref: 'FS 212' }, 'road', { class: 'track', name: 'FS 212' }],
+    [{ highway: 'track', ref: 'FS 212' }, 'road', { class: 'track', number: 'FS 212' }],
+    [{ highway: 'track', ref: 'CR 243;FR 596' }, 'road', { number: 'CR 243\nFR 596' }],
     [{ highway: 'path' }, 'trail', {}],
     [{ waterway: 'river' }, 'stream', { class: 'perennial' }],
     [{ waterway: 'stream', intermittent: 'yes' }, 'stream', { class: 'intermittent' }],
+    [{ waterway: 'stream', tunnel: 'culvert' }, 'stream', { class: 'perennial' }],
+    [{ waterway: 'ditch' }, 'stream', { class: 'intermittent' }],
+    [{ waterway: 'ditch', intermittent: 'no' }, 'stream', { class: 'perennial' }],
+    [{ barrier: 'fence' }, 'infrastructure', { class: 'fence' }],
+    [{ power: 'minor_line' }, 'infrastructure', { class: 'powerLine' }],
+    [{ railway: 'narrow_gauge' }, 'infrastructure', { class: 'railway' }],
+    [{ man_made: 'pipeline', location: 'underground' }, 'infrastructure', { class: 'pipeline' }],
+    [{ man_made: 'cutline' }, 'infrastructure', { class: 'cutline' }],
+    [{ man_made: 'cutline', highway: 'track' }, 'road', { class: 'track' }],
     [{ natural: 'water', name: 'Round Lake' }, 'water', { name: 'Round Lake' }],
     [{ natural: 'wood' }, 'landcover', { class: 'forest' }],
     [{ natural: 'wetland' }, 'landcover', { class: 'wetland' }],
@@ -83,9 +93,24 @@ describe('readOsmFeatures', () => {
   it.each([
     { highway: 'footway', footway: 'sidewalk' },
     { highway: 'proposed' },
+    { railway: 'abandoned' },
+    { railway: 'rail', tunnel: 'yes' },
+    { waterway: 'canal', tunnel: 'flooded' },
     { landuse: 'forest', boundary: 'protected_area' },
   ])('leaves out a way tagged %j', async (tags) => {
     expect(await readElements(createWay(1, [1, 2, 3, 4, 1], tags))).toEqual([]);
+  });
+
+  it.each([
+    [{ access: 'private' }, 'private'],
+    [{ access: 'no' }, 'noVehicles'],
+    [{ motor_vehicle: 'private' }, 'noVehicles'],
+    [{ access: 'no', motor_vehicle: 'yes' }, undefined],
+    [{ access: 'permissive' }, undefined],
+  ])('gives a road tagged %j the restriction %s', async (tags, restriction) => {
+    const [road] = await readElements(createWay(1, [1, 2], { highway: 'track', ...tags }));
+
+    expect(road!.properties).toEqual({ class: 'track', restriction });
   });
 
   it('splits a way at a node outside the extract', async () => {

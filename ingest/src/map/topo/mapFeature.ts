@@ -1,4 +1,5 @@
 import type {
+  InfrastructureClass,
   PlaceKind,
   RoadClass,
   StreamClass,
@@ -53,6 +54,7 @@ export function groupFeatures(
 export const LAYER_GEOMETRY_TYPES: Record<SourceLayerName, 'Point' | 'LineString' | 'Polygon'> = {
   road: 'LineString',
   trail: 'LineString',
+  infrastructure: 'LineString',
   stream: 'LineString',
   water: 'Polygon',
   water_label: 'Point',
@@ -60,10 +62,19 @@ export const LAYER_GEOMETRY_TYPES: Record<SourceLayerName, 'Point' | 'LineString
   building: 'Polygon',
   land: 'Polygon',
   hunting_unit: 'Polygon',
+  section: 'Polygon',
+  section_label: 'Point',
   place: 'Point',
 };
 
 const ROAD_MIN_ZOOMS: Record<RoadClass, number> = { major: 6, minor: 10, track: 11 };
+const INFRASTRUCTURE_MIN_ZOOMS: Record<InfrastructureClass, number> = {
+  railway: 10,
+  powerLine: 12,
+  pipeline: 12,
+  cutline: 13,
+  fence: 13,
+};
 const STREAM_MIN_ZOOMS: Record<StreamClass, number> = {
   perennial: 10,
   intermittent: 12,
@@ -90,6 +101,8 @@ const LAYER_MIN_ZOOMS = {
   water: 6,
   landcover: 9,
   trail: 11,
+  section: 12,
+  section_label: 12,
   building: 13,
 };
 /** A county has tens of thousands of parcels, which would make lower tiles megabytes each. */
@@ -102,6 +115,8 @@ export function getMinZoom({ layer, properties }: Classification): number {
   switch (layer) {
     case 'road':
       return ROAD_MIN_ZOOMS[properties.class];
+    case 'infrastructure':
+      return INFRASTRUCTURE_MIN_ZOOMS[properties.class];
     case 'stream':
       return STREAM_MIN_ZOOMS[properties.class];
     case 'place':

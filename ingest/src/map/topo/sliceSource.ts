@@ -6,10 +6,10 @@ import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
 import { getChildTiles } from '../raster/pixelGrid';
 import type { VectorSource } from '../sources';
 import { readMapFeatures } from '../vector/readMapFeatures';
+import { createAreaLabels } from './areaLabels';
 import { openFeatureCache, type Slice } from './featureCache';
 import { getMinZoom, type MapFeature, serializeTileFeatures, type TileFeature } from './mapFeature';
 import { TILE_EXTENT, UNITS_PER_PIXEL } from './tileGeometry';
-import { createWaterLabels } from './waterLabels';
 
 /** Bounds the memory of a worker thread, whatever the size of the file. */
 const BATCH_VERTEX_COUNT = 50_000;
@@ -96,7 +96,7 @@ export async function sliceSource({
   try {
     for await (const features of iterateBatches(readMapFeatures(source, scratchDirectory))) {
       batchBounds.push(mergeBounds(features.map(measureFeatureBounds)));
-      cache.addSlices(source, sliceFeatures([...features, ...createWaterLabels(features)]));
+      cache.addSlices(source, sliceFeatures([...features, ...createAreaLabels(features)]));
     }
   } finally {
     cache.close();

@@ -14,6 +14,8 @@ import type { Classification } from '../topo/mapFeature';
 const YEAR_ROUND_SEASON = /^(01\/01-12\/31|yearlong)$/i;
 /** Includes the NUL characters with which some programs pad dBASE fields. */
 const BLANK_CHARACTERS = /[\s\p{Cc}]+/gu;
+/** CadNSDI pads section numbers to two digits. */
+const LEADING_ZEROS = /^0+/;
 /** Where USGS hydrography keeps the names of streams and lakes. */
 const DEFAULT_NAME_FIELD = 'gnis_name';
 
@@ -86,9 +88,10 @@ export function classifyAttributes(
   switch (source.type) {
     case 'roads': {
       const roadClass = readClass(reader, source, ROAD_CLASSES);
+      const number = reader.readText(source.numberField);
       const openDates = reader.readText(source.seasonField);
       const season = YEAR_ROUND_SEASON.test(openDates ?? '') ? undefined : openDates;
-      return roadClass && { layer: 'road', properties: { class: roadClass, name, season } };
+      return roadClass && { layer: 'road', properties: { class: roadClass, name, number, season } };
     }
     case 'streams': {
       const streamClass = readClass(reader, source, STREAM_CLASSES);
@@ -118,6 +121,10 @@ export function classifyAttributes(
       return { layer: 'building', properties: {} };
     case 'huntingUnits':
       return { layer: 'hunting_unit', properties: { name: name ?? '', source: credit } };
+    case 'sections':
+      return { layer: 'section', properties: { name: name?.replace(LEADING_ZEROS, '') } };
+    case 'infrastructure':
+      return { layer: 'infrastructure', properties: { class: source.class } };
     case 'trails':
       return { layer: 'trail', properties: { name } };
     case 'water':

@@ -126,6 +126,23 @@ describe('attributes', () => {
     expect(properties).toMatchObject([{ class: 'state', access: undefined }]);
   });
 
+  it('gives a road its number', async () => {
+    const path = writeLines({ ID: 365 });
+
+    expect(await readProperties({ type: 'roads', path, numberField: 'ID' })).toMatchObject([
+      { number: '365' },
+    ]);
+  });
+
+  it("removes the leading zero of a section's number", async () => {
+    const path = writeAreas({ FRSTDIVNO: '06' }, { FRSTDIVNO: '30' });
+
+    expect(await readProperties({ type: 'sections', path, nameField: 'FRSTDIVNO' })).toEqual([
+      { name: '6' },
+      { name: '30' },
+    ]);
+  });
+
   it('gives a season only to a road that closes', async () => {
     const path = writeLines({ open: '06/16-10/14' }, { open: '01/01-12/31' });
 
