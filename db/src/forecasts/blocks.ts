@@ -17,6 +17,7 @@ const CELLS_PER_SIDE = 8;
 const NODES_PER_SIDE = CELLS_PER_SIDE + 1;
 const BYTES_PER_VALUE = 2;
 const BYTES_PER_NODE = WEATHER_VARIABLES.length * BYTES_PER_VALUE;
+export const BYTES_PER_BLOCK = NODES_PER_SIDE ** 2 * BYTES_PER_NODE;
 /** Gives every variable a resolution of 0.05 and a range of ±1,638 in its own unit. */
 const VALUE_SCALE = 20;
 const MAX_ENCODED_VALUE = 32_767;
@@ -43,14 +44,17 @@ export function encodeBlock(
   const firstColumn = (blockIndex % countBlockColumns(grid)) * CELLS_PER_SIDE;
   const firstRow = Math.floor(blockIndex / countBlockColumns(grid)) * CELLS_PER_SIDE;
   const orderedFields = WEATHER_VARIABLES.map((variable) => fields[variable]);
-  const data = Buffer.alloc(NODES_PER_SIDE ** 2 * BYTES_PER_NODE);
+  const data = Buffer.alloc(BYTES_PER_BLOCK);
+  const view = new DataView(data.buffer);
   let byteOffset = 0;
   for (let row = firstRow; row < firstRow + NODES_PER_SIDE; row++) {
     for (let column = firstColumn; column < firstColumn + NODES_PER_SIDE; column++) {
       // The remainder closes a global grid. On any other, nodes past the edge are never read.
       const nodeIndex = row * grid.columnCount + (column % grid.columnCount);
       for (const field of orderedFields) {
-        byteOffset = data.writeInt16LE(encodeValue(field?.[nodeIndex] ?? NaN), byteOffset);
+        const value = field && nodeIndex < field.length ? field[nodeIndex]! : NaN;
+        view.setInt16(byteOffset, encodeValue(value), true);
+        byteOffset += BYTES_PER_VALUE;
       }
     }
   }

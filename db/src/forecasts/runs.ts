@@ -4,7 +4,7 @@ import { addHours } from 'date-fns/addHours';
 import { and, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../connection';
 import { forecastBlocks, type ForecastRunRow, forecastRuns } from '../schema/forecasts';
-import { countBlocks, encodeBlock, type ForecastFields } from './blocks';
+import { BYTES_PER_BLOCK, countBlocks, encodeBlock, type ForecastFields } from './blocks';
 import type { ModelGrid } from './modelGrid';
 
 const BLOCKS_PER_INSERT = 1000;
@@ -101,13 +101,15 @@ async function appendStep(
   const blockCount = countBlocks(grid);
   for (let firstIndex = 0; firstIndex < blockCount; firstIndex += BLOCKS_PER_INSERT) {
     const length = Math.min(BLOCKS_PER_INSERT, blockCount - firstIndex);
-    const blocks = Array.from({ length }, (_, offset) => ({
-      runId: run.id,
-      blockIndex: firstIndex + offset,
-      forecastHour,
-      data: encodeBlock(grid, fields, firstIndex + offset),
-    }));
-    await transaction.insert(forecastBlocks).values(blocks);
+    const blocks = Buffer.concat(
+      Array.from({ length }, (_, index) => encodeBlock(grid, fields, firstIndex + index)),
+    );
+    // One parameter for all blocks is much cheaper to build and to plan than four for each.
+    await transaction.insert(forecastBlocks).select(
+      sql`select ${run.id}, ${firstIndex} + index, ${forecastHour},
+            substr(${blocks}::bytea, index * ${BYTES_PER_BLOCK} + 1, ${BYTES_PER_BLOCK})
+          from generate_series(0, ${length - 1}) as index`,
+    );
   }
   await transaction
     .update(forecastRuns)

@@ -12,9 +12,12 @@ export async function decodeStep(
 ): Promise<ForecastStep> {
   const { grid, bands } = await decodeMessages(messages, bounds);
   const fields: ForecastFields = {};
-  for (const [index, { header }] of messages.entries()) {
-    const { variable, scale = 1, offset = 0 } = header.parameter;
-    fields[variable] = bands[index]!.map((value) => value * scale + offset);
+  for (const [bandIndex, values] of bands.entries()) {
+    const { variable, scale = 1, offset = 0 } = messages[bandIndex]!.header.parameter;
+    for (let index = 0; index < values.length; index++) {
+      values[index] = values[index]! * scale + offset;
+    }
+    fields[variable] = values;
   }
   if (!fields.windEastKph || !fields.windNorthKph) {
     throw new Error(`forecast hour ${forecastHour} lacks the 10 m wind (UGRD and VGRD)`);

@@ -3,15 +3,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { BoundingBox } from '@sidehill/core/geodesy';
 import type { ModelGrid } from '@sidehill/db/forecasts/modelGrid';
-import { fromArrayBuffer } from 'geotiff';
 import { cropGrid } from '../cropGrid';
 import { loadGdal, throwAsError } from './gdal';
 import type { MessageHeader } from './messageHeader';
 
 /** GDAL's value for a node that a message's bitmap leaves out. */
 const GDAL_MISSING_VALUE = 9999;
-/** A baseline TIFF has no coordinate system, which takes GDAL longer to write than the values. */
-const TIFF_OPTIONS = '-of GTiff -co PROFILE=BASELINE -co INTERLEAVE=BAND -ot Float32'.split(' ');
+/** An ENVI file holds only the values, one band after another. */
+const RAW_OUTPUT_OPTIONS = '-of ENVI -co INTERLEAVE=BSQ -ot Float32'.split(' ');
 
 export interface GribMessage {
   header: MessageHeader;
@@ -63,8 +62,12 @@ async function decodeFile(
     const { grid, firstColumn, firstRow } = cropGrid(toModelGrid(info, isProjected), bounds);
     const window = [firstColumn, firstRow, grid.columnCount, grid.rowCount].map(String);
     // The output is in GDAL's in-memory file system, where the next call overwrites it.
-    const output = await gdal.gdal_translate(dataset, [...TIFF_OPTIONS, '-srcwin', ...window]);
-    return { grid, bands: await readTiffBands(await gdal.getFileBytes(output)) };
+    const output = await gdal.gdal_translate(dataset, [
+      ...RAW_OUTPUT_OPTIONS,
+      '-srcwin',
+      ...window,
+    ]);
+    return { grid, bands: splitBands(await gdal.getFileBytes(output), grid) };
   } finally {
     await gdal.close(dataset);
   }
@@ -87,9 +90,13 @@ function toModelGrid(info: DatasetInfo, isProjected: boolean): ModelGrid {
   };
 }
 
-async function readTiffBands(bytes: Uint8Array): Promise<Float32Array[]> {
-  const tiff = await fromArrayBuffer(bytes.buffer as ArrayBuffer);
-  const image = await tiff.getImage();
-  const bands = (await image.readRasters()) as Float32Array[];
-  return bands.map((band) => band.map((value) => (value === GDAL_MISSING_VALUE ? NaN : value)));
+function splitBands(bytes: Uint8Array, grid: ModelGrid): Float32Array[] {
+  const values = new Float32Array(bytes.buffer);
+  for (let index = 0; index < values.length; index++) {
+    if (values[index] === GDAL_MISSING_VALUE) values[index] = NaN;
+  }
+  const nodeCount = grid.columnCount * grid.rowCount;
+  return Array.from({ length: values.length / nodeCount }, (_, bandIndex) =>
+    values.subarray(bandIndex * nodeCount, (bandIndex + 1) * nodeCount),
+  );
 }
