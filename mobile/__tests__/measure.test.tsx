@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getSourceFeatures, pressFeature, pressMap } from './support/map';
+import { getNativeMap, getSourceFeatures, panMap, pressFeature, pressMap } from './support/map';
 import { HOME, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import {
@@ -24,10 +24,10 @@ async function drawShape(type, positions) {
   return phone;
 }
 
-async function dragPoint(label, { lat, lon }) {
+async function dragPoint(label, { lat, lon }, eventName = 'drag') {
   await act(async () => {
     fireEvent(screen.getByLabelText(label), 'dragStart');
-    fireEvent(screen.getByLabelText(label), 'drag', { nativeEvent: { lngLat: [lon, lat] } });
+    fireEvent(screen.getByLabelText(label), eventName, { nativeEvent: { lngLat: [lon, lat] } });
   });
 }
 
@@ -59,6 +59,16 @@ describe('Measure', () => {
     await dragPoint('Point 2', NORTH_1_KM);
 
     expect(screen.getByLabelText('Area: 314.2 ha')).toBeOnTheScreen();
+  });
+
+  it('mounts its handles again after a style change, which erases them on Android', async () => {
+    await drawShape('Line', [HOME]);
+    const getAnnotationId = () => screen.UNSAFE_getByType('MLRNPointAnnotation').props.id;
+    const previousId = getAnnotationId();
+
+    fireEvent(getNativeMap(), 'didFinishLoadingStyle');
+
+    expect(getAnnotationId()).not.toBe(previousId);
   });
 
   it('shows a warning instead of an area for a polygon that crosses itself', async () => {
@@ -128,11 +138,14 @@ describe('a saved shape', () => {
     ]);
   });
 
-  it('cannot be reshaped with more than 50 points', async () => {
-    await openSavedLine(Array.from({ length: 51 }, (_, index) => [-110, 45 + index / 1000]));
+  it("keeps the handle of a point that is dragged away from the map's centre", async () => {
+    await openSavedLine(Array.from({ length: 100 }, (_, index) => [-110, 45 + index / 100_000]));
+    await pressButton('Reshape');
+    await panMap({ center: [-110, 45] });
 
-    expect(screen.getByRole('button', { name: 'Reshape' })).toBeDisabled();
-    expect(screen.getByText(/Use the desktop app/)).toBeOnTheScreen();
+    await dragPoint('Point 1', NORTHEAST);
+
+    expect(screen.getByLabelText('Point 1')).toBeOnTheScreen();
   });
 
   it('can be renamed', async () => {
@@ -153,5 +166,38 @@ describe('a saved shape', () => {
     await pressAlertButton('Delete');
 
     expect(getSourceFeatures('shapes')).toEqual([]);
+  });
+});
+
+describe('a saved shape of 1,000 points', () => {
+  /** Northward from HOME, about 11 m apart. */
+  const coords = Array.from({ length: 1000 }, (_, index) => [-110, 45 + index / 10_000]);
+  let phone;
+
+  beforeEach(async () => {
+    phone = await openSavedLine(coords);
+    await pressButton('Reshape');
+    await panMap({ center: [-110, 45.04995] });
+  });
+
+  it("has handles on the 50 points nearest the map's centre", () => {
+    const labels = screen.getAllByLabelText(/^Point \d/).map(({ props }) => props['aria-label']);
+
+    expect(labels).toEqual(Array.from({ length: 50 }, (_, index) => `Point ${476 + index}`));
+  });
+
+  it('saves a moved point and keeps the others', async () => {
+    await dragPoint('Point 500', NORTHEAST, 'dragEnd');
+    await pressButton('Save');
+
+    expect(phone.getRecords('shape')[0].coords).toEqual(
+      coords.with(499, [expect.closeTo(NORTHEAST.lon, 9), NORTHEAST.lat]),
+    );
+  });
+
+  it('is not redrawn before a drag ends', async () => {
+    await dragPoint('Point 500', NORTHEAST);
+
+    expect(getSourceFeatures('drawing')[0].geometry.coordinates).toEqual(coords);
   });
 });

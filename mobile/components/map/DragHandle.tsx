@@ -1,11 +1,12 @@
 import { ViewAnnotation } from '@maplibre/maplibre-react-native';
 import type { LonLat } from '@sidehill/core/geodesy';
 import { RADII, TOUCH_TARGETS } from '@sidehill/core/theme';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/lib/services/hooks';
 import { createStylesHook } from '@/lib/theme/useTheme';
+import { StyleLoadCountContext } from './StyleLoadCountContext';
 
 interface DragHandleProps {
   /** The accessibility label. */
@@ -13,6 +14,8 @@ interface DragHandleProps {
   /** Drawn on the handle. */
   text?: string;
   lonLat: LonLat;
+  /** If false, `onDrag` is called only when the drag ends. */
+  isLive?: boolean;
   onDragStart?: () => void;
   onDrag: (lonLat: LonLat) => void;
 }
@@ -22,11 +25,13 @@ export function DragHandle({
   label,
   text,
   lonLat,
+  isLive = true,
   onDragStart,
   onDrag,
 }: DragHandleProps): ReactNode {
   const { haptics } = useServices().adapters;
   const styles = useStyles();
+  const styleLoadCount = use(StyleLoadCountContext);
 
   function startDrag(): void {
     haptics.signalSelection();
@@ -35,10 +40,12 @@ export function DragHandle({
 
   return (
     <ViewAnnotation
+      // Android stores the handle's image in the style, and does not add it to the next one.
+      key={styleLoadCount}
       draggable
       lngLat={lonLat}
       onDragStart={startDrag}
-      onDrag={({ nativeEvent }) => onDrag(nativeEvent.lngLat)}
+      onDrag={({ nativeEvent }) => isLive && onDrag(nativeEvent.lngLat)}
       onDragEnd={({ nativeEvent }) => onDrag(nativeEvent.lngLat)}
     >
       <View accessible aria-label={label} style={styles.target}>

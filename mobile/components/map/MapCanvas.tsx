@@ -14,6 +14,7 @@ import { openUpgradeSheet, useIsPro } from '@/lib/profile/hooks';
 import { useAccount } from '@/lib/services/hooks';
 import { MapCamera } from './MapCamera';
 import { MARKER_IMAGES } from './markerImages';
+import { StyleLoadCountContext } from './StyleLoadCountContext';
 import { useRevealSelection } from './useRevealSelection';
 
 /** The native map and its gestures. `children` are the layers, which update on their own. */
@@ -22,7 +23,7 @@ export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
   const isPro = useIsPro();
   const styleJson = useMapStyleJson();
   const proGestureDetector = useTiltOrRotateDetector(() => openUpgradeSheet('terrain3d'));
-  const [isMapReady, setIsMapReady] = useState(false);
+  const [styleLoadCount, setStyleLoadCount] = useState(0);
   const mapRef = useRef<MapRef>(null);
   useRevealSelection(mapRef);
 
@@ -61,11 +62,11 @@ export function MapCanvas({ children }: { children: ReactNode }): ReactNode {
         onLongPress={handleLongPress}
         onRegionIsChanging={handleMove}
         onRegionDidChange={({ nativeEvent }) => map.saveView(nativeEvent)}
-        onDidFinishLoadingStyle={() => setIsMapReady(true)}
+        onDidFinishLoadingStyle={() => setStyleLoadCount((count) => count + 1)}
       >
-        <MapCamera isMapReady={isMapReady} />
+        <MapCamera isMapReady={styleLoadCount > 0} />
         <Images images={MARKER_IMAGES} />
-        {children}
+        <StyleLoadCountContext value={styleLoadCount}>{children}</StyleLoadCountContext>
       </Map>
     </View>
   );

@@ -4,22 +4,26 @@ import { memo, type ReactNode } from 'react';
 import { DragHandle } from '@/components/map/DragHandle';
 import { useAccount } from '@/lib/services/hooks';
 
+/** A longer number does not fit on a handle. */
+const MAX_SHOWN_NUMBER = 999;
+
 interface DrawingHandleProps {
   index: number;
   lonLat: LonLat;
+  isLive: boolean;
 }
 
 /** A numbered point of the drawing. */
 export const DrawingHandle = memo(function DrawingHandle({
   index,
-  lonLat,
+  ...handleProps
 }: DrawingHandleProps): ReactNode {
   const { updateDrawing } = useAccount().measure;
   return (
     <DragHandle
       label={`Point ${index + 1}`}
-      text={String(index + 1)}
-      lonLat={lonLat}
+      text={index < MAX_SHOWN_NUMBER ? String(index + 1) : undefined}
+      {...handleProps}
       onDragStart={() => updateDrawing(addUndoStep)}
       onDrag={(newLonLat) => updateDrawing((drawing) => moveHandle(drawing, index, newLonLat))}
     />

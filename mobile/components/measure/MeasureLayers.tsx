@@ -4,21 +4,28 @@ import { DEFAULT_RECORD_COLOR } from '@sidehill/core/records';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { SourceLayers } from '@/components/map/SourceLayers';
-import { MAX_DRAGGABLE_HANDLE_COUNT } from '@/lib/measure/measureService';
+import { useDraggableIndexes } from '@/lib/measure/useDraggableIndexes';
 import { useAccount } from '@/lib/services/hooks';
 import { useRecordColor } from '@/lib/theme/useRecordColor';
 import { useColors } from '@/lib/theme/useTheme';
 import { DrawingHandle } from './DrawingHandle';
 
 const LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
+/** Above this count, redrawing and measuring on every frame of a drag would block the app. */
+const MAX_LIVE_POINT_COUNT = 200;
 
-/** The shape that is being drawn, with a handle on each of its newest points. */
+/** The shape that is being drawn, with handles on the points nearest the map's centre. */
 export function MeasureLayers(): ReactNode {
   const drawing = useStore(useAccount().measure.store, (state) => state.drawing);
   const { positionOutline } = useColors();
   const { fill } = useRecordColor(DEFAULT_RECORD_COLOR);
-  const handles = drawing.handles.map((lonLat, index) => (
-    <DrawingHandle key={index} index={index} lonLat={lonLat} />
+  const handles = useDraggableIndexes().map((index) => (
+    <DrawingHandle
+      key={index}
+      index={index}
+      lonLat={drawing.handles[index]!}
+      isLive={drawing.handles.length <= MAX_LIVE_POINT_COUNT}
+    />
   ));
   return (
     <>
@@ -47,7 +54,7 @@ export function MeasureLayers(): ReactNode {
           },
         ]}
       />
-      {handles.slice(-MAX_DRAGGABLE_HANDLE_COUNT)}
+      {handles}
     </>
   );
 }

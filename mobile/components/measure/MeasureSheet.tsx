@@ -21,6 +21,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSave } from '@/components/ui/useSave';
 import { useMapPress } from '@/lib/map/hooks';
+import { MAX_DRAGGABLE_HANDLE_COUNT } from '@/lib/measure/useDraggableIndexes';
 import { useAccount } from '@/lib/services/hooks';
 import { ShapeFigures } from './ShapeFigures';
 
@@ -88,6 +89,8 @@ export function MeasureSheet(): ReactNode {
 }
 
 function getInstruction(drawing: Drawing): string {
+  if (drawing.handles.length > MAX_DRAGGABLE_HANDLE_COUNT)
+    return 'Centre a point, then hold and drag it';
   if (isShapeComplete(getDrawingGeometry(drawing))) return 'Hold a point, then drag to move it';
   switch (drawing.type) {
     case 'line':

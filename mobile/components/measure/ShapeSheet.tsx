@@ -5,12 +5,10 @@ import type { ReactNode } from 'react';
 import { useSheetRecord } from '@/components/records/useSheetRecord';
 import { LineProfile } from '@/components/terrain/LineProfile';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { ModeProps } from '@/lib/map/mapMode';
-import { MAX_DRAGGABLE_HANDLE_COUNT } from '@/lib/measure/measureService';
 import { useAccount } from '@/lib/services/hooks';
 import { ShapeFigures } from './ShapeFigures';
 
@@ -19,14 +17,12 @@ export function ShapeSheet({ mode: { id } }: ModeProps<'shape'>): ReactNode {
   const shape = useSheetRecord('shape', id);
   if (!shape) return null;
 
-  const canReshape = shape.coords.length <= MAX_DRAGGABLE_HANDLE_COUNT;
   const footer = (
     <Row>
       <Button
         variant="outlined"
         icon="move-outline"
         label="Reshape"
-        isDisabled={!canReshape}
         onPress={() => measure.editShape(shape)}
       />
       <Button icon="create-outline" label="Edit" onPress={() => router.navigate(`/shape/${id}`)} />
@@ -41,9 +37,6 @@ export function ShapeSheet({ mode: { id } }: ModeProps<'shape'>): ReactNode {
     >
       <ShapeFigures geometry={shape} />
       {!!shape.notes && <Text selectable>{shape.notes}</Text>}
-      {!canReshape && (
-        <Notice message="This shape has too many points to reshape on a phone. Use the desktop app." />
-      )}
       {shape.type === 'line' && (
         <LineProfile coords={shape.coords} lengthM={calculatePathLengthM(shape.coords)} />
       )}

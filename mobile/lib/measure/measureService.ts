@@ -4,9 +4,6 @@ import { createStore } from 'zustand/vanilla';
 import type { MapService } from '@/lib/map/mapService';
 import type { ReadonlyStore } from '@/lib/services/store';
 
-/** Each handle is a native view, and about 100 of them are known to freeze the map. */
-export const MAX_DRAGGABLE_HANDLE_COUNT = 50;
-
 export interface MeasureState {
   drawing: Drawing;
   /** The saved shape that the drawing replaces, or null for a new one. */
