@@ -4,8 +4,8 @@
  * are no evidence of behaviour on a phone. The command fails if a control is too small, unlabelled,
  * cut off or overlapping, or if a word is split across lines.
  *
- * Usage: npm run capture-screenshots -- [SCENARIO...] [--themes light,dark,night] [--small]
- *   [--font-scale NUMBER] [--blank-map] [--only REGEX]
+ * Usage: npm run capture-screenshots -- [SCENARIO...] [--themes light,dark,night]
+ *   [--width 390|360|320] [--font-scale NUMBER] [--blank-map] [--only REGEX]
  */
 import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
@@ -23,10 +23,11 @@ import { findNode, renderViewTree, type ViewNode } from './viewTree';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const DEMO_REGION_TIME_ZONE = 'America/Denver';
-const SCREENS = {
-  usual: { size: { width: 390, height: 844 }, insets: { top: 47, right: 0, bottom: 34, left: 0 } },
-  small: { size: { width: 320, height: 568 }, insets: { top: 20, right: 0, bottom: 0, left: 0 } },
-};
+const SCREENS = [
+  { size: { width: 390, height: 844 }, insets: { top: 47, right: 0, bottom: 34, left: 0 } },
+  { size: { width: 360, height: 800 }, insets: { top: 28, right: 0, bottom: 48, left: 0 } },
+  { size: { width: 320, height: 568 }, insets: { top: 20, right: 0, bottom: 0, left: 0 } },
+];
 const FONT_MODULES = {
   ionicons: '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf',
   BarlowCondensed_600SemiBold:
@@ -41,18 +42,21 @@ const { values: options, positionals: scenarioNames } = parseArgs({
   options: {
     themes: { type: 'string', default: 'light' },
     only: { type: 'string', default: '' },
-    small: { type: 'boolean' },
+    width: { type: 'string', default: '390' },
     'font-scale': { type: 'string', default: '1' },
     'blank-map': { type: 'boolean' },
   },
 });
-const screen = {
-  ...(options.small ? SCREENS.small : SCREENS.usual),
-  fontScale: Number(options['font-scale']),
-};
+const screen = SCREENS.find(({ size }) => size.width === Number(options.width));
+if (!screen) throw new RangeError(`--width (${options.width}) must be 390, 360 or 320`);
+const { size, insets } = screen;
 
 function recordViewTrees(treeDirectory: string): void {
-  const settings = { treeDirectory, screen, themeNames: options.themes.split(',') };
+  const settings = {
+    treeDirectory,
+    screen: { size, insets, fontScale: Number(options['font-scale']) },
+    themeNames: options.themes.split(','),
+  };
   const jestArguments = [
     require.resolve('jest/bin/jest'),
     '--config',
@@ -92,7 +96,7 @@ async function drawViewTrees(treeDirectory: string): Promise<void> {
   const server = options['blank-map'] ? null : await startMapServer();
   const browser = await launchBrowser();
   try {
-    const page = await browser.newPage({ viewport: screen.size, deviceScaleFactor: 2 });
+    const page = await browser.newPage({ viewport: size, deviceScaleFactor: 2 });
     page.setDefaultTimeout(0);
     await page.setContent(`<!doctype html><style>${buildStyleSheet()}</style>`);
     const fileNames = readdirSync(treeDirectory).filter((name) => name.match(options.only));
@@ -106,7 +110,7 @@ async function drawViewTrees(treeDirectory: string): Promise<void> {
       if (mapNode && server) await drawMap(browser, page.locator('.Map'), mapNode, server.url);
       const imagePath = path.join(
         OUTPUT_DIRECTORY,
-        fileName.replace('.json', `-${screen.size.width}.png`),
+        fileName.replace('.json', `-${size.width}.png`),
       );
       await page.screenshot({ path: imagePath });
       const problems = await findLayoutProblems(page);
