@@ -22,6 +22,16 @@ describe('a waypoint', () => {
     });
   });
 
+  it.each([
+    ['2024-10-12T06:30:00Z', '2024-10-12T06:30:00.000Z'],
+    ['2024-10-12T06:30:00.250Z', '2024-10-12T06:30:00.250Z'],
+    ['2024-10-12T24:00:00Z', '2024-10-13T00:00:00.000Z'],
+    ['2024-13-12T06:30:00Z', null],
+    ['1970-01-01T00:00:00Z', null],
+  ])('reads the time %s as %s', (text, expectedTime) => {
+    expect(parseWaypoint(`<time>${text}</time>`).recordedAt).toBe(expectedTime);
+  });
+
   it('reads a time without a zone as UTC', () => {
     expect(parseWaypoint('<time>2024-10-12T06:30:00</time>').recordedAt).toBe(
       '2024-10-12T06:30:00.000Z',

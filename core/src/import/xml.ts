@@ -72,7 +72,8 @@ export function findChild(element: XmlElement | undefined, name: string): XmlEle
 
 /** Returns the outermost elements called `name` below `element`, in document order. */
 export function findDescendants(element: XmlElement | undefined, name: string): XmlElement[] {
-  return (element?.children ?? []).flatMap((child) =>
+  if (!element) return [];
+  return element.children.flatMap((child) =>
     child.name === name ? child : findDescendants(child, name),
   );
 }
