@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { cpSync } from 'node:fs';
+import { cpSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { BoundingBox } from '@sidehill/core/geodesy';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
@@ -11,7 +11,7 @@ import {
   createTestDirectory,
 } from './__tests__/fixtures';
 import { BOUNDS, writeRasters, writeVectorSources } from './__tests__/planeRegion';
-import { hashTiles, readTiles } from './__tests__/readTilesets';
+import { hashTiles, readMetadata, readTiles } from './__tests__/readTilesets';
 import { openWorkspace } from './build/workspace';
 import { buildMap, type BuildProgress } from './buildMap';
 import type { Manifest } from './manifest';
@@ -85,6 +85,34 @@ describe('buildMap', { timeout: BUILD_TIMEOUT_MS }, () => {
     );
   });
 
+  it('reads no file again when the sources are unchanged', async () => {
+    expect(await countBuildWork([manifestPath], copyMap())).toEqual({});
+  });
+
+  it('renders no tile for rasters that are copied to other paths', async () => {
+    const copies = rasterSources.map((source) => ({
+      ...source,
+      path: writeFile(`${randomUUID()}.tif`, readFileSync(source.path)),
+    }));
+
+    const counts = await countBuildWork([writeManifest([...copies, ...vectorSources])], copyMap());
+
+    expect(counts).toEqual({ checksums: 2 });
+  });
+
+  it("changes a raster's attribution without rendering a tile", async () => {
+    const outputDirectory = copyMap();
+    const sources = rasterSources.map((source) => ({ ...source, attribution: 'USDA' }));
+
+    const counts = await countBuildWork(
+      [writeManifest([...sources, ...vectorSources])],
+      outputDirectory,
+    );
+
+    expect(counts).toEqual({});
+    expect(readMetadata(outputDirectory, 'satellite').attribution).toBe('USDA');
+  });
+
   it('renders only the tiles of a distant area that is added', async () => {
     const [, imagery] = writeRasters(directory, DISTANT_BOUNDS);
     const distantManifestPath = writeManifest([imagery!]);
@@ -100,7 +128,10 @@ describe('buildMap', { timeout: BUILD_TIMEOUT_MS }, () => {
       ...writeVectorSources(directory),
     ]);
 
-    expect(await countBuildWork([rewrittenManifestPath], copyMap())).toEqual({ features: 3 });
+    expect(await countBuildWork([rewrittenManifestPath], copyMap())).toEqual({
+      checksums: 3,
+      features: 3,
+    });
   });
 
   it('renders only the tiles of the feature that changed in a vector file', async () => {
@@ -110,7 +141,7 @@ describe('buildMap', { timeout: BUILD_TIMEOUT_MS }, () => {
     const counts = await countBuildWork([manifestPath, writeGates('Elk Gate')], outputDirectory);
 
     // A gate is in one tile of zoom 13 and one of zoom 14.
-    expect(counts).toEqual({ features: 1, topo: 2 });
+    expect(counts).toEqual({ checksums: 1, features: 1, topo: 2 });
   });
 
   it('removes the features of a source that is no longer listed', async () => {

@@ -1,10 +1,11 @@
 import { TILESET_NAMES, type TilesetName } from '@sidehill/core/tiles';
 import { draftTilesets, type MapInputs } from './build/draftTilesets';
 import type { BuildProgress } from './build/executePlan';
+import { hashTileset } from './build/inputHashes';
 import { createWorkerPool } from './build/workerPool';
 import { openWorkspace, type Workspace } from './build/workspace';
 import { inspectRasterFiles } from './raster/rasterFile';
-import { combineHashes, loadSources } from './sources';
+import { loadSources, type Source } from './sources';
 
 export type { BuildProgress };
 
@@ -14,8 +15,7 @@ export interface BuildMapOptions {
   onProgress?: (progress: BuildProgress) => void;
 }
 
-async function loadInputs(manifestPaths: string[]): Promise<MapInputs> {
-  const sources = await loadSources(manifestPaths);
+async function inspectSources(sources: Source[]): Promise<MapInputs> {
   return {
     imageryFiles: await inspectRasterFiles(sources.filter((source) => source.type === 'imagery')),
     elevationFiles: await inspectRasterFiles(
@@ -40,7 +40,7 @@ async function findOutdatedTilesets(
   for (const name of TILESET_NAMES) {
     const inputs = inputsByTileset[name];
     if (inputs.length === 0) continue;
-    if (combineHashes(inputs) !== (await workspace.readPublishedHash(name))) names.push(name);
+    if (hashTileset(name, inputs) !== (await workspace.readPublishedHash(name))) names.push(name);
   }
   return names;
 }
@@ -56,9 +56,12 @@ export async function buildMap({
   outputDirectory,
   onProgress,
 }: BuildMapOptions): Promise<TilesetName[]> {
-  const inputs = await loadInputs(manifestPaths);
   const workspace = openWorkspace(outputDirectory);
   try {
+    const cachePath = workspace.checksumCachePath;
+    const inputs = await inspectSources(
+      await loadSources(manifestPaths, { cachePath, onProgress }),
+    );
     const names = await findOutdatedTilesets(inputs, workspace);
     if (names.length === 0) return names;
 

@@ -1,13 +1,14 @@
+import { utimesSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { createTestDirectory } from './__tests__/fixtures';
 import { loadSources } from './sources';
 
-const { writeFile, writeManifest } = createTestDirectory();
+const { getPath, writeFile, writeManifest } = createTestDirectory();
 
 describe('loadSources', () => {
   it('expands a glob relative to the manifest, in name order', async () => {
-    ['naip_2.tif', 'naip_1.tif', 'other.tif'].forEach((name) => writeFile(name, ''));
+    ['naip_2.tif', 'naip_1.tif', 'other.tif'].forEach((name) => writeFile(name, name));
 
     const sources = await loadSources([writeManifest([{ type: 'imagery', path: 'naip_*.tif' }])]);
 
@@ -61,6 +62,27 @@ describe('loadSources', () => {
 
     writeFile('lakes.dbf', 'second');
     const [after] = await loadSources([manifestPath]);
+
+    expect(after!.hash).not.toBe(before!.hash);
+  });
+
+  it('changes the hash with elevationUnit', async () => {
+    const entry = { type: 'elevation', path: writeFile('dem.tif', '') } as const;
+
+    const [inMeters] = await loadSources([writeManifest([entry])]);
+    const [inFeet] = await loadSources([writeManifest([{ ...entry, elevationUnit: 'feet' }])]);
+
+    expect(inFeet!.hash).not.toBe(inMeters!.hash);
+  });
+
+  it('changes the hash of a cached file that is edited and keeps its size', async () => {
+    const options = { cachePath: getPath('checksums.sqlite') };
+    const manifestPath = writeManifest([{ type: 'imagery', path: 'edited.tif' }]);
+    utimesSync(writeFile('edited.tif', '2025'), 1, 1);
+    const [before] = await loadSources([manifestPath], options);
+
+    utimesSync(writeFile('edited.tif', '2026'), 2, 2);
+    const [after] = await loadSources([manifestPath], options);
 
     expect(after!.hash).not.toBe(before!.hash);
   });

@@ -1,18 +1,16 @@
-import { createHash } from 'node:crypto';
-import { existsSync, statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { glob } from 'tinyglobby';
 import { runWithFilePathInErrors } from '../fileErrors';
+import { type ChecksumOptions, loadChecksums } from './build/checksums';
+import { FORMAT_VERSIONS, hashInputs } from './build/inputHashes';
 import { type ManifestSource, parseManifest } from './manifest';
 import { findSidecarFiles } from './vector/sidecarFiles';
 
-/** Increment this when the same input gives different tiles, so that the next build redoes them. */
-const TILE_FORMAT_VERSION = 3;
-
 type SourceType = ManifestSource['type'];
 
-/** One file of a manifest entry. `hash` changes whenever the file or the entry does. */
+/** One file of a manifest entry. `hash` identifies its contents and the settings of its tiles. */
 export type Source<Type extends SourceType = SourceType> = Extract<
   ManifestSource,
   { type: Type }
@@ -22,25 +20,20 @@ export type Source<Type extends SourceType = SourceType> = Extract<
 export type RasterSource = Source<'elevation' | 'imagery'>;
 export type VectorSource = Source<Exclude<SourceType, RasterSource['type']>>;
 
-/** Returns a hash of `values`, which must be serializable as JSON, and of the tile format. */
-export function hashInputs(values: unknown[]): string {
-  return createHash('sha256')
-    .update(JSON.stringify([TILE_FORMAT_VERSION, values]))
-    .digest('hex')
-    .slice(0, 24);
+function listSourceFiles(entry: ManifestSource): string[] {
+  return [entry.path, ...Object.values(findSidecarFiles(entry.path))];
 }
 
-/** Returns a hash that identifies `inputs` and their order. */
-export function combineHashes(inputs: { hash: string }[]): string {
-  return hashInputs(inputs.map(({ hash }) => hash));
-}
-
-/** Uses size and modification time: reading a state's imagery only to hash it would take hours. */
-function hashSource(entry: ManifestSource): string {
-  const fileVersions = [entry.path, ...Object.values(findSidecarFiles(entry.path))]
-    .map((filePath) => statSync(filePath))
-    .map(({ size, mtimeMs }) => [size, mtimeMs]);
-  return hashInputs([entry, fileVersions]);
+/** Returns the settings that affect the entry's tiles, which the file's directory never does. */
+function listTileSettings(entry: ManifestSource): unknown[] {
+  switch (entry.type) {
+    case 'imagery':
+      return [FORMAT_VERSIONS.satellite, entry.type];
+    case 'elevation':
+      return [FORMAT_VERSIONS.terrain, entry.type, entry.elevationUnit];
+    default:
+      return [FORMAT_VERSIONS.topo, { ...entry, path: path.basename(entry.path) }];
+  }
 }
 
 async function findFiles(pattern: string, directory: string): Promise<string[]> {
@@ -51,26 +44,36 @@ async function findFiles(pattern: string, directory: string): Promise<string[]> 
   return filePaths.toSorted();
 }
 
-async function loadManifestSources(manifestPath: string): Promise<Source[]> {
-  const sources: Source[] = [];
+/** Returns one entry for each file, with an absolute path. */
+async function readManifest(manifestPath: string): Promise<ManifestSource[]> {
+  const entries: ManifestSource[] = [];
   const text = new TextDecoder('utf-8', { fatal: true }).decode(await readFile(manifestPath));
   for (const entry of parseManifest(text)) {
     for (const filePath of await findFiles(entry.path, path.dirname(manifestPath))) {
-      const fileEntry = { ...entry, path: filePath };
-      sources.push({ ...fileEntry, hash: hashSource(fileEntry) });
+      entries.push({ ...entry, path: filePath });
     }
   }
-  return sources;
+  return entries;
 }
 
 /** Returns the files of all manifests in order. An entry that several of them share counts once. */
-export async function loadSources(manifestPaths: string[]): Promise<Source[]> {
+export async function loadSources(
+  manifestPaths: string[],
+  checksumOptions: ChecksumOptions = {},
+): Promise<Source[]> {
+  const manifests = await Promise.all(
+    manifestPaths.map((filePath) =>
+      runWithFilePathInErrors(filePath, () => readManifest(filePath)),
+    ),
+  );
+  const entries = manifests.flat();
+  const checksums = await loadChecksums(entries.flatMap(listSourceFiles), checksumOptions);
+
   const sourcesByHash = new Map<string, Source>();
-  for (const manifestPath of manifestPaths) {
-    const sources = await runWithFilePathInErrors(manifestPath, () =>
-      loadManifestSources(manifestPath),
-    );
-    for (const source of sources) sourcesByHash.set(source.hash, source);
+  for (const entry of entries) {
+    const fileChecksums = listSourceFiles(entry).map((filePath) => checksums.get(filePath));
+    const hash = hashInputs([listTileSettings(entry), fileChecksums]);
+    if (!sourcesByHash.has(hash)) sourcesByHash.set(hash, { ...entry, hash });
   }
   return [...sourcesByHash.values()];
 }

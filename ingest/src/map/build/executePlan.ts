@@ -7,8 +7,8 @@ const MAX_BATCH_TILE_COUNT = 16;
 const MIN_BATCHES_PER_THREAD = 8;
 
 export interface BuildProgress {
-  stage: 'satellite' | 'elevation' | 'terrain' | 'features' | 'topo';
-  /** Counts files in the `features` stage and tiles in the others. Reused work is not counted. */
+  stage: 'checksums' | 'satellite' | 'elevation' | 'terrain' | 'features' | 'topo';
+  /** Counts files for `checksums` and `features`, and otherwise tiles. Reused work is not counted. */
   completedCount: number;
   totalCount: number;
 }

@@ -1,6 +1,6 @@
 import { type BoundingBox, mergeBounds } from '@sidehill/core/geodesy';
 import type { TilesetName, VectorLayerName, VectorLayerProperties } from '@sidehill/core/tiles';
-import { combineHashes } from '../sources';
+import { hashTileset } from './inputHashes';
 
 type FieldType = 'String' | 'Number' | 'Boolean';
 
@@ -69,6 +69,6 @@ export function createMetadata(
     minzoom: '0',
     maxzoom: String(maxZoom),
     attribution: [...credits].join(', '),
-    input_hash: combineHashes(inputs),
+    input_hash: hashTileset(name, inputs),
   };
 }

@@ -11,6 +11,7 @@ import { openTileStore, type TileStore } from './tileStore';
  * survives an interruption, and replaces the served file only when it is published.
  */
 export interface Workspace {
+  checksumCachePath: string;
   elevationCachePath: string;
   featureCachePath: string;
   /** For temporary files. Emptied when the workspace closes. */
@@ -59,6 +60,7 @@ export function openWorkspace(outputDirectory: string): Workspace {
     runWithFilePathInErrors(getPublishedPath(name), () => readInputHash(getPublishedPath(name)));
 
   return {
+    checksumCachePath: path.join(buildDirectory, 'checksums.sqlite'),
     elevationCachePath: path.join(buildDirectory, 'elevation.mbtiles'),
     featureCachePath: path.join(buildDirectory, 'features.sqlite'),
     scratchDirectory,

@@ -1,11 +1,11 @@
 /** The `terrain` tileset: the elevation pyramid with its gaps filled, so that none draws a cliff. */
 import { TILE_SIZE_PX, type TileCoordinates, TILESET_MAX_ZOOMS } from '@sidehill/core/tiles';
+import { combineHashes } from '../build/inputHashes';
 import type { TilePlan } from '../build/tilePlan';
 import type { TileReader } from '../build/tileStore';
 import { copyPixels, getTileGrid, padGrid, type PixelGrid } from '../raster/pixelGrid';
 import { iterateCoveredTiles } from '../raster/planPyramid';
 import type { RasterFile } from '../raster/rasterFile';
-import { combineHashes } from '../sources';
 import { ELEVATION_FORMAT, encodeTerrariumPng } from './elevationFormat';
 import { type ElevationTile, readElevationTiles, stitchElevationTiles } from './elevationTiles';
 import { fillGaps } from './fillGaps';

@@ -1,6 +1,6 @@
 import { type TileCoordinates, TILESET_MAX_ZOOMS } from '@sidehill/core/tiles';
+import { combineHashes } from '../build/inputHashes';
 import type { TilePlan } from '../build/tilePlan';
-import { combineHashes } from '../sources';
 import { getChildTiles, getTileGrid, padGrid } from './pixelGrid';
 import { type RasterFile, selectFilesForGrid } from './rasterFile';
 

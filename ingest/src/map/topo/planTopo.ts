@@ -1,11 +1,12 @@
 import { TILESET_MAX_ZOOMS } from '@sidehill/core/tiles';
+import { combineHashes, FORMAT_VERSIONS, hashInputs } from '../build/inputHashes';
 import type { PlannedTile, TilePlan } from '../build/tilePlan';
 import type { TileReader } from '../build/tileStore';
 import { readElevationTiles } from '../elevation/elevationTiles';
 import { getTileGrid } from '../raster/pixelGrid';
 import { iterateCoveredTiles } from '../raster/planPyramid';
 import { type RasterFile, selectFilesForGrid } from '../raster/rasterFile';
-import { combineHashes, hashInputs, type VectorSource } from '../sources';
+import type { VectorSource } from '../sources';
 import { getContourGrid } from './contours';
 import { getMaskMarginPx } from './elevationMask';
 import type { FeatureCache } from './featureCache';
@@ -48,7 +49,11 @@ function planTile(
     .join('');
   return {
     tile,
-    inputHash: hashInputs([elevationFiles && combineHashes(elevationFiles), serializedFeatures]),
+    inputHash: hashInputs([
+      FORMAT_VERSIONS.topo,
+      elevationFiles && combineHashes(elevationFiles),
+      serializedFeatures,
+    ]),
     createTask: () => ({
       type: 'topo',
       tile,
