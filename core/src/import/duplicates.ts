@@ -38,7 +38,7 @@ export function excludeExistingRecords(
   return {
     ...newRecordLists,
     lineTracks: result.lineTracks.filter(({ id }) => !existingIds.has(id)),
-    photos: result.photos.filter(({ markerId }) => !existingIds.has(markerId)),
+    photos: result.photos.filter(({ recordId }) => !existingIds.has(recordId)),
     warnings,
   };
 }

@@ -3,4 +3,5 @@ export * from './errors';
 export { checkImportFileSize } from './limits';
 export { convertLinesToTracks } from './lineTracks';
 export * from './parseImportFile';
+export * from './photoMarkers';
 export type * from './result';

@@ -47,6 +47,7 @@ export function createKmlReader(hasOtherDocuments: boolean): FormatReader {
       }
       switch (element.name) {
         case 'Placemark':
+        case 'PhotoOverlay':
           placemarks.push(readPlacemark(element));
           return true;
         case 'NetworkLink':
@@ -58,7 +59,6 @@ export function createKmlReader(hasOtherDocuments: boolean): FormatReader {
           );
           return true;
         case 'GroundOverlay':
-        case 'PhotoOverlay':
           skipElement(
             element,
             'Image overlay',
@@ -112,6 +112,8 @@ function readNotes(placemark: XmlElement, data: Map<string, string>): string {
 function readImageUrls(placemark: XmlElement, data: Map<string, string>): string[] {
   const description = findChild(placemark, 'description');
   return [
+    // Only a PhotoOverlay has an Icon of its own.
+    ...findDescendants(findChild(placemark, 'Icon'), 'href').map(getText),
     // Unescaped HTML arrives as elements.
     ...findDescendants(description, 'img').flatMap(({ attributes }) => attributes.src ?? []),
     ...[getText(description), ...data.values()].flatMap(listImageUrls),

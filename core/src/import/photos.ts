@@ -1,48 +1,39 @@
-import type { ImportedPhoto, ImportedRecord, ImportWarning } from './result';
+import type { ImportedPhoto, ImportWarning } from './result';
+
+const MISSING_PHOTO_REASON = "It shows a photo that isn't inside this file.";
 
 export interface IllustratedRecord {
-  imported: ImportedRecord;
+  id: string;
+  name: string;
   imageUrls: string[];
 }
 
 /**
- * Gives each marker the first of its images that the archive holds, and warns of all others. An
- * image that several records show is taken for a logo or a legend.
+ * Gives each record those of its images that the archive holds. An image that several records show
+ * may be a logo, so only the first of them gets it, after its own images.
  */
 export function selectPhotos(
   records: IllustratedRecord[],
   imagesByPath: Map<string, Uint8Array>,
 ): { photos: ImportedPhoto[]; warnings: ImportWarning[] } {
   const images = new Map([...imagesByPath].map(([path, bytes]) => [normalizePath(path), bytes]));
-  const referenceCounts = new Map<string, number>();
-  for (const path of records.flatMap(listImagePaths)) {
-    referenceCounts.set(path, (referenceCounts.get(path) ?? 0) + 1);
-  }
-
-  const photos: ImportedPhoto[] = [];
+  const photosByPath = new Map<string, ImportedPhoto>();
+  const sharedPhotos = new Set<ImportedPhoto>();
   const warnings: ImportWarning[] = [];
-  for (const illustrated of records) {
-    const { type, record } = illustrated.imported;
-    const paths = listImagePaths(illustrated);
-    const heldPaths = paths.filter((path) => images.has(path));
-    const photoPath = heldPaths.find((path) => referenceCounts.get(path) === 1);
-    const addWarning = (reason: string): number =>
-      warnings.push({ kind: 'shortened', subject: record.name, reason });
 
-    if (type !== 'marker') addWarning("Only markers have photos, so its own aren't imported.");
-    else if (heldPaths.length === 0) addWarning("Its photos aren't inside this file.");
-    else if (photoPath === undefined)
-      addWarning("A picture that other items share isn't imported.");
-    else {
-      photos.push({ markerId: record.id, bytes: images.get(photoPath)! });
-      if (paths.length > 1) addWarning("A marker has one photo, so its others aren't imported.");
+  for (const { id, name, imageUrls } of records) {
+    const paths = [...new Set(imageUrls.map(normalizePath))];
+    for (const path of paths.filter((path) => images.has(path))) {
+      const earlierPhoto = photosByPath.get(path);
+      if (earlierPhoto) sharedPhotos.add(earlierPhoto);
+      else photosByPath.set(path, { recordId: id, bytes: images.get(path)! });
+    }
+    if (paths.some((path) => !images.has(path))) {
+      warnings.push({ kind: 'shortened', subject: name, reason: MISSING_PHOTO_REASON });
     }
   }
-  return { photos, warnings };
-}
-
-function listImagePaths({ imageUrls }: IllustratedRecord): string[] {
-  return [...new Set(imageUrls.map(normalizePath))];
+  const ownPhotos = [...photosByPath.values()].filter((photo) => !sharedPhotos.has(photo));
+  return { photos: [...ownPhotos, ...sharedPhotos], warnings };
 }
 
 /** Removes the ways in which a link differs from the archive path that it names. */

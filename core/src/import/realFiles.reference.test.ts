@@ -78,10 +78,14 @@ describe.skipIf(!hasReferenceData)('files from other apps', () => {
     expect(() => parseImportFile(readReferenceFile(file))).toThrow(expectedMessage);
   });
 
-  it('finds the photos of two markers in avenza-layout-photos.kmz', () => {
+  it('finds the three photos of two markers in avenza-layout-photos.kmz', () => {
     const { markers, photos } = parseImportFile(readReferenceFile('avenza-layout-photos.kmz'));
 
-    expect(photos.map(({ markerId }) => markerId)).toEqual([markers[0]!.id, markers[1]!.id]);
+    expect(photos.map(({ recordId }) => recordId)).toEqual([
+      markers[0]!.id,
+      markers[1]!.id,
+      markers[1]!.id,
+    ]);
   });
 
   it.each([

@@ -1,6 +1,6 @@
 import { toLonLat } from '../geodesy';
 import { measureShape } from '../measure';
-import { DEFAULT_RECORD_COLOR } from '../records';
+import { DEFAULT_MARKER_ICON, DEFAULT_RECORD_COLOR } from '../records';
 import { calculateTrackStatistics } from '../track';
 import { mapColor } from './colors';
 import type { SourceGeometry, SourcePoint, SourceStyle } from './features';
@@ -8,6 +8,21 @@ import { mapIcon } from './icons';
 import type { ImportedMarker, ImportedRecord, ImportedShape, ImportedTrack } from './result';
 
 type CommonFields = Pick<ImportedMarker, 'id' | 'name' | 'notes'>;
+
+export const DEFAULT_MARKER_FIELDS = {
+  icon: DEFAULT_MARKER_ICON,
+  notes: null,
+  altM: null,
+  recordedAt: null,
+  kind: 'manual',
+  photoId: null,
+  photoPath: null,
+  sourceLat: null,
+  sourceLon: null,
+  rangeM: null,
+  bearingDeg: null,
+  approachBearingDeg: null,
+} satisfies Partial<ImportedMarker>;
 
 /** `geometry` must be cleaned, and have no reason to be skipped. */
 export function createRecord(
@@ -33,6 +48,7 @@ function createMarker(
   style: SourceStyle,
 ): ImportedMarker {
   return {
+    ...DEFAULT_MARKER_FIELDS,
     ...fields,
     lat: point.lat,
     lon: point.lon,
@@ -40,14 +56,6 @@ function createMarker(
     recordedAt: point.t,
     icon: mapIcon(style.icon),
     color: mapColor(style.pointColor) ?? DEFAULT_RECORD_COLOR,
-    kind: 'manual',
-    photoId: null,
-    photoPath: null,
-    sourceLat: null,
-    sourceLon: null,
-    rangeM: null,
-    bearingDeg: null,
-    approachBearingDeg: null,
   };
 }
 

@@ -18,9 +18,9 @@ export type ImportedRecord =
   | { type: 'track'; record: ImportedTrack }
   | { type: 'favorite'; record: ImportedFavorite };
 
-/** An image of a KMZ archive. The caller stores it and sets the marker's `photoId`. */
+/** An image of a KMZ archive. `addPhotoMarkers` gives each one a marker of its own. */
 export interface ImportedPhoto {
-  markerId: string;
+  recordId: string;
   bytes: Uint8Array;
 }
 

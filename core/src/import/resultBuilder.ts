@@ -63,8 +63,8 @@ export function buildImportResult(
       lineTracks.push(createTrack(fields, geometry.points, feature.style));
     }
     const { imageUrls, geometries } = feature;
-    if (imageUrls.length > 0 && sourceGeometry === geometries[0]) {
-      illustratedRecords.push({ imported, imageUrls });
+    if (sourceGeometry === geometries[0] && imported.type !== 'favorite') {
+      illustratedRecords.push({ id: imported.record.id, name, imageUrls });
     }
   }
 

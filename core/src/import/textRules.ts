@@ -39,7 +39,7 @@ function removeUnstorableCharacters(text: string): string {
     .trim();
 }
 
-function truncateText(text: string, maxLength: number): string {
+export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   // The cut may split a surrogate pair.
   return `${removeUnstorableCharacters(text.slice(0, maxLength - 1))}…`;

@@ -3,17 +3,18 @@ import { encodePhoto } from '../photos/encodePhoto';
 
 /** Returns `result` with each photo as a JPEG that can sync, or a warning if it is unreadable. */
 export async function encodeImportedPhotos(result: ImportResult): Promise<ImportResult> {
-  const namesByMarkerId = new Map(result.markers.map(({ id, name }) => [id, name]));
+  const records = [...result.markers, ...result.shapes, ...result.tracks];
+  const namesById = new Map(records.map(({ id, name }) => [id, name]));
   const photos: ImportedPhoto[] = [];
   const warnings = [...result.warnings];
   // One at a time, since a decoded photo takes tens of megabytes.
-  for (const { markerId, bytes } of result.photos) {
+  for (const { recordId, bytes } of result.photos) {
     try {
       const jpeg = await encodePhoto(new Blob([bytes.slice()]));
-      photos.push({ markerId, bytes: new Uint8Array(await jpeg.arrayBuffer()) });
+      photos.push({ recordId, bytes: new Uint8Array(await jpeg.arrayBuffer()) });
     } catch {
-      const subject = namesByMarkerId.get(markerId)!;
-      warnings.push({ kind: 'shortened', subject, reason: "Its photo can't be read." });
+      const subject = namesById.get(recordId)!;
+      warnings.push({ kind: 'shortened', subject, reason: "It shows a photo that can't be read." });
     }
   }
   return { ...result, photos, warnings };

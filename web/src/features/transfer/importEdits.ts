@@ -31,10 +31,10 @@ export async function storeImportAttachments(
 ): Promise<ImportResult> {
   for (const { id, points } of result.tracks) await attachments.writeTrackPoints(id, points);
   const markersById = new Map(result.markers.map((marker) => [marker.id, marker]));
-  for (const { markerId, bytes } of result.photos) {
+  for (const { recordId, bytes } of result.photos) {
     const photoId = createId();
     await attachments.writePhoto(photoId, bytes.slice().buffer);
-    markersById.set(markerId, { ...markersById.get(markerId)!, photoId });
+    markersById.set(recordId, { ...markersById.get(recordId)!, photoId });
   }
   return { ...result, markers: [...markersById.values()] };
 }

@@ -1,5 +1,10 @@
 import '../../configureZod';
-import { checkImportFileSize, type ImportResult, parseImportFile } from '@sidehill/core/import';
+import {
+  addPhotoMarkers,
+  checkImportFileSize,
+  type ImportResult,
+  parseImportFile,
+} from '@sidehill/core/import';
 import { expose } from 'comlink';
 import { encodeImportedPhotos } from './encodeImportedPhotos';
 
@@ -9,7 +14,7 @@ async function parseFile(
 ): Promise<ImportResult> {
   checkImportFileSize(file.size);
   const bytes = new Uint8Array(await file.arrayBuffer());
-  return encodeImportedPhotos(parseImportFile(bytes, onProgress));
+  return addPhotoMarkers(await encodeImportedPhotos(parseImportFile(bytes, onProgress)));
 }
 
 export type ParseFile = typeof parseFile;
