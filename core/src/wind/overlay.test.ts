@@ -21,6 +21,7 @@ import { createStand } from './__tests__/createStand';
 import { rateHour } from './goodHours';
 import { createWindOverlay, type OverlayRole, type WindOverlayInput } from './overlayFeatures';
 import { createWindOverlayLayers, WIND_OVERLAY_SOURCE_ID } from './overlayLayers';
+import { calculateWindOverlayView } from './overlayView';
 
 function listGeometries(role: OverlayRole, overrides: Partial<WindOverlayInput> = {}) {
   const { features } = createWindOverlay({
@@ -61,6 +62,16 @@ it('draws the wind of the selected hour', () => {
 
 it('draws no arrow outside the stored grids', () => {
   expect(listGeometries('windArrow', { viewport: [-100.02, 44.98, -99.98, 45.02] })).toEqual([]);
+});
+
+it('keeps the arrows of a flat map when a tilt widens its bounds', () => {
+  const flatView = calculateWindOverlayView([-110.02, 44.99, -109.98, 45.01], [-110, 45], 14);
+  const tiltedView = calculateWindOverlayView([-111, 44.99, -109, 46], [-110, 45], 14);
+
+  const flatArrows = listGeometries('windArrow', flatView);
+
+  expect(flatArrows).not.toEqual([]);
+  expect(listGeometries('windArrow', tiltedView)).toEqual(expect.arrayContaining(flatArrows));
 });
 
 it("points the approach arrow in the game's direction of travel", () => {

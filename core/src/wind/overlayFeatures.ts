@@ -13,15 +13,10 @@ import {
   unwrapPath,
 } from '../geodesy';
 import type { Marker } from '../records';
-import {
-  getTileBounds,
-  getTileRange,
-  iterateTiles,
-  projectLatitude,
-  projectLongitude,
-} from '../tiles';
+import { getTileBounds, getTileRange, iterateTiles } from '../tiles';
 import { canRequestViewportGrid, findStoredForecast, type StoredWeather } from '../weather';
 import { MAX_GOOD_WIND_KPH, reverseBearingDeg, type StandHour } from './goodHours';
+import { calculateWorldShare, type WindOverlayView } from './overlayView';
 
 /** Arrow length as a share of the arrow spacing: in a calm, and from 25 km/h up. */
 const MIN_ARROW_SCALE = 0.2;
@@ -40,11 +35,8 @@ type OverlayProperties =
 type OverlayFeature = Feature<MultiLineString | Polygon, OverlayProperties>;
 export type OverlayRole = OverlayProperties['role'];
 
-export interface WindOverlayInput {
+export interface WindOverlayInput extends WindOverlayView {
   stored: StoredWeather;
-  viewport: BoundingBox | null;
-  /** The viewport holds between half and twice this many arrows. */
-  targetArrowCount: number;
   hourStartMs: number;
   /** The selected stand, and its forecast for `hourStartMs`. */
   stand?: Marker;
@@ -63,7 +55,7 @@ export function createWindOverlay({
   return {
     type: 'FeatureCollection',
     features: [
-      ...(viewport ? createWindArrows(stored, viewport, targetArrowCount, hourStartMs) : []),
+      ...createWindArrows(stored, viewport, targetArrowCount, hourStartMs),
       ...(stand && standHour ? createScentAreas(stand, standHour) : []),
       ...(stand ? createApproachArrows(stand) : []),
     ],
@@ -91,10 +83,8 @@ function createWindArrows(
   });
 }
 
-function chooseArrowZoom([west, south, east, north]: BoundingBox, targetCount: number): number {
-  const worldShare =
-    (projectLongitude(east) - projectLongitude(west)) *
-    (projectLatitude(south) - projectLatitude(north));
+function chooseArrowZoom(viewport: BoundingBox, targetCount: number): number {
+  const worldShare = calculateWorldShare(viewport);
   // A map that has not been laid out yet reports a viewport without area.
   return worldShare > 0 ? Math.round(Math.log2(targetCount / worldShare) / 2) : 0;
 }

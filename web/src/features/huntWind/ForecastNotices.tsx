@@ -9,7 +9,7 @@ import { Notice } from '../../ui/Notice';
 
 interface ForecastNoticesProps {
   stand?: Marker;
-  viewport: BoundingBox | null;
+  viewport: BoundingBox;
 }
 
 export function ForecastNotices({ stand, viewport }: ForecastNoticesProps): ReactNode {
@@ -17,7 +17,7 @@ export function ForecastNotices({ stand, viewport }: ForecastNoticesProps): Reac
   const error = errors[stand ? getStandGridKey(stand) : VIEWPORT_GRID_KEY];
   return (
     <>
-      {viewport && !canRequestViewportGrid(viewport) && (
+      {!canRequestViewportGrid(viewport) && (
         <Notice tone="info">Zoom in to see the wind arrows.</Notice>
       )}
       {error !== undefined && <Notice tone="warning">{getErrorMessage(error)}</Notice>}

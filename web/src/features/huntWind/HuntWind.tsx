@@ -13,12 +13,11 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { type ReactNode, useMemo, useState } from 'react';
 import { getUncoveredCenter, getViewBounds, showPosition } from '../map/camera';
 import { useMapClick, useMapInstance } from '../map/hooks';
-import { useViewBounds } from '../map/useViewBounds';
 import { findRecordAt } from '../records/hitTest';
 import { useRecordsOfType } from '../records/hooks';
 import { Panel } from '../shell/Panel';
 import { ForecastNotices } from './ForecastNotices';
-import { useForecastGrids, useNowMs } from './hooks';
+import { useForecastGrids, useNowMs, useWindOverlayView } from './hooks';
 import { HourSlider } from './HourSlider';
 import { StandComparison } from './StandComparison';
 import { StandDetails } from './StandDetails';
@@ -29,7 +28,7 @@ import { WindOverlay } from './WindOverlay';
 export function HuntWind(): ReactNode {
   const map = useMapInstance();
   const markers = useRecordsOfType('marker');
-  const viewport = useViewBounds();
+  const view = useWindOverlayView();
   const nowMs = useNowMs();
   const [hourOffset, setHourOffset] = useState(0);
   const [standId, setStandId] = useState(
@@ -40,7 +39,7 @@ export function HuntWind(): ReactNode {
     () => markers.filter((marker) => isStand(marker) || marker.id === standId),
     [markers, standId],
   );
-  const stored = useForecastGrids(stands, viewport, nowMs);
+  const stored = useForecastGrids(stands, view.viewport, nowMs);
   const plans = useMemo(() => {
     const context = { stored, offsets: DEFAULT_SHOOTING_LIGHT_OFFSETS, nowMs };
     return stands.map((stand) => createStandPlan(stand, context));
@@ -70,7 +69,7 @@ export function HuntWind(): ReactNode {
     <>
       <WindOverlay
         stored={stored}
-        viewport={viewport}
+        {...view}
         hourStartMs={hourStartMs}
         stand={plan?.stand}
         standHour={standHour}
@@ -89,7 +88,7 @@ export function HuntWind(): ReactNode {
           )
         }
       >
-        <ForecastNotices stand={plan?.stand} viewport={viewport} />
+        <ForecastNotices stand={plan?.stand} viewport={view.viewport} />
         <HourSlider
           hourStartMs={hourStartMs}
           nowMs={nowMs}

@@ -5,24 +5,18 @@ import {
   WIND_OVERLAY_SOURCE_ID,
   type WindOverlayInput,
 } from '@sidehill/core/wind';
-import { Layer, Source } from '@vis.gl/react-maplibre';
 import type { ReactNode } from 'react';
 import { useThemeName } from '../../ui/useThemeName';
+import { SourceLayers } from '../map/SourceLayers';
 import { LOWEST_RECORD_LAYER_ID } from '../records/SelectionLayers';
 
-const TARGET_ARROW_COUNT = 130;
-
-export function WindOverlay(input: Omit<WindOverlayInput, 'targetArrowCount'>): ReactNode {
+export function WindOverlay(input: WindOverlayInput): ReactNode {
   const layers = createWindOverlayLayers(THEME_COLORS[useThemeName()]);
   return (
-    <Source
-      id={WIND_OVERLAY_SOURCE_ID}
-      type="geojson"
-      data={createWindOverlay({ ...input, targetArrowCount: TARGET_ARROW_COUNT })}
-    >
-      {layers.map((layer) => (
-        <Layer key={layer.id} beforeId={LOWEST_RECORD_LAYER_ID} {...layer} />
-      ))}
-    </Source>
+    <SourceLayers
+      sources={[{ id: WIND_OVERLAY_SOURCE_ID, options: {}, layers }]}
+      data={createWindOverlay(input)}
+      beforeId={LOWEST_RECORD_LAYER_ID}
+    />
   );
 }
