@@ -108,6 +108,14 @@ describe('the map', () => {
     await expect(page.getByText('Bureau of Land Management')).toBeHidden();
   });
 
+  it('explains the lines of the topo style', async () => {
+    const { page } = await openApp({ path: BLANK_PATH });
+
+    await clickButton(page, 'Layers');
+
+    await expect(page.getByText('Power line')).toBeVisible();
+  });
+
   it('loads terrain when a Pro user tilts the satellite style, which has none of its own', async () => {
     const { page } = await openApp({ account: { plan: 'pro' }, path: BLANK_PATH });
     await clickButton(page, 'Layers');

@@ -13,6 +13,7 @@ import { LandLegend } from '../land/LandLegend';
 import { RECORD_TYPE_LABELS } from '../records/labels';
 import { useShortcut } from '../shell/useShortcut';
 import { BaseMapPicker } from './BaseMapPicker';
+import { LineLegend } from './LineLegend';
 
 export function LayersMenu(): ReactNode {
   const { preferences } = useAppServices();
@@ -64,6 +65,11 @@ export function LayersMenu(): ReactNode {
       {overlays.land && (
         <Section title="Land legend">
           <LandLegend />
+        </Section>
+      )}
+      {styleName !== 'satellite' && (
+        <Section title="Line legend">
+          <LineLegend />
         </Section>
       )}
     </Popover>
