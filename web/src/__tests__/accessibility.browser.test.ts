@@ -50,7 +50,8 @@ const MAP_SCREENS: ScreenSequence = {
   'clicked spot': (page) => clickMap(page, [0, 150]),
   viewshed: (page) => clickButton(page, 'See the view from here'),
   marker: (page) => getRows(page, 'Ridge').click(),
-  'marker editor': (page) => clickButton(page, 'Edit'),
+  deletion: (page) => clickButton(page, 'Delete'),
+  'marker editor': (page) => clickButton(page, 'Cancel').then(() => clickButton(page, 'Edit')),
   shape: (page) => getRows(page, 'Meadow').click(),
   'shape editor': (page) => clickButton(page, 'Edit'),
   track: (page) =>

@@ -181,8 +181,21 @@ describe('the sidebar', () => {
     const list = page.getByRole('listbox', { name: 'Saved items' });
 
     for (const key of ['ArrowDown', 'Shift+ArrowDown', 'Delete']) await list.press(key);
+    await page.getByRole('dialog', { name: 'Delete 2 items?' }).waitFor();
+    await page.keyboard.press('Enter');
 
     await expect.poll(() => fetchRecords(account)).toMatchObject([{ name: 'Stand 3' }]);
+  });
+
+  it('keeps a record whose delete is cancelled', async () => {
+    const { page } = await openApp({ changes });
+    await getRows(page, 'Stand 1').click();
+    await clickButton(page, 'Delete');
+
+    await clickButton(page.getByRole('dialog', { name: 'Delete “Stand 1”?' }), 'Cancel');
+    await page.reload();
+
+    await expect(getRows(page)).toHaveCount(3);
   });
 
   it('undoes a delete that has already synced', async () => {
@@ -191,6 +204,7 @@ describe('the sidebar', () => {
     });
     await getRows(page).click();
     await clickButton(page, 'Delete');
+    await clickButton(page.getByRole('dialog'), 'Delete');
     // A toast stays while the mouse is over it.
     await page.getByRole('button', { name: 'Undo' }).hover();
     await expect.poll(() => fetchRecords(account)).toEqual([]);

@@ -15,6 +15,7 @@ type DialogState =
   | { kind: 'upgrade'; feature: ProFeature }
   | { kind: 'import'; file?: File }
   | { kind: 'export' }
+  | { kind: 'delete'; savedRecords: SavedRecord[] }
   | { kind: 'discard'; nextPanel: PanelState | null };
 
 export interface WorkspaceState {

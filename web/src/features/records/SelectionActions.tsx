@@ -4,18 +4,14 @@ import { useAccount } from '../../services/context';
 import type { SavedRecord } from '../../storage/recordCache';
 import { IconButton } from '../../ui/IconButton';
 import { useShortcut } from '../shell/useShortcut';
-import { createDeletion } from './undoableChanges';
 import { useShowRecords } from './useShowRecords';
 
 /** The buttons that apply to one selected record and to several. */
 export function SelectionActions({ savedRecords }: { savedRecords: SavedRecord[] }): ReactNode {
-  const { sync, undoHistory, workspace } = useAccount();
+  const { workspace } = useAccount();
   const showRecords = useShowRecords();
-
-  function deleteRecords(): void {
-    void undoHistory.applyChange(createDeletion(savedRecords, sync.getNowMs()));
-  }
-  useShortcut(['delete', 'backspace'], deleteRecords);
+  const confirmDeletion = (): void => workspace.openDialog({ kind: 'delete', savedRecords });
+  useShortcut(['delete', 'backspace'], confirmDeletion);
 
   return (
     <div className="flex gap-0.5">
@@ -29,7 +25,7 @@ export function SelectionActions({ savedRecords }: { savedRecords: SavedRecord[]
         label="Export selected"
         onClick={() => workspace.openDialog({ kind: 'export' })}
       />
-      <IconButton icon={Trash2} label="Delete" shortcut="Del" onClick={deleteRecords} />
+      <IconButton icon={Trash2} label="Delete" shortcut="Del" onClick={confirmDeletion} />
     </div>
   );
 }

@@ -5,6 +5,7 @@ import { AccountDialog } from '../account/AccountDialog';
 import { DeleteAccountDialog } from '../account/DeleteAccountDialog';
 import { SignOutDialog } from '../account/SignOutDialog';
 import { UpgradeDialog } from '../account/UpgradeDialog';
+import { DeleteDialog } from '../records/DeleteDialog';
 import { ExportDialog } from '../transfer/ExportDialog';
 import { ImportDialog } from '../transfer/ImportDialog';
 import { DiscardDialog } from './DiscardDialog';
@@ -31,6 +32,8 @@ export function ActiveDialog(): ReactNode {
       return <DeleteAccountDialog />;
     case 'shortcuts':
       return <ShortcutsDialog />;
+    case 'delete':
+      return <DeleteDialog savedRecords={dialog.savedRecords} />;
     case 'discard':
       return <DiscardDialog nextPanel={dialog.nextPanel} />;
     case 'upgrade':
