@@ -23,12 +23,14 @@ const { server, openApp, fetchRecords } = await startHarness();
 
 const RIDGE: Change = { type: 'marker', record: buildMarker({ name: 'Ridge' }) };
 
+async function readCursorAt(page: Page, offset: MapOffset): Promise<string> {
+  await hoverMap(page, offset);
+  return page.locator('canvas').evaluate(({ style }) => style.cursor);
+}
+
 /** The map draws a record some time after the list shows it, and then shows a pointer over it. */
 async function waitForRecordAt(page: Page, offset: MapOffset): Promise<void> {
-  const canvas = page.locator('canvas');
-  await expect
-    .poll(() => hoverMap(page, offset).then(() => canvas.evaluate(({ style }) => style.cursor)))
-    .toBe('pointer');
+  await expect.poll(() => readCursorAt(page, offset)).toBe('pointer');
 }
 
 /** Chooses a PNG of 4,096 × 512 pixels in the open editor. */
@@ -136,6 +138,43 @@ describe('markers', () => {
     await expect
       .poll(() => fetchRecords(account))
       .toMatchObject([{ lon: expect.closeTo(LON_AT_100_PX, 4) }]);
+  });
+
+  it('draws a marker that another device moved only at its new position', async () => {
+    const marker = buildMarker();
+    const { page, account } = await openApp({ changes: [{ type: 'marker', record: marker }] });
+    await waitForRecordAt(page, [0, 0]);
+    const updatedAt = new Date(Date.parse(marker.updatedAt) + 1).toISOString();
+
+    await pushChanges(server.createApiClient(account.token), [
+      { type: 'marker', record: { ...marker, lon: LON_AT_100_PX, updatedAt } },
+    ]);
+    await triggerSync(page);
+
+    await waitForRecordAt(page, [100, 0]);
+    await expect.poll(() => readCursorAt(page, [0, 0])).toBe('');
+  });
+
+  it('removes a deleted marker from the map', async () => {
+    const neighbor: Change = { type: 'marker', record: buildMarker({ name: 'Saddle', lat: 46 }) };
+    const { page } = await openApp({ changes: [RIDGE, neighbor] });
+    await waitForRecordAt(page, [0, 0]);
+    await clickMap(page, [0, 0]);
+
+    await clickButton(page, 'Delete');
+    await clickButton(page.getByRole('dialog'), 'Delete');
+
+    await expect.poll(() => readCursorAt(page, [0, 0])).toBe('');
+  });
+
+  it('draws a marker on the next base map', async () => {
+    const { page } = await openApp({ changes: [RIDGE] });
+    await waitForRecordAt(page, [0, 0]);
+    await expect.poll(() => readCursorAt(page, [100, 0])).toBe('');
+
+    await Promise.all([page.waitForRequest(/tiles\/satellite/), page.keyboard.press('b')]);
+
+    await expect.poll(() => readCursorAt(page, [0, 0])).toBe('pointer');
   });
 
   it('syncs a large PNG photo as a JPEG of 2,048 pixels', async () => {

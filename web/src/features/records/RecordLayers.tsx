@@ -5,14 +5,15 @@ import {
   buildMarkerSources,
   buildShapeFeatures,
   buildShapeSources,
+  buildTrackFeatures,
   buildTrackSources,
 } from '@sidehill/core/recordLayers';
 import { type ReactNode, useMemo } from 'react';
 import { usePreferences, useWorkspace } from '../../services/hooks';
 import { useThemeName } from '../../ui/useThemeName';
-import { SourceLayers } from '../map/SourceLayers';
-import { buildStoredTrackFeatures } from '../tracks/trackFeatures';
+import { listDrawnTracks } from '../tracks/drawnTracks';
 import { useRecordsOfType, useTrackGeometries } from './hooks';
+import { RecordSourceLayers } from './RecordSourceLayers';
 import { SelectionLayers } from './SelectionLayers';
 import { useMarkerImages } from './useMarkerImages';
 
@@ -31,38 +32,37 @@ export function RecordLayers(): ReactNode {
   );
   useMarkerImages();
 
-  const markerData = useMemo(() => buildMarkerFeatures(markers), [markers]);
-  const favoriteData = useMemo(() => buildFavoriteFeatures(favorites), [favorites]);
-  const shapeData = useMemo(
-    () => buildShapeFeatures(shapes.filter(({ id }) => id !== editedId)),
-    [shapes, editedId],
-  );
-  const trackData = useMemo(
-    () => buildStoredTrackFeatures(tracks, trackGeometries),
+  const drawnShapes = useMemo(() => shapes.filter(({ id }) => id !== editedId), [shapes, editedId]);
+  const drawnTracks = useMemo(
+    () => listDrawnTracks(tracks, trackGeometries),
     [tracks, trackGeometries],
   );
 
   return (
     <>
       <SelectionLayers />
-      <SourceLayers
+      <RecordSourceLayers
         sources={buildShapeSources(themeName)}
-        data={shapeData}
+        records={drawnShapes}
+        buildFeatures={buildShapeFeatures}
         isVisible={isVisible.shape}
       />
-      <SourceLayers
+      <RecordSourceLayers
         sources={buildTrackSources(themeName)}
-        data={trackData}
+        records={drawnTracks}
+        buildFeatures={buildTrackFeatures}
         isVisible={isVisible.track}
       />
-      <SourceLayers
+      <RecordSourceLayers
         sources={buildFavoriteSources(themeName)}
-        data={favoriteData}
+        records={favorites}
+        buildFeatures={buildFavoriteFeatures}
         isVisible={isVisible.favorite}
       />
-      <SourceLayers
+      <RecordSourceLayers
         sources={buildMarkerSources(themeName)}
-        data={markerData}
+        records={markers}
+        buildFeatures={buildMarkerFeatures}
         isVisible={isVisible.marker}
       />
     </>

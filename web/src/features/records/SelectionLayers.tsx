@@ -1,13 +1,15 @@
 import {
   buildMarkerFeatures,
   buildShapeFeatures,
+  buildTrackFeatures,
+  type RecordLayer,
   UNCLUSTERED_MIN_ZOOM,
 } from '@sidehill/core/recordLayers';
 import { THEME_COLORS } from '@sidehill/core/theme';
-import { Layer, Source } from '@vis.gl/react-maplibre';
 import { type ReactNode, useMemo } from 'react';
 import { useThemeName } from '../../ui/useThemeName';
-import { buildStoredTrackFeatures } from '../tracks/trackFeatures';
+import { SourceLayers } from '../map/SourceLayers';
+import { listDrawnTracks } from '../tracks/drawnTracks';
 import { filterRecordsOfType, useSelectedRecords, useTrackGeometries } from './hooks';
 
 export const LOWEST_RECORD_LAYER_ID = 'selection-edge';
@@ -22,34 +24,39 @@ export function SelectionLayers(): ReactNode {
   const data = useMemo(() => {
     const markers = buildMarkerFeatures(filterRecordsOfType(selectedRecords, 'marker'));
     const shapes = buildShapeFeatures(filterRecordsOfType(selectedRecords, 'shape'));
-    const tracks = buildStoredTrackFeatures(
-      filterRecordsOfType(selectedRecords, 'track'),
-      trackGeometries,
+    const tracks = buildTrackFeatures(
+      listDrawnTracks(filterRecordsOfType(selectedRecords, 'track'), trackGeometries),
     );
     return { ...markers, features: [...markers.features, ...shapes.features, ...tracks.features] };
   }, [selectedRecords, trackGeometries]);
 
+  const layers: RecordLayer[] = [
+    {
+      id: LOWEST_RECORD_LAYER_ID,
+      type: 'line',
+      layout: LINE_LAYOUT,
+      paint: { 'line-color': accent, 'line-width': 14 },
+    },
+    {
+      id: 'selection-line',
+      type: 'line',
+      layout: LINE_LAYOUT,
+      paint: { 'line-color': onAccent, 'line-width': 11 },
+    },
+    {
+      id: 'selection-disc',
+      type: 'circle',
+      minzoom: UNCLUSTERED_MIN_ZOOM,
+      filter: ['==', ['geometry-type'], 'Point'],
+      paint: { 'circle-color': accent, 'circle-radius': 21 },
+    },
+  ];
+
   return (
-    <Source id="selection" type="geojson" data={data}>
-      <Layer
-        id={LOWEST_RECORD_LAYER_ID}
-        type="line"
-        layout={LINE_LAYOUT}
-        paint={{ 'line-color': accent, 'line-width': 14 }}
-      />
-      <Layer
-        id="selection-line"
-        type="line"
-        layout={LINE_LAYOUT}
-        paint={{ 'line-color': onAccent, 'line-width': 11 }}
-      />
-      <Layer
-        id="selection-disc"
-        type="circle"
-        minzoom={UNCLUSTERED_MIN_ZOOM}
-        filter={['==', ['geometry-type'], 'Point']}
-        paint={{ 'circle-color': accent, 'circle-radius': 21 }}
-      />
-    </Source>
+    <SourceLayers
+      sources={[{ id: 'selection', options: {}, layers }]}
+      data={data}
+      isVisible={data.features.length > 0}
+    />
   );
 }
