@@ -30,7 +30,8 @@ export function createAbortedRequestError(): HttpError {
 export function createErrorHandler(logger: Logger): ErrorHandler<AppEnv> {
   return (error, context) => {
     // A phone that loses its signal during an upload is no server fault.
-    const isAbortedUpload = error === context.env.incoming.errored;
+    const { destroyed, complete, errored } = context.env.incoming;
+    const isAbortedUpload = error === errored || (destroyed && !complete);
     const { status, code, message, cause } = isAbortedUpload
       ? createAbortedRequestError()
       : toHttpError(error);
