@@ -25,8 +25,7 @@ const RING = createRectangle(BOUNDS).coordinates[0]!.toReversed() as LonLat[];
 const encodeJson = (value: unknown) => Buffer.from(JSON.stringify(value));
 const encodeRaster = (type: 'elevation' | 'imagery', samples: number[]) =>
   encodeGeoTiff({ type, bounds: BOUNDS, pixelSizeDeg: 0.0002, getSamples: () => samples });
-const { shp, dbf, prj } = encodeShapefile(RING, 'Elk Lake');
-const SHAPEFILE = { 'lake.shp': shp, 'lake.dbf': dbf, 'lake.prj': prj };
+const SHAPEFILE = encodeShapefile([RING]);
 
 const FILES: Record<string, Uint8Array> = {
   ...SHAPEFILE,

@@ -3,7 +3,7 @@ import { type GeoKeys, toProj4 } from 'geotiff-geokeys-to-proj4';
 import proj4, { type Converter } from 'proj4';
 
 const USER_DEFINED_CODE = 32_767;
-/** NAD27 lies up to 100 m from WGS 84, and the shift needs grid files that proj4 does not ship. */
+/** NAD27 lies up to 100 m from WGS 84, and the shift needs grid files that are not installed. */
 const NAD27_ELLIPSOID = /clrk66|Clarke[ _]1866/i;
 const ESRI_WKT_PATTERN = /ESRI PE String = (PROJCS\[.*\])/;
 
@@ -20,11 +20,15 @@ function createConverter(crs: string): Converter {
   }
 }
 
-/** `crs` is a PROJ string or WKT. */
-export function createProjection(crs: string): Projection {
+export function assertSupportedDatum(crs: string): void {
   if (NAD27_ELLIPSOID.test(crs)) {
     throw new Error('the NAD27 datum is not supported; reproject the file to NAD83 or WGS 84');
   }
+}
+
+/** `crs` is a PROJ string or WKT. */
+export function createProjection(crs: string): Projection {
+  assertSupportedDatum(crs);
   const converter = createConverter(crs);
   return {
     toLonLat(x, y) {

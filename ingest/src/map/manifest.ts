@@ -21,7 +21,7 @@ const fileFields = {
 const attributeName = z.string().min(1);
 const vectorFileFields = {
   ...fileFields,
-  /** The shapefile to read from a ZIP archive that holds several. */
+  /** The layer or shapefile to read from a file that holds several. */
   layer: z.string().min(1).optional(),
 };
 const namedFileFields = { ...vectorFileFields, nameField: attributeName.optional() };

@@ -87,6 +87,12 @@ describe('loadSources', () => {
     expect(after!.hash).not.toBe(before!.hash);
   });
 
+  it('rejects a directory', async () => {
+    const manifestPath = writeManifest([{ type: 'imagery', path: '.' }]);
+
+    await expect(loadSources([manifestPath])).rejects.toThrow('select its files with a glob');
+  });
+
   it('names the manifest and the path that matches no file', async () => {
     const manifestPath = writeManifest([{ type: 'elevation', path: 'missing.tif' }]);
 

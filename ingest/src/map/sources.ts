@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { glob } from 'tinyglobby';
@@ -6,7 +6,8 @@ import { runWithFilePathInErrors } from '../fileErrors';
 import { type ChecksumOptions, loadChecksums } from './build/checksums';
 import { FORMAT_VERSIONS, hashInputs } from './build/inputHashes';
 import { type ManifestSource, parseManifest } from './manifest';
-import { findSidecarFiles } from './vector/sidecarFiles';
+
+const SHAPEFILE_EXTENSIONS = ['.shp', '.shx', '.dbf', '.prj', '.cpg'];
 
 type SourceType = ManifestSource['type'];
 
@@ -20,8 +21,21 @@ export type Source<Type extends SourceType = SourceType> = Extract<
 export type RasterSource = Source<'elevation' | 'imagery'>;
 export type VectorSource = Source<Exclude<SourceType, RasterSource['type']>>;
 
-function listSourceFiles(entry: ManifestSource): string[] {
-  return [entry.path, ...Object.values(findSidecarFiles(entry.path))];
+/** A shapefile and a file geodatabase each consist of several files. */
+function listSourceFiles({ path: sourcePath }: ManifestSource): string[] {
+  const { dir, name, ext } = path.parse(sourcePath);
+  if (ext.toLowerCase() === '.shp') {
+    return SHAPEFILE_EXTENSIONS.flatMap((extension) => [extension, extension.toUpperCase()])
+      .map((extension) => path.join(dir, name + extension))
+      .filter((filePath) => existsSync(filePath));
+  }
+  if (!statSync(sourcePath).isDirectory()) return [sourcePath];
+  if (ext.toLowerCase() !== '.gdb') {
+    throw new Error(`${sourcePath}: the path is a directory; select its files with a glob`);
+  }
+  return readdirSync(sourcePath)
+    .toSorted()
+    .map((fileName) => path.join(sourcePath, fileName));
 }
 
 /** Returns the settings that affect the entry's tiles, which the file's directory never does. */

@@ -1,4 +1,3 @@
-import { createReadStream } from 'node:fs';
 import { JSONParser, TokenizerError, TokenParserError } from '@streamparser/json';
 import type { Feature } from 'geojson';
 import { convertGeoKeysToCrs, createProjection } from '../crs';
@@ -8,6 +7,7 @@ const DEFAULT_CRS = 'WGS84';
 const MEMBER_PATHS = [
   '$.type',
   '$.crs',
+  '$.geometryType',
   '$.features.*',
   '$.exceededTransferLimit',
   '$.properties.exceededTransferLimit',
@@ -24,7 +24,9 @@ function convertLegacyCrs(crs: LegacyCrs | null): string {
 }
 
 /** Streams the features of a FeatureCollection, which may be larger than the longest string. */
-export async function* readGeoJson(filePath: string): AsyncGenerator<Feature> {
+export async function* readGeoJson(
+  chunks: AsyncIterable<Uint8Array | string>,
+): AsyncGenerator<Feature> {
   let projection = createProjection(DEFAULT_CRS);
   const features: Feature[] = [];
   const parser = new JSONParser({ paths: MEMBER_PATHS, keepStack: false });
@@ -35,6 +37,8 @@ export async function* readGeoJson(filePath: string): AsyncGenerator<Feature> {
       projection = createProjection(convertLegacyCrs(value as LegacyCrs | null));
     } else if (key === 'type' && value !== 'FeatureCollection') {
       throw new Error(`the GeoJSON type must be "FeatureCollection", not ${JSON.stringify(value)}`);
+    } else if (key === 'geometryType') {
+      throw new Error('the file is Esri JSON; repeat the ArcGIS query with f=geojson');
     } else if (value === true) {
       throw new Error(`${key} is true: the ArcGIS query returned only some of the features`);
     }
@@ -44,8 +48,8 @@ export async function* readGeoJson(filePath: string): AsyncGenerator<Feature> {
     throw isSyntaxError ? new Error(`not valid JSON: ${error.message}`, { cause: error }) : error;
   };
 
-  for await (const chunk of createReadStream(filePath)) {
-    parser.write(chunk as Buffer);
+  for await (const chunk of chunks) {
+    parser.write(chunk);
     yield* features.splice(0);
   }
   if (!parser.isEnded) throw new Error('the file ends before its JSON is complete');

@@ -1,10 +1,12 @@
+import type { LonLat } from '@sidehill/core/geodesy';
 import { zipSync } from 'fflate';
 import type { LineString } from 'geojson';
 import { describe, expect, it } from 'vitest';
+import { encodeShapefile } from '../__tests__/encodeShapefile';
 import { createFeature, createRectangle, createTestDirectory } from '../__tests__/fixtures';
 import type { Manifest } from '../manifest';
 
-const { readVectorSource, writeFile, writeGeoJson } = createTestDirectory();
+const { readVectorSource, writeDirectory, writeFile, writeGeoJson } = createTestDirectory();
 
 const LINE: LineString = {
   type: 'LineString',
@@ -255,6 +257,12 @@ describe('GeoJSON', () => {
     await expect(readVectorSource({ type: 'trails', path })).rejects.toThrow('not valid JSON');
   });
 
+  it('rejects Esri JSON', async () => {
+    const path = writeFile('query.json', '{"geometryType": "esriGeometryPolygon", "features": []}');
+
+    await expect(readVectorSource({ type: 'water', path })).rejects.toThrow('f=geojson');
+  });
+
   it('rejects a truncated file', async () => {
     const path = writeFile(
       'truncated.geojson',
@@ -279,10 +287,75 @@ describe('GeoJSON', () => {
 });
 
 describe('shapefiles', () => {
-  it('rejects one without a .prj file', async () => {
-    await expect(
-      readVectorSource({ type: 'water', path: writeFile('bare.shp', '') }),
-    ).rejects.toThrow('.prj file is missing');
+  const createRing = (radiusDeg: number) =>
+    createRectangle([-radiusDeg, -radiusDeg, radiusDeg, radiusDeg]).coordinates[0] as LonLat[];
+  const encodeLake = () => encodeShapefile([createRing(1).toReversed()]);
+  const readLake = (files: Record<string, Uint8Array>) =>
+    readVectorSource({
+      type: 'water',
+      path: `${writeDirectory(files)}/lake.shp`,
+      nameField: 'NAME',
+    });
+
+  it('gives a hole to the innermost outer ring that contains it', async () => {
+    const rings = [
+      createRing(8).toReversed(),
+      createRing(4),
+      createRing(2).toReversed(),
+      createRing(1),
+    ];
+
+    expect(await readLake(encodeShapefile(rings))).toMatchObject([
+      { geometry: { coordinates: rings.slice(0, 2) } },
+      { geometry: { coordinates: rings.slice(2) } },
+    ]);
+  });
+
+  it.each([
+    ['ANSI 1252', 'Elk Laké'],
+    ['UTF-8', 'Elk Lak\uFFFD'],
+  ])('decodes a final byte 0xE9 with the code page %s', async (codePage, name) => {
+    const files = { ...encodeLake(), 'lake.cpg': Buffer.from(codePage) };
+    files['lake.dbf'].writeUInt8(0xe9, files['lake.dbf'].length - 1);
+
+    expect(await readLake(files)).toMatchObject([{ properties: { name } }]);
+  });
+
+  it('skips a record that is marked as deleted', async () => {
+    const files = encodeLake();
+    files['lake.dbf'].write('*', files['lake.dbf'].indexOf(' Elk Lake'));
+
+    expect(await readLake(files)).toEqual([]);
+  });
+
+  it.each([
+    ['lake.prj', '.prj file is missing'],
+    ['lake.shx', 'lake.shx'],
+  ])('rejects one without %s', async (fileName, expectedMessage) => {
+    const files = Object.entries(encodeLake()).filter(([name]) => name !== fileName);
+
+    await expect(readLake(Object.fromEntries(files))).rejects.toThrow(expectedMessage);
+  });
+
+  it.each(['lake.shp', 'lake.shx', 'lake.dbf'] as const)(
+    'rejects a truncated %s',
+    async (fileName) => {
+      const files = encodeLake();
+
+      const result = readLake({ ...files, [fileName]: files[fileName].subarray(0, -4) });
+
+      await expect(result).rejects.toThrow('the file is incomplete');
+    },
+  );
+
+  it('rejects one in NAD27', async () => {
+    const prj = Buffer.from(
+      'GEOGCS["GCS_North_American_1927",DATUM["D_North_American_1927",SPHEROID["Clarke_1866",6378206.4,294.9786982]],PRIMEM["Greenwich",0],UNIT["Degree",0.0174532925199433]]',
+    );
+
+    await expect(readLake({ ...encodeLake(), 'lake.prj': prj })).rejects.toThrow(
+      'the NAD27 datum is not supported',
+    );
   });
 
   it('lists the layers of an archive that holds several', async () => {

@@ -1,3 +1,4 @@
+import { createReadStream } from 'node:fs';
 import path from 'node:path';
 import { coordAll, flattenEach } from '@turf/meta';
 import type { Feature, Geometry } from 'geojson';
@@ -5,10 +6,9 @@ import { readOsmFeatures } from '../osm/readOsmFeatures';
 import type { VectorSource } from '../sources';
 import { LAYER_GEOMETRY_TYPES, type MapFeature } from '../topo/mapFeature';
 import { type AttributeSource, classifyAttributes } from './classifyAttributes';
+import { readDataset } from './readDataset';
 import { readGeoJson } from './readGeoJson';
 import { readGnisPlaces } from './readGnisPlaces';
-import { readShapefile } from './readShapefile';
-import { readZippedShapefile } from './readZippedShapefile';
 
 /** More than this many unmapped values means that the manifest names the wrong attribute. */
 const MAX_UNMAPPED_VALUE_COUNT = 50;
@@ -36,7 +36,9 @@ async function* classifyFeatures(
 ): AsyncGenerator<MapFeature> {
   const attributeNames = new Set<string>();
   const unmappedValues = new Set<string>();
+  let hasFeatures = false;
   for await (const feature of features) {
+    hasFeatures = true;
     const attributes = feature.properties ?? {};
     for (const attributeName of Object.keys(attributes)) attributeNames.add(attributeName);
     const classification = classifyAttributes(source, attributes, unmappedValues);
@@ -54,7 +56,7 @@ async function* classifyFeatures(
       }
     }
   }
-  assertFieldsExist(source, attributeNames);
+  if (hasFeatures) assertFieldsExist(source, attributeNames);
   if (unmappedValues.size > 0) {
     throw new Error(
       `classMapping or accessMapping does not cover ${[...unmappedValues].join(', ')}`,
@@ -74,17 +76,15 @@ export function readMapFeatures(
   switch (extension) {
     case '.geojson':
     case '.json':
-      return classifyFeatures(source, readGeoJson(source.path));
+      return classifyFeatures(source, readGeoJson(createReadStream(source.path)));
     case '.shp':
-      return classifyFeatures(source, readShapefile(source.path));
+    case '.gpkg':
+    case '.gdb':
     case '.zip':
-      return classifyFeatures(
-        source,
-        readZippedShapefile(source.path, source.layer, scratchDirectory),
-      );
+      return classifyFeatures(source, readDataset(source.path, source.layer, scratchDirectory));
     default:
       throw new Error(
-        `a ${source.type} source must be .geojson, .json, .shp or .zip, not "${extension}"`,
+        `a ${source.type} source must be .geojson, .json, .shp, .gpkg, .gdb or .zip, not "${extension}"`,
       );
   }
 }
