@@ -5,7 +5,14 @@ import type { Feature, Position } from 'geojson';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createTestDirectory } from '../__tests__/fixtures';
 import { runForFeatures, runProgram } from '../__tests__/gdal';
-import { readElevationM, readFeatures, readTiles } from '../__tests__/readTilesets';
+import {
+  decodeElevationM,
+  decodePixel,
+  locateTile,
+  readElevationM,
+  readFeatures,
+  readTiles,
+} from '../__tests__/readTilesets';
 import { ELEVATION_FORMAT } from './elevationFormat';
 
 const METERS_PER_DEGREE = 111_195;
@@ -132,3 +139,21 @@ describe.skipIf(!hasReferenceData).each(FILES)(
     });
   },
 );
+
+describe.skipIf(!hasReferenceData)('a LERC file with NaN as nodata', () => {
+  const { getPath, renderRasterTile } = createTestDirectory();
+
+  it('has no elevation in its hole', async () => {
+    const holePosition: LonLat = [-105.2944, 39.9753];
+    const sourcePath = getReferencePath('geodata/elevation/3dep_13_boulder_nad83_nodata.tif');
+    const path = getPath('lerc.tif');
+    runProgram('gdalwarp', ['-dstnodata', 'nan', '-co', 'COMPRESS=LERC', sourcePath, path]);
+
+    const tile = await renderRasterTile(
+      [{ type: 'elevation', path }],
+      locateTile(holePosition, 13),
+    );
+
+    expect(decodeElevationM(await decodePixel(tile!, holePosition, 13))).toBeNaN();
+  });
+});

@@ -14,6 +14,9 @@ import type { RasterFile } from '../raster/rasterFile';
 const MIN_ELEVATION_M = -1000;
 const MAX_ELEVATION_M = 9000;
 const MAX_INT16 = 32_767;
+const LERC_COMPRESSION = 34_887;
+/** More than a sea cliff drops between the adjacent pixels of a fine survey. */
+const MAX_SEA_CLIFF_M = 300;
 const FOOT_UNIT_NAME = /ft|foot|feet/i;
 
 const getCachedBlock = createBlockCache<Float32Array>();
@@ -21,6 +24,31 @@ const getCachedBlock = createBlockCache<Float32Array>();
 /** Recognizes -9999, the limits of 16-bit and floating-point samples, and the like. */
 function isUndeclaredNoData(value: number): boolean {
   return value < MIN_ELEVATION_M || value >= MAX_INT16;
+}
+
+function getNoDataValue(image: GeoTIFFImage): number {
+  const value = image.getGDALNoData();
+  // LERC stores NaN in a mask, which geotiff decodes as 0.
+  const isLerc = image.fileDirectory.getValue('Compression') === LERC_COMPRESSION;
+  return isLerc && Number.isNaN(value) ? 0 : Math.fround(value ?? NaN);
+}
+
+/** 0 is also sea level, so only the cliff at its edge shows that it marks missing data. */
+function assertNoZeroFill(elevationsM: Float32Array, width: number, resolutionM: number): void {
+  for (let index = 0; index < elevationsM.length; index++) {
+    if (elevationsM[index] !== 0) continue;
+    const column = index % width;
+    const neighborM = Math.max(
+      (column > 0 && elevationsM[index - 1]) || 0,
+      (column < width - 1 && elevationsM[index + 1]) || 0,
+      elevationsM[index - width] || 0,
+      elevationsM[index + width] || 0,
+    );
+    if (neighborM <= MAX_SEA_CLIFF_M + resolutionM) continue;
+    throw new RangeError(
+      `elevation drops from ${Math.round(neighborM)} m to 0 within one pixel; declare 0 as nodata with gdal_translate -a_nodata 0`,
+    );
+  }
 }
 
 function getMetersPerUnit(unitName: string | undefined, geoKeys: GeoKeys): number {
@@ -63,7 +91,7 @@ async function decodeBlock(
   const window = [left, top, left + width, top + height];
   const samples = await image.readRasters({ window, samples: [0], interleave: true });
   const { scale, offsetM } = await readSampleScale(file, image);
-  const noData = Math.fround(image.getGDALNoData() ?? NaN);
+  const noData = getNoDataValue(image);
   for (let index = 0; index < samples.length; index++) {
     const sample = samples[index]!;
     const elevationM = sample * scale + offsetM;
@@ -75,6 +103,7 @@ async function decodeBlock(
     }
     elevationsM[index] = elevationM;
   }
+  assertNoZeroFill(elevationsM, width, file.resolutionM);
   return elevationsM;
 }
 

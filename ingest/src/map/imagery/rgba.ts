@@ -8,17 +8,24 @@ const OPAQUE = 0xff << 24;
 const RED_AND_BLUE = 0x00ff00ff;
 const GREEN = 0x0000ff00;
 
+export const BLACK = OPAQUE;
+
 export function packPixel(red: number, green: number, blue: number): number {
   return OPAQUE | (blue << 16) | (green << 8) | red;
 }
 
+/** True for NO_DATA and for pure black, which many files have as an undeclared collar. */
+export function isBlank(pixel: number): boolean {
+  return (pixel & ~OPAQUE) === 0;
+}
+
 /**
- * Interpolates from `first` to `second` by the integer `weight`, ignoring one that has no data.
+ * Interpolates from `first` to `second` by the integer `weight`, ignoring one that is blank.
  * Red and blue are 16 bits apart, so one multiplication scales both.
  */
 export function mixPixels(first: number, second: number, weight: number): number {
-  if (first === NO_DATA) return second;
-  if (second === NO_DATA) return first;
+  if (isBlank(first)) return second;
+  if (isBlank(second)) return first;
   const firstWeight = FULL_WEIGHT - weight;
   const redAndBlue =
     Math.imul(first & RED_AND_BLUE, firstWeight) + Math.imul(second & RED_AND_BLUE, weight);

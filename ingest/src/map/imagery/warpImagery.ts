@@ -3,19 +3,19 @@ import type { PixelGrid } from '../raster/pixelGrid';
 import type { RasterFile } from '../raster/rasterFile';
 import { createWarpMesh, locateRow, type WarpMesh } from '../raster/warpMesh';
 import { readImageryWindow } from './readImageryWindow';
-import { FULL_WEIGHT, mixPixels, NO_DATA } from './rgba';
+import { BLACK, FULL_WEIGHT, isBlank, mixPixels, NO_DATA } from './rgba';
 
-/** Fills the gaps of the first image from the later ones, and returns it. */
+/** Fills the blank pixels of the first image from the later ones, and returns it. */
 function mergeImages(images: Int32Array[]): Int32Array {
   return images.reduce((merged, image) => {
     for (let index = 0; index < merged.length; index++) {
-      if (merged[index] === NO_DATA) merged[index] = image[index]!;
+      if (isBlank(merged[index]!) && image[index] !== NO_DATA) merged[index] = image[index]!;
     }
     return merged;
   });
 }
 
-/** An output pixel has data if the nearest source pixel has, so abutting files leave no gap. */
+/** An output pixel is blank only if the nearest source pixel is, so abutting files leave no gap. */
 function resampleBilinear(source: Int32Array, mesh: WarpMesh, size: number): Int32Array {
   const { width } = mesh.window;
   const output = new Int32Array(size * size);
@@ -27,7 +27,11 @@ function resampleBilinear(source: Int32Array, mesh: WarpMesh, size: number): Int
       // Fixed-point coordinates with 8 fractional bits.
       const x = (xs[column]! * FULL_WEIGHT) | 0;
       const y = (ys[column]! * FULL_WEIGHT) | 0;
-      if (source[((y + 0x80) >> 8) * width + ((x + 0x80) >> 8)] === NO_DATA) continue;
+      const nearest = source[((y + 0x80) >> 8) * width + ((x + 0x80) >> 8)]!;
+      if (isBlank(nearest)) {
+        output[row * size + column] = nearest;
+        continue;
+      }
       const index = (y >> 8) * width + (x >> 8);
       const upper = mixPixels(source[index]!, source[index + 1]!, x & 0xff);
       const lower = mixPixels(source[index + width]!, source[index + width + 1]!, x & 0xff);
@@ -45,7 +49,7 @@ export async function warpImagery(files: RasterFile[], grid: PixelGrid): Promise
     const source = mergeImages(await readMosaicWindows(mosaic, mesh.window, readImageryWindow));
     const image = resampleBilinear(source, mesh, grid.size);
     images.push(image);
-    if (!image.includes(NO_DATA)) break;
+    if (!image.includes(NO_DATA) && !image.includes(BLACK)) break;
   }
   return mergeImages(images);
 }

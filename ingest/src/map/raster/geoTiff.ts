@@ -67,7 +67,10 @@ export async function openGeoTiff(filePath: string): Promise<GeoTiffFile> {
   const source = await openFileSource(filePath);
   try {
     const tiff = await GeoTIFF.fromSource(source).catch((error: Error) => {
-      throw new Error(`not a readable TIFF file (${error.message})`, { cause: error });
+      throw new Error(
+        `not a readable TIFF file (${error.message}); convert other formats with gdal_translate -of COG`,
+        { cause: error },
+      );
     });
     const image = await tiff.getImage();
     await assertBlocksPresent(image, source.fileSize);

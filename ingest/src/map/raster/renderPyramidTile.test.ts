@@ -99,6 +99,18 @@ describe('an elevation tile', () => {
     );
   });
 
+  it('rejects a file whose missing data is an undeclared 0', async () => {
+    const source = writeElevation(0, { getSamples: ([lon]) => [lon < -110.025 ? 2000 : 0] });
+
+    await expect(renderTile([source])).rejects.toThrow('elevation drops from 2000 m to 0');
+  });
+
+  it('keeps 0 as sea level below a coastal cliff', async () => {
+    const source = writeElevation(0, { getSamples: ([lon]) => [lon < -110.025 ? 150 : 0] });
+
+    expect(decodeElevationM(await renderPixel([source]))).toBe(0);
+  });
+
   it.each([-9999, 32_767, 65_535, 3.4028235e38])(
     'reads an undeclared %d as nodata',
     async (marker) => {
@@ -143,6 +155,19 @@ describe('an imagery tile', () => {
     expect(await renderPixel([collar, writeImagery([40, 160, 60])])).toEqual(
       matchColor([40, 160, 60]),
     );
+  });
+
+  it.each([0.0002, 0.0004])(
+    'shows a file of pixel size %d through an undeclared black collar',
+    async (pixelSizeDeg) => {
+      const sources = [writeImagery([0, 0, 0]), writeImagery([40, 160, 60], { pixelSizeDeg })];
+
+      expect(await renderPixel(sources)).toEqual(matchColor([40, 160, 60]));
+    },
+  );
+
+  it('keeps black that no other file covers', async () => {
+    expect(await renderPixel([writeImagery([0, 0, 0])])).toEqual(matchColor([0, 0, 0]));
   });
 
   it('is transparent outside the files', async () => {
