@@ -4,7 +4,7 @@ import { buildMarker } from '@sidehill/dev/testing/recordFixtures';
 import { beforeAll, it } from 'vitest';
 import { findAccessibilityViolations } from './axe';
 import { expect, startHarness } from './harness';
-import { chooseOption, clickButton, openTool } from './pageActions';
+import { chooseOption, clickButton, getPanel, getRows, openTool } from './pageActions';
 
 /** 13:05 Mountain Daylight Time. */
 const NOW_MS = Date.parse('2027-10-10T19:05:00Z');
@@ -43,6 +43,19 @@ it('lists the good hours of the stand in view', async () => {
   const { page } = await openHuntWind();
 
   await expect(page.getByRole('button', { name: /M – / })).toHaveText([/^Today 1 PM – 8 PM/]);
+});
+
+it('opens on the marker whose panel started it', async () => {
+  const marker = buildMarker({ name: 'Spring', icon: 'water' });
+  const { page } = await openApp({
+    account: { plan: 'pro' },
+    changes: [marker, { ...WEST_STAND, lat: 45.001 }].map((record) => ({ type: 'marker', record })),
+  });
+  await getRows(page, 'Spring').click();
+
+  await clickButton(getPanel(page, 'Spring'), 'HuntWind');
+
+  await expect(getPanel(page, 'HuntWind').getByRole('combobox')).toHaveValue(marker.id);
 });
 
 it('rates the hour on the slider', async () => {

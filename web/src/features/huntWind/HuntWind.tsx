@@ -15,6 +15,7 @@ import { getUncoveredCenter, getViewBounds, showPosition } from '../map/camera';
 import { useMapClick, useMapInstance } from '../map/hooks';
 import { findRecordAt } from '../records/hitTest';
 import { useRecordsOfType } from '../records/hooks';
+import type { MapToolProps } from '../shell/mapTool';
 import { Panel } from '../shell/Panel';
 import { ForecastNotices } from './ForecastNotices';
 import { useForecastGrids, useNowMs, useWindOverlayView } from './hooks';
@@ -25,14 +26,16 @@ import { StandSelect } from './StandSelect';
 import { ThermalSummary } from './Thermals';
 import { WindOverlay } from './WindOverlay';
 
-export function HuntWind(): ReactNode {
+export function HuntWind({ startPosition }: MapToolProps): ReactNode {
   const map = useMapInstance();
   const markers = useRecordsOfType('marker');
   const view = useWindOverlayView();
   const nowMs = useNowMs();
   const [hourOffset, setHourOffset] = useState(0);
-  const [standId, setStandId] = useState(
-    () => findVisibleStand(markers, getViewBounds(map), getUncoveredCenter(map))?.id,
+  const [standId, setStandId] = useState(() =>
+    startPosition
+      ? markers.find(({ lat, lon }) => lat === startPosition.lat && lon === startPosition.lon)?.id
+      : findVisibleStand(markers, getViewBounds(map), getUncoveredCenter(map))?.id,
   );
 
   const stands = useMemo(

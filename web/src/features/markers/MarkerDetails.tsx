@@ -7,6 +7,7 @@ import { LandFacts } from '../land/LandFacts';
 import { Coordinates } from '../map/Coordinates';
 import { StoredPhoto } from '../photos/Photo';
 import { TerrainFigures } from '../terrain/TerrainFigures';
+import { MarkerTools } from './MarkerTools';
 
 export function MarkerDetails({ marker }: { marker: Marker }): ReactNode {
   const units = useUnits();
@@ -20,6 +21,7 @@ export function MarkerDetails({ marker }: { marker: Marker }): ReactNode {
   return (
     <>
       {photoId && <StoredPhoto photoId={photoId} />}
+      <MarkerTools marker={marker} />
       <StatGrid stats={stats} />
       <Coordinates position={marker} />
       <TerrainFigures position={marker} />
