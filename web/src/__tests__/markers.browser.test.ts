@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import { describe, it } from 'vitest';
 import { expect, LON_AT_100_PX, startHarness } from './harness';
 import {
+  addMarker,
   chooseOption,
   clickButton,
   clickMap,
@@ -65,6 +66,16 @@ describe('markers', () => {
           lon: expect.closeTo(LON_AT_100_PX, 4),
         },
       ]);
+  });
+
+  it('stores when a marker was made, so that a later edit keeps its date', async () => {
+    const { page, account } = await openApp();
+
+    await addMarker(page, 'Wallow');
+
+    await expect
+      .poll(() => fetchRecords(account))
+      .toMatchObject([{ recordedAt: expect.any(String) }]);
   });
 
   it('shows the error beside each invalid field', async () => {

@@ -49,7 +49,7 @@ export function MarkerEditor({
   marker,
   startPosition,
 }: MapToolProps & { marker?: Marker }): ReactNode {
-  const { attachments } = useAccount();
+  const { attachments, sync } = useAccount();
   const map = useMapInstance();
   const [photo, setPhoto] = useState<PhotoChoice>({ id: marker?.photoId ?? null });
   const form = useForm({
@@ -76,7 +76,7 @@ export function MarkerEditor({
       fields: {
         ...values,
         notes: notes || null,
-        kind: marker?.kind ?? 'manual',
+        ...(!marker && { kind: 'manual', recordedAt: new Date(sync.getNowMs()).toISOString() }),
         ...(hasMoved && { ...position, altM: null }),
         ...(hasPhotoChanged && { photoId: photo.id, photoPath: null }),
       },
