@@ -66,6 +66,16 @@ it('shows the ground profile of a measured line', async () => {
   await expect(page.getByRole('figure')).toContainText('2,000 m to 2,049 m');
 });
 
+it('gives the gain and loss of a line across the ridge of 100 m', async () => {
+  const page = await openRidgeMap();
+  await openTool(page, 'Measure');
+
+  await clickMap(page, [0, 0], [200, 0]);
+
+  // A last change of under 3 m does not count.
+  await expect(page.getByText(/^Gain/)).toHaveText(/^Gain (9[6-9]|100) m · Loss (9[6-9]|100) m$/);
+});
+
 describe('the viewshed', () => {
   it('covers the part of the circle on the near side of the crest', async () => {
     const page = await openViewshedAtCenter();

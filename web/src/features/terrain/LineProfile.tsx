@@ -1,9 +1,12 @@
 import { type LonLat, toPosition } from '@sidehill/core/geodesy';
 import { loadGroundProfile } from '@sidehill/core/terrain';
+import { calculateTrackStatistics } from '@sidehill/core/track';
+import { formatElevation } from '@sidehill/core/units';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useAppServices } from '../../services/context';
+import { useUnits } from '../../services/hooks';
 import { ElevationChart } from '../tracks/ElevationChart';
 import { TerrainStatus } from './TerrainStatus';
 
@@ -14,6 +17,7 @@ const DEBOUNCE_MS = 150;
 /** The profile of the ground along a line of at least two points. */
 export function LineProfile({ coords }: { coords: LonLat[] }): ReactNode {
   const { elevation } = useAppServices();
+  const units = useUnits();
   const [path] = useDebounce(coords, DEBOUNCE_MS);
   const query = useQuery({
     queryKey: ['lineProfile', path],
@@ -25,5 +29,21 @@ export function LineProfile({ coords }: { coords: LonLat[] }): ReactNode {
   if (query.data.some(({ altM }) => Number.isNaN(altM))) {
     return <p className="text-secondary-text">Elevation is unknown along this line.</p>;
   }
-  return <ElevationChart profile={query.data} />;
+  const { gainM, lossM } = calculateTrackStatistics(
+    query.data.map((sample) => ({
+      ...sample,
+      segmentIndex: 0,
+      t: null,
+      accuracyM: null,
+      speedMps: null,
+    })),
+  );
+  return (
+    <>
+      <ElevationChart profile={query.data} />
+      <p className="-mt-2 text-secondary-text">
+        Gain {formatElevation(gainM, units)} · Loss {formatElevation(lossM, units)}
+      </p>
+    </>
+  );
 }
