@@ -12,7 +12,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { useSavedRecords, useSelectedRecords, useTrackGeometries } from '../records/hooks';
 import { formatItemCount, formatRecordsSubject } from '../records/labels';
 import { RecordCounts } from '../records/RecordCounts';
-import { createExportFile, downloadFile, type ExportFormat } from './exportFile';
+import { createExportFile, downloadFile, type ExportFormat, omitSighting } from './exportFile';
 
 const FORMAT_HINTS: Record<ExportFormat, string> = {
   gpx: 'For Garmin units and most GPS apps.',
@@ -30,7 +30,7 @@ export function ExportDialog(): ReactNode {
   );
   const [exportFormat, setExportFormat] = useState<ExportFormat>('gpx');
 
-  const records = scope === 'selected' ? selectedRecords : allRecords;
+  const records = scope === 'selected' ? selectedRecords.map(omitSighting) : allRecords;
   const pendingTracks = records.filter(
     ({ type, record }) => type === 'track' && !trackGeometries.has(record.id),
   );

@@ -10,6 +10,16 @@ const FORMATS = {
 };
 export type ExportFormat = keyof typeof FORMATS;
 
+/**
+ * Removes the fields that reveal where a marker was ranged from. A selection is usually exported for
+ * somebody else, and the user did not select that position.
+ */
+export function omitSighting(savedRecord: SavedRecord): SavedRecord {
+  if (savedRecord.type !== 'marker') return savedRecord;
+  const sighting = { sourceLat: null, sourceLon: null, rangeM: null, bearingDeg: null };
+  return { ...savedRecord, record: { ...savedRecord.record, ...sighting } };
+}
+
 export async function createExportFile(
   savedRecords: SavedRecord[],
   exportFormat: ExportFormat,
