@@ -6,11 +6,12 @@ import type { ImportResult } from './result';
 export function excludeExistingRecords(
   result: ImportResult,
   hasRecord: (key: RecordKey) => boolean,
+  reason = 'You already have it.',
 ): ImportResult {
   const warnings = [...result.warnings];
-  // An earlier import may have converted a line to a track.
+  // An earlier import may have converted a line to a track, or read it as a track from GPX.
   const existingIds = new Set(
-    result.lineTracks.map(({ id }) => id).filter((id) => hasRecord({ type: 'track', id })),
+    result.shapes.map(({ id }) => id).filter((id) => hasRecord({ type: 'track', id })),
   );
 
   function keepNewRecords<Item extends { id: string; name: string }>(
@@ -21,7 +22,7 @@ export function excludeExistingRecords(
     for (const record of records) {
       if (existingIds.has(record.id) || hasRecord({ type, id: record.id })) {
         existingIds.add(record.id);
-        warnings.push({ kind: 'skipped', subject: record.name, reason: 'You already have it.' });
+        warnings.push({ kind: 'skipped', subject: record.name, reason });
       } else {
         newRecords.push(record);
       }

@@ -6,7 +6,7 @@ const MAX_NESTING_DEPTH = 100;
 
 export function checkImportFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) {
-    throw new ImportError('This file is over the limit of 100 MB. Export it in smaller parts.');
+    throw new ImportError('This is over the limit of 100 MB. Import it in smaller parts.');
   }
 }
 

@@ -13,7 +13,7 @@ import { findAccessibilityViolations } from './axe';
 import { expect, startHarness } from './harness';
 import {
   addMarker,
-  chooseImportFile,
+  chooseImportFiles,
   clickButton,
   clickMap,
   fillField,
@@ -82,7 +82,7 @@ const DIALOG_SCREENS: ScreenSequence = {
   import: (page) => switchDialog(page, 'Import'),
   'import preview': async (page) => {
     await clickButton(page, 'Close');
-    await chooseImportFile(page, SAMPLE_GPX);
+    await chooseImportFiles(page, SAMPLE_GPX);
     await page.getByRole('dialog', { name: 'Ready to import' }).waitFor();
   },
 };

@@ -45,13 +45,18 @@ export async function addMarker(page: Page, name: string): Promise<void> {
   await getPanel(page, name).waitFor();
 }
 
-export async function chooseImportFile(page: Page, content: string | Uint8Array): Promise<void> {
+export async function chooseImportFiles(
+  page: Page,
+  ...contents: (string | Uint8Array)[]
+): Promise<void> {
   await clickButton(page, 'Import');
-  await page.locator('input[type=file]').setInputFiles({
-    name: 'season.gpx',
-    mimeType: 'application/gpx+xml',
-    buffer: Buffer.from(content),
-  });
+  await page.locator('input[type=file]').setInputFiles(
+    contents.map((content, index) => ({
+      name: `day-${index}.gpx`,
+      mimeType: 'application/gpx+xml',
+      buffer: Buffer.from(content),
+    })),
+  );
 }
 
 export async function clickMap(page: Page, ...offsets: MapOffset[]): Promise<void> {

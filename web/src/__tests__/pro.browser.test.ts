@@ -6,7 +6,7 @@ import type { Page } from 'playwright-core';
 import { describe, it } from 'vitest';
 import { expect, startHarness } from './harness';
 import {
-  chooseImportFile,
+  chooseImportFiles,
   chooseOption,
   clickButton,
   fillField,
@@ -32,7 +32,7 @@ async function dropFile(page: Page, text: string): Promise<void> {
 }
 
 async function importSample(page: Page): Promise<void> {
-  await chooseImportFile(page, SAMPLE_GPX);
+  await chooseImportFiles(page, SAMPLE_GPX);
   await clickButton(page, 'Import 2 items');
 }
 
@@ -73,25 +73,43 @@ describe('import', () => {
     await fillField(page, 'Name', 'Pack out, day 2');
     await clickButton(page, 'Save');
 
-    await chooseImportFile(page, SAMPLE_GPX);
+    await chooseImportFiles(page, SAMPLE_GPX);
 
     await expect(page.getByRole('dialog', { name: 'Nothing new to import' })).toBeVisible();
   });
 
   it('keeps the elevations of a route that is imported as a track', async () => {
     const { page } = await openApp({ account: { ...PRO, units: 'metric' } });
-    await chooseImportFile(page, ROUTE_GPX);
+    await chooseImportFiles(page, ROUTE_GPX);
 
-    await page.getByRole('switch', { name: 'as tracks' }).click();
     await clickButton(page, 'Import 1 item');
     await getRows(page).click();
 
     await expect(page.getByRole('figure')).toContainText('2,140 m to 2,150 m');
   });
 
+  it('imports a route as a line when the user declines a track', async () => {
+    const { page } = await openApp({ account: PRO });
+    await chooseImportFiles(page, ROUTE_GPX);
+
+    await page.getByRole('switch', { name: 'as tracks' }).click();
+    await clickButton(page, 'Import 1 item');
+
+    await expect(getRows(page)).toHaveText([/Line · /]);
+  });
+
+  it('selects the records of all chosen files', async () => {
+    const { page } = await openApp({ account: PRO });
+    await chooseImportFiles(page, SAMPLE_GPX, ROUTE_GPX);
+
+    await clickButton(page, 'Import 3 items');
+
+    await expect(getPanel(page, '3 items selected')).toBeVisible();
+  });
+
   it('shows the photo of a KMZ placemark on its marker', async () => {
     const { page } = await openApp({ account: PRO });
-    await chooseImportFile(page, await buildPhotoKmz(64));
+    await chooseImportFiles(page, await buildPhotoKmz(64));
 
     await clickButton(page, 'Import 1 item');
     await getRows(page).click();
@@ -102,7 +120,7 @@ describe('import', () => {
   it('says why a file cannot be imported', async () => {
     const { page } = await openApp({ account: PRO });
 
-    await chooseImportFile(page, 'name,lat,lon');
+    await chooseImportFiles(page, 'name,lat,lon');
 
     await expect(page.getByRole('alert')).toContainText('GPX');
   });
@@ -112,6 +130,7 @@ describe('export', () => {
   it('writes all records to GPX, with the points of tracks', async () => {
     const { page } = await openApp({ account: PRO });
     await importSample(page);
+    await clickButton(page, 'Clear selection');
 
     await clickButton(page, 'Export');
     const gpx = await downloadExport(page);
@@ -134,6 +153,21 @@ describe('export', () => {
 
     expect(kml).toMatch(/<Placemark.*<name>Truck<\/name>/s);
     expect(kml).not.toContain('Secret wallow');
+  });
+
+  it.each([
+    ['Selected (1)', '"sourceLat":null,"sourceLon":null,"rangeM":null,"bearingDeg":null'],
+    ['Everything (1)', '"sourceLat":45,"sourceLon":-110.005,"rangeM":393,"bearingDeg":90'],
+  ])('writes where a marker was ranged from for %s as %s', async (scope, expectedJson) => {
+    const sighting = { sourceLat: 45, sourceLon: -110.005, rangeM: 393, bearingDeg: 90 };
+    const record = buildMarker({ kind: 'rangefinder', ...sighting });
+    const { page } = await openApp({ account: PRO, changes: [{ type: 'marker', record }] });
+    await getRows(page).click();
+
+    await clickButton(page, 'Export selected');
+    await chooseOption(page, scope);
+
+    expect(await downloadExport(page)).toContain(expectedJson.replaceAll('"', '&quot;'));
   });
 });
 

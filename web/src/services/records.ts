@@ -41,21 +41,26 @@ export function omitUnchangedDetails(
 export type SaveRecords = <Type extends RecordType>(edits: RecordEdit<Type>[]) => Promise<void>;
 
 export function createRecordSaver(storage: RecordStorage, sync: SyncClient): SaveRecords {
-  function applyEdit({ type, id, fields }: RecordEdit, row: LocalRecord | undefined): LocalRecord {
-    const updatedAt = calculateUpdatedAt(sync.getNowMs(), row?.record.updatedAt);
-    const record = { ...row?.record, deletedAt: null, ...fields, id, updatedAt };
-    return {
-      ...changeSchema.parse({ type, record }),
-      syncedUpdatedAt: row?.syncedUpdatedAt ?? null,
-    };
-  }
-
   return async (edits) => {
     const keys = edits.map(({ type, id }) => ({ type, id }));
     await storage.updateRecords(keys, (rows) => {
+      const nowMs = sync.getNowMs();
       const rowsByKey = new Map(rows.map((row) => [formatRecordKey(row), row]));
-      return edits.map((edit) => applyEdit(edit, rowsByKey.get(formatKey(edit))));
+      return edits.map((edit) => applyEdit(edit, rowsByKey.get(formatKey(edit)), nowMs));
     });
     sync.enqueueRecords(keys);
+  };
+}
+
+function applyEdit(
+  { type, id, fields }: RecordEdit,
+  row: LocalRecord | undefined,
+  nowMs: number,
+): LocalRecord {
+  const updatedAt = calculateUpdatedAt(nowMs, row?.record.updatedAt);
+  const record = { ...row?.record, deletedAt: null, ...fields, id, updatedAt };
+  return {
+    ...changeSchema.parse({ type, record }),
+    syncedUpdatedAt: row?.syncedUpdatedAt ?? null,
   };
 }

@@ -13,7 +13,7 @@ export type PanelState =
 type DialogState =
   | { kind: 'account' | 'signOut' | 'deleteAccount' | 'shortcuts' }
   | { kind: 'upgrade'; feature: ProFeature }
-  | { kind: 'import'; file?: File }
+  | { kind: 'import'; files?: File[] }
   | { kind: 'export' }
   | { kind: 'delete'; savedRecords: SavedRecord[] }
   | { kind: 'discard'; nextPanel: PanelState | null };

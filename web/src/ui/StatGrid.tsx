@@ -17,7 +17,7 @@ export function StatGrid({ stats }: { stats: (Stat | false)[] }): ReactNode {
 /** Shows the values of `figures` in one row, with their keys as labels. */
 export function FigureRow({ figures }: { figures: Record<string, string> }): ReactNode {
   return (
-    <dl className="flex gap-2 *:flex-auto">
+    <dl className="flex flex-wrap gap-2 *:flex-auto empty:hidden">
       {Object.entries(figures).map(([label, value]) => (
         <StatTile key={label} label={label} value={value} />
       ))}

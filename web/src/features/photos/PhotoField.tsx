@@ -38,7 +38,7 @@ export function PhotoField({ value, onChange }: PhotoFieldProps): ReactNode {
           accept="image/*"
           icon={ImagePlus}
           isBusy={encoding.isPending}
-          onChoose={encoding.mutate}
+          onChoose={([file]) => encoding.mutate(file!)}
         >
           {value.id ? 'Replace photo' : 'Add a photo'}
         </FileButton>

@@ -39,7 +39,11 @@ export function ActiveDialog(): ReactNode {
     case 'upgrade':
       return <UpgradeDialog feature={dialog.feature} onUpgraded={workspace.closeDialog} />;
     case 'import':
-      return isPro ? <ImportDialog file={dialog.file} /> : <UpgradeDialog feature="importExport" />;
+      return isPro ? (
+        <ImportDialog files={dialog.files} />
+      ) : (
+        <UpgradeDialog feature="importExport" />
+      );
     case 'export':
       return isPro ? <ExportDialog /> : <UpgradeDialog feature="importExport" />;
   }

@@ -1,25 +1,29 @@
 import type { ImportWarning } from '@sidehill/core/import';
 import { formatNumber } from '@sidehill/core/units';
 import { type ReactNode, useState } from 'react';
-import type { RecordEdit } from '../../services/records';
+import { useUnits } from '../../services/hooks';
+import type { SavedRecord } from '../../storage/recordCache';
 import { Button } from '../../ui/Button';
+import { RowText } from '../../ui/RowText';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { describeRecord } from '../records/labels';
+import { RecordBadge } from '../records/RecordBadge';
 
 const PAGE_ROW_COUNT = 200;
 
 type Outcome = 'created' | ImportWarning['kind'];
 
 interface ImportDetailsProps {
-  edits: RecordEdit[];
+  records: SavedRecord[];
   warnings: ImportWarning[];
 }
 
 /** Lists what an import creates, shortens and skips, with the reasons. */
-export function ImportDetails({ edits, warnings }: ImportDetailsProps): ReactNode {
-  const [outcome, setOutcome] = useState<Outcome>(edits.length > 0 ? 'created' : 'skipped');
+export function ImportDetails({ records, warnings }: ImportDetailsProps): ReactNode {
+  const [outcome, setOutcome] = useState<Outcome>(records.length > 0 ? 'created' : 'skipped');
   const [visibleRowCount, setVisibleRowCount] = useState(PAGE_ROW_COUNT);
-  const rowsByOutcome: Record<Outcome, Partial<ImportWarning>[]> = {
-    created: edits.map(({ fields }) => ({ subject: fields.name })),
+  const rowsByOutcome: Record<Outcome, (SavedRecord | ImportWarning)[]> = {
+    created: records,
     shortened: warnings.filter(({ kind }) => kind === 'shortened'),
     skipped: warnings.filter(({ kind }) => kind === 'skipped'),
   };
@@ -41,13 +45,10 @@ export function ImportDetails({ edits, warnings }: ImportDetailsProps): ReactNod
         key={outcome}
         tabIndex={0}
         aria-label="Items in the file"
-        className="h-48 divide-y divide-border overflow-y-auto rounded-sm border border-border *:px-3 *:py-2"
+        className="h-56 divide-y divide-border overflow-y-auto rounded-sm border border-border *:px-3 *:py-2"
       >
-        {rows.slice(0, visibleRowCount).map(({ subject, reason }, index) => (
-          <li key={index} className="wrap-anywhere">
-            {subject}
-            <p className="text-xs text-secondary-text">{reason}</p>
-          </li>
+        {rows.slice(0, visibleRowCount).map((row, index) => (
+          <ImportRow key={index} row={row} />
         ))}
         {rows.length === 0 && <li className="text-secondary-text">None</li>}
         {rows.length > visibleRowCount && (
@@ -63,5 +64,20 @@ export function ImportDetails({ edits, warnings }: ImportDetailsProps): ReactNod
         )}
       </ul>
     </div>
+  );
+}
+
+function ImportRow({ row }: { row: SavedRecord | ImportWarning }): ReactNode {
+  const units = useUnits();
+  return 'record' in row ? (
+    <li className="flex items-center gap-3">
+      <RecordBadge savedRecord={row} />
+      <RowText title={row.record.name} subtitle={describeRecord(row, units)} />
+    </li>
+  ) : (
+    <li className="wrap-anywhere">
+      {row.subject}
+      <p className="text-xs text-secondary-text">{row.reason}</p>
+    </li>
   );
 }

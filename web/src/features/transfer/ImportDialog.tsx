@@ -7,12 +7,15 @@ import { EmptyState } from '../../ui/EmptyState';
 import { FileButton } from '../../ui/FileButton';
 import { Notice } from '../../ui/Notice';
 import { ImportPreview } from './ImportPreview';
-import { useParsedFile } from './useParsedFile';
+import { useParsedFiles } from './useParsedFiles';
 
-export function ImportDialog({ file }: { file?: File }): ReactNode {
+export function ImportDialog({ files = [] }: { files?: File[] }): ReactNode {
   const { workspace } = useAccount();
 
-  if (file) return <FileImport key={`${file.name} ${file.lastModified}`} file={file} />;
+  if (files.length > 0) {
+    const key = files.map(({ name, lastModified }) => `${name} ${lastModified}`).join();
+    return <FileImport key={key} files={files} />;
+  }
   return (
     <Dialog
       title="Import"
@@ -20,23 +23,24 @@ export function ImportDialog({ file }: { file?: File }): ReactNode {
       onClose={workspace.closeDialog}
     >
       <div className="rounded-md border-2 border-dashed border-strong-border py-3">
-        <EmptyState icon={FileUp} title="Drop a file here" message="GPX, KML or KMZ, up to 100 MB">
-          <ChooseFileButton label="Choose a file" />
+        <EmptyState icon={FileUp} title="Drop files here" message="GPX, KML or KMZ, up to 100 MB">
+          <ChooseFileButton label="Choose files" />
         </EmptyState>
       </div>
     </Dialog>
   );
 }
 
-function FileImport({ file }: { file: File }): ReactNode {
+function FileImport({ files }: { files: File[] }): ReactNode {
   const { workspace } = useAccount();
-  const { progress, outcome } = useParsedFile(file);
+  const { progress, outcome } = useParsedFiles(files);
+  const description = files.length === 1 ? files[0]!.name : `${files.length} files`;
 
-  if (outcome?.result) return <ImportPreview fileName={file.name} parsed={outcome.result} />;
+  if (outcome?.result) return <ImportPreview description={description} parsed={outcome.result} />;
   return (
     <Dialog
       title={outcome ? "Can't import this file" : 'Reading your file'}
-      description={file.name}
+      description={description}
       onClose={workspace.closeDialog}
       actions={
         <>
@@ -66,8 +70,9 @@ function ChooseFileButton({ label }: { label: string }): ReactNode {
   return (
     <FileButton
       variant="filled"
-      accept=".gpx,.kml,.kmz,.xml"
-      onChoose={(file) => workspace.openDialog({ kind: 'import', file })}
+      accept=".gpx,.kml,.kmz,.xml,.zip"
+      multiple
+      onChoose={(files) => workspace.openDialog({ kind: 'import', files })}
     >
       {label}
     </FileButton>

@@ -1,7 +1,6 @@
 import { Upload } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useDropzone } from 'react-dropzone';
-import { toast } from 'sonner';
 import { useAccount } from '../../services/context';
 import { EmptyState } from '../../ui/EmptyState';
 
@@ -11,10 +10,7 @@ export function ImportDropZone({ children }: { children: ReactNode }): ReactNode
   const { getRootProps, isDragActive } = useDropzone({
     noClick: true,
     noKeyboard: true,
-    onDrop([file, ...otherFiles]) {
-      if (otherFiles.length > 0) toast.error('Drop one file at a time.');
-      else workspace.openDialog({ kind: 'import', file });
-    },
+    onDrop: (files) => workspace.openDialog({ kind: 'import', files }),
   });
 
   return (

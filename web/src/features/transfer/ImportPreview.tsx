@@ -10,6 +10,7 @@ import { toast } from 'sonner';
 import { useAccount } from '../../services/context';
 import { useSyncStatus } from '../../services/hooks';
 import { SAVE_FAILURE_MESSAGE } from '../../services/records';
+import { createSelectionPanel } from '../../services/workspace';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Notice } from '../../ui/Notice';
@@ -18,16 +19,16 @@ import { useSavedRecords } from '../records/hooks';
 import { formatItemCount } from '../records/labels';
 import { RecordCounts } from '../records/RecordCounts';
 import { useShowRecords } from '../records/useShowRecords';
-import { buildImportEdits, storeImportAttachments } from './importEdits';
+import { listImportedRecords, storeImportAttachments } from './importedRecords';
 import { ImportDetails } from './ImportDetails';
 
 interface ImportPreviewProps {
-  fileName: string;
+  description: string;
   parsed: ImportResult;
 }
 
-export function ImportPreview({ fileName, parsed }: ImportPreviewProps): ReactNode {
-  const { attachments, recordCache, saveRecords, sync, workspace } = useAccount();
+export function ImportPreview({ description, parsed }: ImportPreviewProps): ReactNode {
+  const { attachments, saveRecords, sync, workspace } = useAccount();
   const savedRecords = useSavedRecords();
   const showRecords = useShowRecords();
   const { lastSyncedAtMs, failure } = useSyncStatus();
@@ -38,7 +39,7 @@ export function ImportPreview({ fileName, parsed }: ImportPreviewProps): ReactNo
   const [initialSyncedAtMs] = useState(lastSyncedAtMs);
   const isUpToDate = lastSyncedAtMs !== initialSyncedAtMs;
 
-  const [areLinesConverted, setAreLinesConverted] = useState(false);
+  const [areLinesConverted, setAreLinesConverted] = useState(true);
   const newItems = useMemo(
     () => excludeExistingRecords(parsed, (key) => savedRecords.has(formatKey(key))),
     [parsed, savedRecords],
@@ -47,41 +48,44 @@ export function ImportPreview({ fileName, parsed }: ImportPreviewProps): ReactNo
     () => (areLinesConverted ? convertLinesToTracks(newItems) : newItems),
     [newItems, areLinesConverted],
   );
-  const edits = useMemo(() => buildImportEdits(result, sync.getNowMs()), [result, sync]);
+  const records = useMemo(() => listImportedRecords(result, sync.getNowMs()), [result, sync]);
 
   const save = useMutation({
     async mutationFn() {
       // Attachments are stored first, so that no saved record refers to a missing one.
       const storedResult = await storeImportAttachments(result, attachments);
-      await saveRecords(buildImportEdits(storedResult, sync.getNowMs()));
-      workspace.closeDialog();
-      toast(`Imported ${formatItemCount(edits.length)}`);
-      showRecords(
-        edits.flatMap(
-          (edit) => recordCache.store.getState().savedRecords.get(formatKey(edit)) ?? [],
-        ),
+      const storedRecords = listImportedRecords(storedResult, sync.getNowMs());
+      await saveRecords(
+        storedRecords.map(({ type, record }) => ({ type, id: record.id, fields: record })),
       );
+      workspace.closeDialog();
+      toast(`Imported ${formatItemCount(records.length)}`);
+      showRecords(records);
+      // The selection lets the user recolour or delete the whole import.
+      if (!workspace.store.getState().hasUnsavedChanges) {
+        workspace.replacePanel(createSelectionPanel(records.map(({ key }) => key)));
+      }
     },
   });
 
   return (
     <Dialog
-      title={edits.length > 0 ? 'Ready to import' : 'Nothing new to import'}
-      description={fileName}
+      title={records.length > 0 ? 'Ready to import' : 'Nothing new to import'}
+      description={description}
       onClose={workspace.closeDialog}
       actions={
         <>
           <Button disabled={save.isPending} onClick={workspace.closeDialog}>
             Cancel
           </Button>
-          {edits.length > 0 && (
+          {records.length > 0 && (
             <Button
               variant="filled"
               disabled={!isUpToDate}
               isBusy={save.isPending}
               onClick={() => save.mutate()}
             >
-              Import {formatItemCount(edits.length)}
+              Import {formatItemCount(records.length)}
             </Button>
           )}
         </>
@@ -91,7 +95,7 @@ export function ImportPreview({ fileName, parsed }: ImportPreviewProps): ReactNo
         <Notice tone="warning">Waiting for sync, to check what you already have.</Notice>
       )}
       {save.isError && <Notice tone="error">{SAVE_FAILURE_MESSAGE}</Notice>}
-      <RecordCounts items={edits} />
+      <RecordCounts items={records} />
       {newItems.lineTracks.length > 0 && (
         <Switch
           label="Import lines with elevations or times as tracks"
@@ -99,7 +103,7 @@ export function ImportPreview({ fileName, parsed }: ImportPreviewProps): ReactNo
           onChange={setAreLinesConverted}
         />
       )}
-      <ImportDetails edits={edits} warnings={result.warnings} />
+      <ImportDetails records={records} warnings={result.warnings} />
     </Dialog>
   );
 }

@@ -3,20 +3,25 @@ import {
   addPhotoMarkers,
   checkImportFileSize,
   type ImportResult,
-  parseImportFile,
+  parseImportFiles,
 } from '@sidehill/core/import';
 import { expose } from 'comlink';
 import { encodeImportedPhotos } from './encodeImportedPhotos';
 
-async function parseFile(
-  file: File,
+async function parseFiles(
+  files: File[],
   onProgress: (fraction: number) => void,
 ): Promise<ImportResult> {
-  checkImportFileSize(file.size);
-  const bytes = new Uint8Array(await file.arrayBuffer());
-  return addPhotoMarkers(await encodeImportedPhotos(parseImportFile(bytes, onProgress)));
+  checkImportFileSize(files.reduce((sum, { size }) => sum + size, 0));
+  const contents = await Promise.all(
+    files.map(async (file) => ({
+      name: file.name,
+      bytes: new Uint8Array(await file.arrayBuffer()),
+    })),
+  );
+  return addPhotoMarkers(await encodeImportedPhotos(parseImportFiles(contents, onProgress)));
 }
 
-export type ParseFile = typeof parseFile;
+export type ParseFiles = typeof parseFiles;
 
-expose(parseFile);
+expose(parseFiles);

@@ -1,27 +1,27 @@
 import type { ImportResult } from '@sidehill/core/import';
-import type { RecordType } from '@sidehill/core/records';
-import type { AttachmentStorage } from '@sidehill/core/sync';
+import { type AttachmentStorage, type Change, formatRecordKey } from '@sidehill/core/sync';
 import { v4 as createId } from 'uuid';
-import type { RecordEdit } from '../../services/records';
+import type { SavedRecord } from '../../storage/recordCache';
 
-/** Returns the edits that create the records of `result`. An untimed track starts at `nowMs`. */
-export function buildImportEdits(
+/** Returns the records of `result` as if saved at `nowMs`, which is when an untimed track starts. */
+export function listImportedRecords(
   { markers, shapes, tracks, favorites }: ImportResult,
   nowMs: number,
-): RecordEdit[] {
+): SavedRecord[] {
   const now = new Date(nowMs).toISOString();
+  const times = { updatedAt: now, deletedAt: null };
   return [
-    ...markers.map((marker) => buildEdit('marker', marker)),
-    ...shapes.map((shape) => buildEdit('shape', shape)),
-    ...tracks.map(({ points, ...track }) =>
-      buildEdit('track', { ...track, startedAt: track.startedAt ?? now }),
-    ),
-    ...favorites.map((favorite) => buildEdit('favorite', favorite)),
-  ];
-}
-
-function buildEdit(type: RecordType, fields: RecordEdit['fields'] & { id: string }): RecordEdit {
-  return { type, id: fields.id, fields };
+    ...markers.map((marker): Change => ({ type: 'marker', record: { ...marker, ...times } })),
+    ...shapes.map((shape): Change => ({ type: 'shape', record: { ...shape, ...times } })),
+    ...tracks.map(({ points, ...track }): Change => ({
+      type: 'track',
+      record: { ...track, ...times, startedAt: track.startedAt ?? now },
+    })),
+    ...favorites.map((favorite): Change => ({
+      type: 'favorite',
+      record: { ...favorite, ...times },
+    })),
+  ].map((change) => ({ ...change, key: formatRecordKey(change) }));
 }
 
 /** Stores the track points and photos of `result`, and returns it with each photo's new id set. */
