@@ -32,6 +32,8 @@ export function createFakeNetwork(): FakeNetwork {
           return sendOverHttp({
             ...config,
             proxy: false,
+            // A timeout runs on real time, so it would expire while Jest is transforming modules.
+            timeout: 0,
             headers: config.headers.concat({ Connection: 'close' }),
           });
         case 'offline':
