@@ -10,6 +10,15 @@ import { createSignedInPhone, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import { openTab, pressButton } from './support/user';
 
+let mockWakeLockCount = 0;
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () =>
+    require('react').useEffect(() => {
+      mockWakeLockCount += 1;
+      return () => (mockWakeLockCount -= 1);
+    }, []),
+}));
+
 const server = setUpServer({ hasMapData: true });
 
 const launchProPhone = () => launchPhone(server, { plan: 'pro' });
@@ -64,6 +73,16 @@ describe('downloading', () => {
     await openTab('Offline');
 
     expect(await screen.findByText(/Hybrid · [1-9]\d?% of 5\.0 MB/)).toBeOnTheScreen();
+  });
+
+  it('keeps the screen on until the download ends', async () => {
+    const phone = await launchProPhone();
+    await startFaultyDownload(phone, 'stall');
+    expect(mockWakeLockCount).toBe(1);
+
+    await advanceUntilFailed(phone);
+
+    await waitFor(() => expect(mockWakeLockCount).toBe(0));
   });
 
   it('skips tiles that answer 404', async () => {

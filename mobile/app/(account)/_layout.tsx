@@ -1,6 +1,7 @@
 import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { DownloadKeepAwake } from '@/components/offline/DownloadKeepAwake';
 import { AccountProvider } from '@/components/shell/AccountProvider';
 import { useServices } from '@/lib/services/hooks';
 import { useColors } from '@/lib/theme/useTheme';
@@ -28,6 +29,7 @@ export default function AccountLayout(): ReactNode {
           route.name.startsWith('(sheets)/') ? SHEET_OPTIONS : screenOptions
         }
       />
+      <DownloadKeepAwake />
     </AccountProvider>
   );
 }
