@@ -131,6 +131,16 @@ describe('sign-out', () => {
     await waitFor(async () => expect(await listAccountKeys(phone)).toEqual([]));
   });
 
+  it('erases the map tiles that the account viewed', async () => {
+    const { resources } = (await openAccount()).device.offlinePacks;
+    resources.set(`${server.url}/tiles/topo/14/3185/5893`, Buffer.from('tile'));
+
+    await pressButton('Sign out');
+    await pressAlertButton('Sign out');
+
+    await waitFor(() => expect(resources.size).toBe(0));
+  });
+
   it('warns of unsynced changes', async () => {
     const phone = await openAccount();
     await phone.setNetwork('offline');

@@ -94,12 +94,15 @@ export function createFakeOfflinePacks(network: Network, clock: Clock): FakeOffl
       return Promise.resolve();
     },
     stopDownload: (areaId) => Promise.resolve(controllersByAreaId.get(areaId)?.abort()),
-    deletePack(areaId) {
+    async deletePack(areaId) {
       urlsByAreaId.delete(areaId);
+      await Promise.all([fake.clearCache(), fake.stopDownload(areaId)]);
+    },
+    clearCache() {
       for (const url of fake.resources.keys()) {
         if (![...urlsByAreaId.values()].some((urls) => urls.has(url))) fake.resources.delete(url);
       }
-      return fake.stopDownload(areaId);
+      return Promise.resolve();
     },
     listAreaIds: () => Promise.resolve([...urlsByAreaId.keys()]),
   };

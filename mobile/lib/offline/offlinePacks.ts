@@ -34,6 +34,8 @@ export interface OfflinePacks {
   stopDownload(areaId: string): Promise<void>;
   deletePack(areaId: string): Promise<void>;
   listAreaIds(): Promise<string[]>;
+  /** Deletes the tiles in no pack: those that the user viewed, and the rest of deleted packs. */
+  clearCache(): Promise<void>;
 }
 
 async function findPack(areaId: string): Promise<OfflinePack | undefined> {
@@ -78,6 +80,7 @@ export const nativeOfflinePacks: OfflinePacks = {
     const pack = await findPack(areaId);
     if (pack) await OfflineManager.deletePack(pack.id);
   },
+  clearCache: () => OfflineManager.clearAmbientCache(),
   listAreaIds: async () =>
     (await OfflineManager.getPacks()).map(({ metadata }) => String(metadata.areaId)),
 };
