@@ -1,5 +1,6 @@
 import { findStyleProblems } from '@sidehill/dev/testing/nativeStyleSupport';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   getComposedMapStyle,
   getLastCameraStop,
@@ -80,6 +81,26 @@ describe('the GPS position', () => {
     await phone.moveTo({ lat: 45.001, lon: -110 });
 
     expect(getLastCameraStop()).toMatchObject({ center: [-110, 45.001] });
+  });
+
+  it("moves above Track's sheet while it is followed", async () => {
+    const phone = await launchPhone(server);
+    await phone.moveTo(HOME);
+
+    await pressButton('Track');
+
+    expect(getLastCameraStop().padding.bottom).toBeGreaterThan(Dimensions.get('window').height / 2);
+  });
+
+  it('returns to the middle of the map when a sheet closes', async () => {
+    const phone = await launchPhone(server);
+    await pressButton('Track');
+    await phone.moveTo(HOME);
+
+    await pressButton('Close');
+
+    const { top, bottom } = getLastCameraStop().padding;
+    expect(bottom).toBe(top);
   });
 
   it.each([

@@ -18,6 +18,8 @@ const VIEW_KEY = 'map-view';
 const FIELD_ZOOM = 13.5;
 /** GPS drift below this distance starts no animation, which saves battery while the user sits. */
 const MIN_FOLLOW_DISTANCE_M = 8;
+/** The modes whose sheets must not cover a followed position. */
+const POSITION_MODE_NAMES: MapMode['name'][] = ['recorder', 'navigate', 'remoteMarker', 'share'];
 
 const viewSchema = z.object({
   center: z.tuple([z.number(), z.number()]),
@@ -97,6 +99,14 @@ export async function loadMapService({
     flyTo({ center: toLonLat(position), zoom: getCloseZoom() }, true);
   }
 
+  function setMode(mode: MapMode | null): void {
+    const { mode: previousMode, isFollowing } = store.getState();
+    store.setState({ mode });
+    if (!isFollowing || !followedPosition || mode?.name === previousMode?.name) return;
+    // Opening or closing a sheet moves the centre of the visible map.
+    if (!mode || POSITION_MODE_NAMES.includes(mode.name)) followPosition(followedPosition);
+  }
+
   addCleanup(
     location.store.subscribe(({ currentFix }) => {
       if (!currentFix || !store.getState().isFollowing) return;
@@ -108,8 +118,8 @@ export async function loadMapService({
   return {
     store,
     followPosition,
-    setMode: (mode) => store.setState({ mode }),
-    closeMode: () => store.setState({ mode: null }),
+    setMode,
+    closeMode: () => setMode(null),
     getCenter() {
       const [lon, lat] = store.getState().view.center;
       return { lat, lon: wrapLongitude(lon) };
