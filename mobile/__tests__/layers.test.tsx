@@ -47,6 +47,12 @@ describe('the Layers sheet', () => {
     expect(await screen.findByText('Bureau of Land Management')).toBeOnTheScreen();
   });
 
+  it("explains the map's lines", async () => {
+    await openLayers();
+
+    expect(await screen.findByText('Power line')).toBeOnTheScreen();
+  });
+
   it('removes the legend when land ownership is switched off', async () => {
     await openLayers();
     await screen.findByText('Bureau of Land Management');

@@ -16,5 +16,5 @@ test('layers', async () => {
   await act(async () =>
     fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY: -100 }]),
   );
-  await captureScreen(phone, 'layers-legend');
+  await captureScreen(phone, 'layers-legend', { isScrolledToEnd: true });
 });

@@ -9,11 +9,12 @@ import { Text } from '@/components/ui/Text';
 import { useMapCredits } from '@/lib/mapInfo/useMapCredits';
 import { usePreference } from '@/lib/preferences/usePreference';
 import { BaseMapPicker } from './BaseMapPicker';
-import { LandLegend } from './LandLegend';
+import { LandLegend, LineLegend } from './Legend';
 
 /** Unlike a ModalSheet it leaves the map undimmed, so that each choice shows at once. */
 export function LayersSheet(): ReactNode {
   const [overlays, setOverlays] = usePreference('mapOverlays');
+  const [styleName] = usePreference('mapStyle');
   const credits = useMapCredits();
   return (
     <View aria-modal style={styles.fill}>
@@ -32,6 +33,7 @@ export function LayersSheet(): ReactNode {
           ))}
         </View>
         {overlays.land && <LandLegend />}
+        {styleName !== 'satellite' && <LineLegend />}
         {!!credits && (
           <Section title="Map data">
             <Text variant="secondary">{credits}</Text>

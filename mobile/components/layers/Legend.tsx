@@ -1,8 +1,8 @@
-import { getLandLegend, type LandLegendEntry } from '@sidehill/core/mapStyle';
+import { getLandLegend, getLineLegend, type LandLegendEntry } from '@sidehill/core/mapStyle';
 import { SPACING } from '@sidehill/core/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Rect, type RectProps } from 'react-native-svg';
+import Svg, { Line, Rect, type RectProps } from 'react-native-svg';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useIsTextLarge } from '@/lib/theme/useIsTextLarge';
@@ -10,17 +10,13 @@ import { useColors, useThemeName } from '@/lib/theme/useTheme';
 
 export function LandLegend(): ReactNode {
   const themeName = useThemeName();
-  const isTextLarge = useIsTextLarge();
   return (
-    <Section title="Legend">
+    <Section title="Land">
       <View style={styles.grid}>
         {getLandLegend(themeName).map((entry) => (
-          <View key={entry.label} style={[styles.entry, { width: isTextLarge ? '100%' : '50%' }]}>
+          <LegendEntry key={entry.label} label={entry.label}>
             <Swatch {...entry} />
-            <Text variant="secondary" style={styles.label}>
-              {entry.label}
-            </Text>
-          </View>
+          </LegendEntry>
         ))}
       </View>
       <Text variant="caption" color="secondaryText">
@@ -28,6 +24,37 @@ export function LandLegend(): ReactNode {
         regulations.
       </Text>
     </Section>
+  );
+}
+
+export function LineLegend(): ReactNode {
+  const themeName = useThemeName();
+  return (
+    <Section title="Lines">
+      <View style={styles.grid}>
+        {getLineLegend(themeName).map(({ label, strokes }) => (
+          <LegendEntry key={label} label={label}>
+            <Svg width={44} height={16}>
+              {strokes.map((stroke, index) => (
+                <Line key={index} x1={0} x2={44} y1={8} y2={8} {...stroke} />
+              ))}
+            </Svg>
+          </LegendEntry>
+        ))}
+      </View>
+    </Section>
+  );
+}
+
+function LegendEntry({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  const isTextLarge = useIsTextLarge();
+  return (
+    <View style={[styles.entry, { width: isTextLarge ? '100%' : '50%' }]}>
+      {children}
+      <Text variant="secondary" style={styles.label}>
+        {label}
+      </Text>
+    </View>
   );
 }
 
