@@ -2,17 +2,18 @@ import { screen } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 import { takePhoto } from './support/camera';
 import { getMapStyle } from './support/map';
-import { restartOfflineAfterFiveDays } from './support/offlineAreas';
+import { downloadTestArea, restartOfflineAfterFiveDays } from './support/offlineAreas';
 import { launchPhone } from './support/phone';
+import { renderOfflineMap } from './support/renderOfflineMap';
 import { setUpServer } from './support/server';
 import { chooseOption, openTab, pressButton } from './support/user';
 
-const server = setUpServer();
+const server = setUpServer({ hasMapData: true });
 let phone;
 
 beforeEach(async () => {
   jest.spyOn(Appearance, 'setColorScheme');
-  phone = await launchPhone(server);
+  phone = await launchPhone(server, { plan: 'pro' });
   await openTab('Account');
 });
 
@@ -61,14 +62,24 @@ it('filters a full-screen photo in the night theme', async () => {
   expect(await screen.findByTestId('night-filter')).toBeOnTheScreen();
 });
 
-it('draws the map in the night theme after five days with no signal', async () => {
-  const dayLayers = getMapStyle().layers;
-  await chooseOption('Night');
-  await openTab('Map');
-  const expectedLayers = getMapStyle().layers;
+describe('in a downloaded area, five days from a signal', () => {
+  afterEach(() => server.restart());
 
-  await restartOfflineAfterFiveDays(phone);
+  it('draws the map in the night theme', async () => {
+    await downloadTestArea(phone);
+    const dayLayers = getMapStyle().layers;
+    await chooseOption('Night');
+    await openTab('Map');
+    const expectedLayers = getMapStyle().layers;
 
-  expect(expectedLayers).not.toEqual(dayLayers);
-  expect(getMapStyle().layers).toEqual(expectedLayers);
+    await restartOfflineAfterFiveDays(phone, server);
+    const { failedRequests, features } = renderOfflineMap(phone, [
+      { center: [-110, 45], zoom: 14.5 },
+    ]);
+
+    expect(expectedLayers).not.toEqual(dayLayers);
+    expect(getMapStyle().layers).toEqual(expectedLayers);
+    expect(failedRequests).toEqual([]);
+    expect(features.map(({ layerId }) => layerId)).toContain('contour');
+  });
 });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import decodeQrCode from 'jsqr';
 import { pressFeature } from './support/map';
-import { restartOfflineAfterFiveDays } from './support/offlineAreas';
+import { downloadTestArea, restartOfflineAfterFiveDays } from './support/offlineAreas';
 import { launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import { pressButton } from './support/user';
@@ -10,20 +10,19 @@ import { pressButton } from './support/user';
 const MODULE_SIZE_PX = 4;
 const MARKER = { name: 'Peña (6+6) 100%', lat: 45.00412, lon: -110.00345 };
 
-const server = setUpServer();
+const server = setUpServer({ hasMapData: true });
 
 async function launchOfflinePhone() {
-  const phone = await launchPhone(server);
-  await restartOfflineAfterFiveDays(phone);
+  const phone = await launchPhone(server, { plan: 'pro' });
+  await downloadTestArea(phone);
+  await restartOfflineAfterFiveDays(phone, server);
   return phone;
 }
 
-async function openHandOff() {
-  const phone = await launchOfflinePhone();
+async function openHandOff(phone) {
   await phone.createMarker(MARKER);
   await pressFeature('markers');
   await pressButton('Hand off');
-  return phone;
 }
 
 /** Rasterizes the code on screen and reads it with an independent decoder. */
@@ -47,20 +46,27 @@ async function scanCode(data) {
   await act(async () => screen.UNSAFE_getByType(CameraView).props.onBarcodeScanned({ data }));
 }
 
-it("saves a partner's marker from its code with no signal", async () => {
-  const sender = await openHandOff();
-  const code = readShownCode();
-  sender.terminateApp();
-  const receiver = await launchOfflinePhone();
+describe('in a downloaded area, five days from a signal', () => {
+  afterEach(() => server.restart());
 
-  await scanCode(code);
-  await pressButton('Save');
+  it("saves a partner's marker from its code", async () => {
+    const sender = await launchOfflinePhone();
+    await openHandOff(sender);
+    const code = readShownCode();
+    sender.terminateApp();
+    await server.restart();
+    const receiver = await launchOfflinePhone();
 
-  expect(receiver.getRecords('marker')).toMatchObject([MARKER]);
+    await scanCode(code);
+    await pressButton('Save');
+
+    expect(receiver.getRecords('marker')).toMatchObject([MARKER]);
+  });
 });
 
 it('copies the coordinates as text', async () => {
-  const phone = await openHandOff();
+  const phone = await launchPhone(server);
+  await openHandOff(phone);
 
   await pressButton('Copy');
 

@@ -10,7 +10,12 @@ import {
   waitForAreaState,
 } from './support/offlineAreas';
 import { chooseOption, pressButton, typeText } from './support/user';
-import { launchWeatherPhone, setUpWeatherServer, storeForecast } from './support/weather';
+import {
+  launchWeatherPhone,
+  resetServerClock,
+  setUpWeatherServer,
+  storeForecast,
+} from './support/weather';
 
 /** In Larkin National Forest, in the demo region. */
 const FOREST = { lat: 45.01, lon: -110 };
@@ -51,7 +56,11 @@ describe('in a downloaded area, five days from a signal', () => {
     await waitFor(() =>
       expect([...phone.device.files.contents.keys()].join()).toContain('forecast'),
     );
-    await restartOfflineAfterFiveDays(phone);
+    await restartOfflineAfterFiveDays(phone, server);
+  });
+  afterEach(async () => {
+    await server.restart();
+    await resetServerClock(server);
   });
 
   it('a tap shows the owner, unit, source and terrain', async () => {

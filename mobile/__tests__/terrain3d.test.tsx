@@ -20,8 +20,9 @@ describe('in a downloaded area, five days from a signal', () => {
   beforeEach(async () => {
     phone = await launchPhone(server, { plan: 'pro' });
     await downloadTestArea(phone);
-    await restartOfflineAfterFiveDays(phone);
+    await restartOfflineAfterFiveDays(phone, server);
   });
+  afterEach(() => server.restart());
 
   it('the scene has raised ground, the markers and the position', async () => {
     await phone.createMarker();

@@ -41,11 +41,12 @@ export async function downloadTestArea(phone) {
 }
 
 /**
- * Restarts the app five days later on a link over which no request ever completes, so a feature
- * that waited for the server would hang.
+ * Kills `server`, and restarts the app five days later on a link over which no request ever
+ * completes, so a feature that waited for one would hang. The caller restarts `server`.
  */
-export async function restartOfflineAfterFiveDays(phone) {
+export async function restartOfflineAfterFiveDays(phone, server) {
   phone.terminateApp();
+  await server.kill();
   await phone.setNetwork('stalled');
   await phone.advanceTime(5 * millisecondsInDay);
   await phone.launchApp();
