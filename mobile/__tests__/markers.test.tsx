@@ -1,4 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
+import { format } from 'date-fns/format';
 import { markers } from '@/lib/records/tables';
 import {
   getLastCameraStop,
@@ -36,6 +38,22 @@ async function openMarkerSheet(fields) {
 }
 
 describe('the marker editor', () => {
+  it("keeps a marker's date after an edit on a later day", async () => {
+    const phone = await openNewMarkerEditor();
+    const expectedDate = format(phone.device.clock.getNowMs(), 'PP');
+    await pressButton('Save');
+    await phone.setNetwork('offline');
+    await phone.advanceTime(2 * millisecondsInDay);
+
+    await pressFeature('markers');
+    await pressButton('Edit');
+    await chooseOption('Elk');
+    await pressButton('Save');
+    await pressFeature('markers');
+
+    expect(await screen.findByText(`Elk · ${expectedDate}`)).toBeOnTheScreen();
+  });
+
   it.each([
     ['Icon', 24],
     ['Colour', 12],

@@ -27,6 +27,7 @@ export function createMarkerFields(
     lon,
     name: name ?? generateRecordName(photoId ? 'Photo' : 'Marker', nowMs),
     color: DEFAULT_RECORD_COLOR,
+    recordedAt: new Date(nowMs).toISOString(),
   };
   return photoId
     ? { ...commonFields, kind: 'photo', icon: 'camera', photoId }
