@@ -1,5 +1,6 @@
 import { toPosition } from '@sidehill/core/geodesy';
 import {
+  calculateWindOverlayView,
   createWindOverlay,
   createWindOverlayLayers,
   WIND_OVERLAY_SOURCE_ID,
@@ -14,29 +15,24 @@ import { useColors } from '@/lib/theme/useTheme';
 import { useRefresh } from '@/lib/weather/useRefresh';
 import { useStoredWeather } from '@/lib/weather/useStoredWeather';
 
-const TARGET_ARROW_COUNT = 45;
-
 export function HuntWindLayers({ mode }: ModeProps<'huntWind'>): ReactNode {
   const { weather } = useAccount();
   const colors = useColors();
-  const { bounds: viewport, center } = useMapState(({ settledView }) => settledView);
+  const { bounds, center, zoom } = useMapState(({ settledView }) => settledView);
+  const view = useMemo(
+    () => calculateWindOverlayView(bounds, center, zoom),
+    [bounds, center, zoom],
+  );
   const { stored } = useStoredWeather([toPosition(center)]);
   const { hourStartMs, plan, standHour } = useHuntWindSelection(mode);
-  useRefresh(useCallback(() => weather.refreshViewportGrid(viewport), [weather, viewport]));
+  useRefresh(useCallback(() => weather.refreshViewportGrid(view.viewport), [weather, view]));
 
   const data = useMemo(
     () =>
       JSON.stringify(
-        createWindOverlay({
-          stored,
-          viewport,
-          targetArrowCount: TARGET_ARROW_COUNT,
-          hourStartMs,
-          stand: plan?.stand,
-          standHour,
-        }),
+        createWindOverlay({ stored, ...view, hourStartMs, stand: plan?.stand, standHour }),
       ),
-    [stored, viewport, hourStartMs, plan, standHour],
+    [stored, view, hourStartMs, plan, standHour],
   );
   return (
     <SourceLayers

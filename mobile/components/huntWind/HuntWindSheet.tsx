@@ -5,7 +5,7 @@ import {
   getHourOffset,
   VIEWPORT_GRID_KEY,
 } from '@sidehill/core/weather';
-import { formatForecastAge, sortByDistance } from '@sidehill/core/wind';
+import { calculateWindOverlayView, formatForecastAge, sortByDistance } from '@sidehill/core/wind';
 import { type ReactNode, useEffect } from 'react';
 import { ThermalSummary } from '@/components/terrain/ThermalSummary';
 import { Notice } from '@/components/ui/Notice';
@@ -30,8 +30,8 @@ export function HuntWindSheet({ mode }: ModeProps<'huntWind'>): ReactNode {
   const { map } = useAccount();
   const isPro = useIsPro();
   const markers = useRecords('marker');
-  const canShowArrows = useMapState(({ settledView }) =>
-    canRequestViewportGrid(settledView.bounds),
+  const canShowArrows = useMapState(({ settledView: { bounds, center, zoom } }) =>
+    canRequestViewportGrid(calculateWindOverlayView(bounds, center, zoom).viewport),
   );
   const selection = useHuntWindSelection(mode);
   const { plan, nowMs } = selection;
