@@ -16,7 +16,7 @@ export function NavigationLayers(): ReactNode {
       {line && (
         <SourceLayers
           id="navigation-line"
-          slot="tools"
+          slot="tracks"
           data={{
             type: 'LineString',
             coordinates: unwrapPath([line.origin, line.destination].map(toLonLat)),

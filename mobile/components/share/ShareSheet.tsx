@@ -50,7 +50,7 @@ export function ShareSheet(): ReactNode {
         state.session ? (
           <Button label="Stop sharing" onPress={share.stopSharing} />
         ) : (
-          <StartButton />
+          state.contacts.length > 0 && <StartButton />
         )
       }
     >

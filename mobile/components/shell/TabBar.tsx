@@ -2,6 +2,7 @@ import { RADII, SPACING } from '@sidehill/core/theme';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useMapState } from '@/lib/map/hooks';
@@ -30,8 +31,9 @@ const TABS: Tab[] = [
   { routeName: 'account', label: 'Account', icon: 'person-outline' },
 ];
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const requirePro = useRequirePro();
   const isSheetOpen = useMapState(({ mode }) => mode !== null);
   const activeRouteName = state.routes[state.index]?.name;

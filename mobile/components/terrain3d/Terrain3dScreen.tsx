@@ -71,7 +71,7 @@ function SceneView({ scene }: { scene: TerrainScene }): ReactNode {
           message={
             centerElevationM === null
               ? 'Raising the terrain…'
-              : `Center ${formatElevation(centerElevationM, units)} · Two fingers turn and tilt`
+              : `Centre ${formatElevation(centerElevationM, units)} · Two fingers turn and tilt`
           }
         />
         <MapCredits />
