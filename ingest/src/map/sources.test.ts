@@ -1,4 +1,4 @@
-import { utimesSync } from 'node:fs';
+import { mkdirSync, utimesSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { createTestDirectory } from './__tests__/fixtures';
@@ -16,6 +16,15 @@ describe('loadSources', () => {
       'naip_1.tif',
       'naip_2.tif',
     ]);
+  });
+
+  it('matches a file geodatabase as one source', async () => {
+    mkdirSync(getPath('padus.gdb'));
+    writeFile('padus.gdb/a00000001.gdbtable', '');
+
+    const sources = await loadSources([writeManifest([{ type: 'water', path: '*.gdb' }])]);
+
+    expect(sources).toMatchObject([{ path: getPath('padus.gdb') }]);
   });
 
   it('accepts Windows path separators', async () => {

@@ -53,7 +53,14 @@ function listTileSettings(entry: ManifestSource): unknown[] {
 async function findFiles(pattern: string, directory: string): Promise<string[]> {
   const literalPath = path.resolve(directory, pattern);
   if (existsSync(literalPath)) return [literalPath];
-  const filePaths = await glob(pattern, { cwd: directory, absolute: true });
+  const matches = await glob(pattern, {
+    cwd: directory,
+    onlyFiles: false,
+    expandDirectories: false,
+  });
+  const filePaths = matches
+    .filter((match) => !match.endsWith('/') || match.toLowerCase().endsWith('.gdb/'))
+    .map((match) => path.resolve(directory, match));
   if (filePaths.length === 0) throw new Error(`no file matches path "${pattern}"`);
   return filePaths.toSorted();
 }
