@@ -8,7 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import { useThemeName } from '../../ui/useThemeName';
 import { SourceLayers } from '../map/SourceLayers';
-import { LOWEST_RECORD_LAYER_ID } from '../records/SelectionLayers';
+import { ANALYSIS_SLOT_LAYER_ID } from '../map/useMapStyle';
 
 export function WindOverlay(input: WindOverlayInput): ReactNode {
   const layers = createWindOverlayLayers(THEME_COLORS[useThemeName()]);
@@ -16,7 +16,7 @@ export function WindOverlay(input: WindOverlayInput): ReactNode {
     <SourceLayers
       sources={[{ id: WIND_OVERLAY_SOURCE_ID, options: {}, layers }]}
       data={createWindOverlay(input)}
-      beforeId={LOWEST_RECORD_LAYER_ID}
+      beforeId={ANALYSIS_SLOT_LAYER_ID}
     />
   );
 }

@@ -6,6 +6,8 @@ import { useThemeName } from '../../ui/useThemeName';
 
 /** MapLibre advises against sharing one elevation source between hillshade and 3D terrain. */
 export const TERRAIN_SOURCE_ID = 'terrain-3d';
+/** An invisible layer above the base map. A layer that is added before it is below every record. */
+export const ANALYSIS_SLOT_LAYER_ID = 'analysis-slot';
 
 const SKIES = {
   light: { 'sky-color': '#8DB8E2', 'horizon-color': '#E9F0F5', 'fog-color': '#E9F0F5' },
@@ -13,7 +15,7 @@ const SKIES = {
   night: { 'sky-color': '#000000', 'horizon-color': '#260202', 'fog-color': '#260202' },
 };
 
-/** Returns the shared style for the user's choices, with what 3D terrain needs added. */
+/** Returns the shared style for the user's choices, with what the desktop needs added. */
 export function useMapStyle(): StyleSpecification {
   const { styleName, overlays } = usePreferences();
   const themeName = useThemeName();
@@ -26,6 +28,10 @@ export function useMapStyle(): StyleSpecification {
     return {
       ...style,
       sources: { ...style.sources, [TERRAIN_SOURCE_ID]: terrainSource },
+      layers: [
+        ...style.layers,
+        { id: ANALYSIS_SLOT_LAYER_ID, type: 'background', layout: { visibility: 'none' } },
+      ],
       sky: SKIES[themeName],
     };
   }, [styleName, themeName, units, overlays]);

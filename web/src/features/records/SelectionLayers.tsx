@@ -12,7 +12,6 @@ import { SourceLayers } from '../map/SourceLayers';
 import { listDrawnTracks } from '../tracks/drawnTracks';
 import { filterRecordsOfType, useSelectedRecords, useTrackGeometries } from './hooks';
 
-export const LOWEST_RECORD_LAYER_ID = 'selection-edge';
 const LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 /** Draws a halo below each selected record. */
@@ -32,7 +31,7 @@ export function SelectionLayers(): ReactNode {
 
   const layers: RecordLayer[] = [
     {
-      id: LOWEST_RECORD_LAYER_ID,
+      id: 'selection-edge',
       type: 'line',
       layout: LINE_LAYOUT,
       paint: { 'line-color': accent, 'line-width': 14 },

@@ -12,7 +12,7 @@ import { useAppServices } from '../../services/context';
 import { useUnits } from '../../services/hooks';
 import { useThemeName } from '../../ui/useThemeName';
 import { SourceLayers } from '../map/SourceLayers';
-import { LOWEST_RECORD_LAYER_ID } from '../records/SelectionLayers';
+import { ANALYSIS_SLOT_LAYER_ID } from '../map/useMapStyle';
 import { TerrainStatus } from './TerrainStatus';
 
 interface VisibleAreaProps {
@@ -42,7 +42,7 @@ export function VisibleArea({ observer, eyeHeightM }: VisibleAreaProps): ReactNo
           // Simplification would drop the rectangles, which are one cell high.
           sources={[{ id: 'viewshed', options: { tolerance: 0 }, layers }]}
           data={features}
-          beforeId={LOWEST_RECORD_LAYER_ID}
+          beforeId={ANALYSIS_SLOT_LAYER_ID}
         />
       )}
     </>
