@@ -57,6 +57,25 @@ describe.each(MAP_STYLE_NAMES)('the %s style', (styleName) => {
     expect(layers.map(({ id }) => id)).toEqual(expect.arrayContaining(LAND_INFO_LAYER_IDS));
   });
 
+  it.each(['light', 'dark'])(
+    'separates %s text from its halo by 50 in CIELAB lightness',
+    (themeName) => {
+      const labelLayers = buildStyle({ styleName, themeName }).layers.filter(
+        ({ type }) => type === 'symbol',
+      );
+
+      const faintColors = labelLayers.flatMap(({ paint }) => {
+        const [haloLightness] = Color.parse(paint['text-halo-color']).lab;
+        return [paint['text-color']]
+          .flat(Infinity)
+          .flatMap((value) => Color.parse(value) ?? [])
+          .filter(({ lab: [lightness] }) => Math.abs(lightness - haloLightness) < 50);
+      });
+
+      expect(faintColors).toEqual([]);
+    },
+  );
+
   it('paints only red and black at night', () => {
     const { layers } = buildStyle({ styleName, themeName: 'night' });
 

@@ -1,5 +1,6 @@
 import type { ThemeName } from '../theme';
 import { LAND_CLASSES, type LandAccess, type LandClass } from '../tiles';
+import { TOPO_PALETTES } from './palettes';
 
 interface LandStyle {
   label: string;
@@ -31,15 +32,6 @@ export const LAND_ACCESS_LABELS: Record<LandAccess, string> = {
 
 export const UNKNOWN_OWNER_LABEL = 'Owner unknown';
 
-type LimitedAccess = Exclude<LandAccess, 'open'>;
-
-/** The colour of the hatched band inside the boundary of land with limited access. */
-export const LIMITED_ACCESS_COLORS: Record<ThemeName, Record<LimitedAccess, string>> = {
-  light: { restricted: '#B86E00', closed: '#D0211C' },
-  dark: { restricted: '#F0A93B', closed: '#FF6B61' },
-  night: { restricted: '#B81400', closed: '#FF2A1A' },
-};
-
 /** One row of the legend. A swatch is `color` as a tint, as hatching, or as an empty outline. */
 export interface LandLegendEntry extends LandStyle {
   swatch: 'tint' | 'hatch' | 'empty';
@@ -54,7 +46,7 @@ export function getLandColor(landClass: LandClass, themeName: ThemeName): string
 }
 
 export function getLandLegend(themeName: ThemeName): LandLegendEntry[] {
-  const { restricted, closed } = LIMITED_ACCESS_COLORS[themeName];
+  const { restricted, closed } = TOPO_PALETTES[themeName];
   const landStyles = new Set(LAND_CLASSES.map((landClass) => getLandStyle(landClass, themeName)));
   return [
     ...[...landStyles].map((style): LandLegendEntry => ({ ...style, swatch: 'tint' })),

@@ -18,7 +18,9 @@ export interface MapPalette {
   track: string;
   trail: string;
   seasonalRoad: string;
-  restrictedRoad: string;
+  /** The hatching and text of land and roads with limited access. */
+  restricted: string;
+  closed: string;
   infrastructure: string;
   section: string;
   huntingUnit: string;
@@ -50,7 +52,8 @@ const lightTopo: MapPalette = {
   track: '#3D3A36',
   trail: '#A61E1E',
   seasonalRoad: '#F5A623',
-  restrictedRoad: '#D0211C',
+  restricted: '#9E5E00',
+  closed: '#D0211C',
   infrastructure: '#2B2F36',
   section: '#C4351C',
   huntingUnit: '#7B2D9E',
@@ -80,7 +83,8 @@ const darkTopo: MapPalette = {
   track: '#C9CEC9',
   trail: '#FF9585',
   seasonalRoad: '#A8700F',
-  restrictedRoad: '#FF6B61',
+  restricted: '#F0A93B',
+  closed: '#FF6B61',
   infrastructure: '#D5DCE3',
   section: '#F0906E',
   huntingUnit: '#D9A0F5',
@@ -110,7 +114,8 @@ const nightTopo: MapPalette = {
   track: '#E62418',
   trail: '#FF3020',
   seasonalRoad: '#70100D',
-  restrictedRoad: '#B81400',
+  restricted: '#E82010',
+  closed: '#FF2A1A',
   infrastructure: '#F5332A',
   section: '#F02A1E',
   huntingUnit: '#FA3B30',

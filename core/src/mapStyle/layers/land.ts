@@ -1,7 +1,8 @@
 import type { ExpressionSpecification, LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { ThemeName } from '../../theme';
 import { LAND_CLASSES, type LandClass } from '../../tiles';
-import { getLandColor, LIMITED_ACCESS_COLORS } from '../landLegend';
+import { getLandColor } from '../landLegend';
+import { type MapPalette, TOPO_PALETTES } from '../palettes';
 import type { StyleContext } from './context';
 import {
   buildLineTextLayout,
@@ -47,12 +48,7 @@ export function buildLandAreaLayer({
     ...selectVectorLayer('land'),
     paint: {
       // Closed land loses its agency's colour, since its boundary may be off the screen.
-      'fill-color': [
-        'case',
-        IS_CLOSED,
-        LIMITED_ACCESS_COLORS[themeName].closed,
-        buildLandColor(themeName),
-      ],
+      'fill-color': ['case', IS_CLOSED, TOPO_PALETTES[themeName].closed, buildLandColor(themeName)],
       'fill-opacity': overlays.land ? tintOpacity : 0,
       'fill-antialias': false,
     },
@@ -75,7 +71,7 @@ export function buildLandBoundaryLayers({
       ...boundary,
       paint: {
         ...innerBand,
-        'line-color': buildLandColor(themeName),
+        'line-color': ['case', HAS_LIMITED_ACCESS, palette.halo, buildLandColor(themeName)],
         'line-opacity': palette.landBandOpacity,
       },
     },
@@ -94,7 +90,7 @@ export function buildLandBoundaryLayers({
       filter: HAS_LIMITED_ACCESS,
       paint: {
         ...innerBand,
-        'line-color': buildAccessColor(themeName, 'transparent'),
+        'line-color': buildAccessColor(palette, 'transparent'),
         'line-dasharray': [0.25, 0.6],
       },
     },
@@ -102,7 +98,7 @@ export function buildLandBoundaryLayers({
 }
 
 /** Writes the name, or else the owner, and any access limit along the inside of the boundary. */
-export function buildLandLabelLayer({ palette, themeName }: StyleContext): LayerSpecification {
+export function buildLandLabelLayer({ palette }: StyleContext): LayerSpecification {
   const text: ExpressionSpecification = [
     'concat',
     ['match', ['get', 'access'], 'closed', 'CLOSED  ', 'restricted', 'RESTRICTED  ', ''],
@@ -117,7 +113,7 @@ export function buildLandLabelLayer({ palette, themeName }: StyleContext): Layer
     type: 'symbol',
     ...selectBaselines('land'),
     layout: { ...buildLineTextLayout(text), 'symbol-spacing': 420, 'text-offset': [0, 0.3] },
-    paint: buildTextPaint(buildAccessColor(themeName, palette.landformText), palette),
+    paint: buildTextPaint(buildAccessColor(palette, palette.landformText), palette),
   };
 }
 
@@ -125,7 +121,9 @@ function buildLandColor(themeName: ThemeName): ExpressionSpecification {
   return buildLookup('class', LAND_CLASSES, (name) => getLandColor(name, themeName), 'transparent');
 }
 
-function buildAccessColor(themeName: ThemeName, fallback: string): ExpressionSpecification {
-  const { closed, restricted } = LIMITED_ACCESS_COLORS[themeName];
+function buildAccessColor(
+  { closed, restricted }: MapPalette,
+  fallback: string,
+): ExpressionSpecification {
   return ['match', ['get', 'access'], 'closed', closed, 'restricted', restricted, fallback];
 }

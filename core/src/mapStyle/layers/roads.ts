@@ -27,7 +27,7 @@ const ROAD_SIGN_TEXT: ExpressionSpecification = [
 
 /** Returns trails and roads from bottom to top. A season or restriction is a band under its road. */
 export function listRoadSymbols(palette: MapPalette): LineSymbol[] {
-  const { halo, roadCasing, seasonalRoad, restrictedRoad } = palette;
+  const { halo, roadCasing, seasonalRoad } = palette;
   return [
     {
       label: 'Trail',
@@ -42,7 +42,7 @@ export function listRoadSymbols(palette: MapPalette): LineSymbol[] {
       layerName: 'road',
       filter: ['has', 'restriction'],
       strokes: [
-        { id: 'road-restricted', color: restrictedRoad, widthsPx: [2, 7, 13], dashes: [0.25, 0.6] },
+        { id: 'road-restricted', color: palette.closed, widthsPx: [2, 7, 13], dashes: [0.25, 0.6] },
       ],
     },
     {
