@@ -16,7 +16,7 @@ const MOVING_SPACING_M = 5;
 /** Beyond the drift of a receiver at rest. A slow stalk is recorded in steps of this size. */
 const MIN_STATIONARY_SPACING_M = 20;
 const STATIONARY_SPACING_PER_ACCURACY = 3;
-const ALTITUDE_TIME_CONSTANT_SEC = 20;
+const ALTITUDE_TIME_CONSTANT_SEC = 30;
 
 export interface GpsFix extends Position {
   /** When the receiver took the fix, in milliseconds since the Unix epoch. */

@@ -14,10 +14,6 @@ import { EMPTY_TRACK_SUMMARY, extendTrackSummary, type TrackSummary } from './su
 const CLOCK_TOLERANCE_MS = 30_000;
 /** Recent points are merged into the summary after this many. */
 const SUMMARY_INTERVAL_POINT_COUNT = 250;
-/** On level ground, smoothed GPS altitude drifts up and down by about this multiple of accuracyM. */
-const ALTITUDE_DRIFT_PER_ACCURACY = 3;
-/** Keeps a poor accuracyM from hiding a real ridge. */
-const MAX_ALTITUDE_DRIFT_M = 25;
 
 export interface Recording {
   trackId: string;
@@ -110,11 +106,7 @@ function discardFutureFix(filter: FixFilter, nextFix: GpsFix, nowMs: number): Fi
 }
 
 function appendPoint(recording: Recording, point: TrackPoint): Recording {
-  const driftM = Math.min(
-    ALTITUDE_DRIFT_PER_ACCURACY * (point.accuracyM ?? 0),
-    MAX_ALTITUDE_DRIFT_M,
-  );
-  const accumulator = accumulatePoint(recording.accumulator, point, driftM);
+  const accumulator = accumulatePoint(recording.accumulator, point);
   const recentPoints = [...recording.recentPoints, point];
   const extended = {
     ...recording,

@@ -19,30 +19,22 @@ export interface TrackAccumulator {
   lastPoint: TrackPoint | null;
   /** The altitude from which the next gain or loss is measured. */
   countedAltM: number | null;
-  /** The sign of the last counted altitude change in this segment, or 0 before the first. */
-  countedSign: number;
 }
 
 export const EMPTY_TRACK_ACCUMULATOR: TrackAccumulator = {
   statistics: { distanceM: 0, gainM: 0, lossM: 0, movingSec: 0, movingDistanceM: 0 },
   lastPoint: null,
   countedAltM: null,
-  countedSign: 0,
 };
 
-/**
- * Adds the step to `point`. The step between two segments counts toward nothing.
- *
- * @param altitudeDriftM a smaller change does not turn a climb into a descent, or the reverse.
- */
+/** Adds the step to `point`. The step between two segments counts toward nothing. */
 export function accumulatePoint(
   accumulator: TrackAccumulator,
   point: TrackPoint,
-  altitudeDriftM = 0,
 ): TrackAccumulator {
   const { lastPoint } = accumulator;
   if (lastPoint?.segmentIndex !== point.segmentIndex) {
-    return { ...accumulator, lastPoint: point, countedAltM: point.altM, countedSign: 0 };
+    return { statistics: accumulator.statistics, lastPoint: point, countedAltM: point.altM };
   }
 
   const statistics = { ...accumulator.statistics };
@@ -55,25 +47,19 @@ export function accumulatePoint(
     statistics.movingDistanceM += distanceM;
   }
 
-  let { countedSign } = accumulator;
   let countedAltM = accumulator.countedAltM ?? point.altM;
   const riseM = point.altM === null || countedAltM === null ? 0 : point.altM - countedAltM;
-  const isDrift = riseM * countedSign < 0 && Math.abs(riseM) < altitudeDriftM;
-  if (Math.abs(riseM) >= MIN_ALTITUDE_CHANGE_M && !isDrift) {
+  if (Math.abs(riseM) >= MIN_ALTITUDE_CHANGE_M) {
     statistics.gainM += Math.max(0, riseM);
     statistics.lossM += Math.max(0, -riseM);
     countedAltM = point.altM;
-    countedSign = Math.sign(riseM);
   }
-  return { statistics, lastPoint: point, countedAltM, countedSign };
+  return { statistics, lastPoint: point, countedAltM };
 }
 
 /** Returns the statistics of all `points`, without filtering them. */
 export function calculateTrackStatistics(points: readonly TrackPoint[]): TrackStatistics {
-  return points.reduce(
-    (accumulator, point) => accumulatePoint(accumulator, point),
-    EMPTY_TRACK_ACCUMULATOR,
-  ).statistics;
+  return points.reduce(accumulatePoint, EMPTY_TRACK_ACCUMULATOR).statistics;
 }
 
 /** Returns moving distance over moving time, and 0 with no moving time. */
