@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { BoundingBox } from '@sidehill/core/geodesy';
 import type { ModelGrid } from '@sidehill/db/forecasts/modelGrid';
+import { loadGdal } from '../../gdal';
 import { cropGrid } from '../cropGrid';
-import { loadGdal, throwAsError } from './gdal';
 import type { MessageHeader } from './messageHeader';
 
 /** GDAL's value for a node that a message's bitmap leaves out. */
@@ -55,7 +55,7 @@ async function decodeFile(
   isProjected: boolean,
   bounds?: BoundingBox,
 ): Promise<DecodedMessages> {
-  const gdal = await loadGdal();
+  const gdal = await loadGdal({ env: { GRIB_NORMALIZE_UNITS: 'NO', GDAL_PAM_ENABLED: 'NO' } });
   const dataset = (await gdal.open(filePath)).datasets[0]!;
   try {
     const info = await gdal.getInfo(dataset);
@@ -99,4 +99,12 @@ function splitBands(bytes: Uint8Array, grid: ModelGrid): Float32Array[] {
   return Array.from({ length: values.length / nodeCount }, (_, bandIndex) =>
     values.subarray(bandIndex * nodeCount, (bandIndex + 1) * nodeCount),
   );
+}
+
+/** gdal3.js rejects with a plain `{ message }` object, or with an array of them. */
+function throwAsError(rejection: unknown): never {
+  if (rejection instanceof Error) throw rejection;
+  const [failure] = [rejection].flat() as { message?: string }[];
+  const message = failure?.message?.trim() ?? String(rejection);
+  throw new Error(`GDAL cannot decode it: ${message}`, { cause: rejection });
 }
