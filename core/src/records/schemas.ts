@@ -55,7 +55,7 @@ export const markerSchema = z.object({
   approachBearingDeg: defaultToNull(bearingSchema),
   /** Height above mean sea level, from an imported file. */
   altM: defaultToNull(z.number()),
-  /** When the waypoint of an imported file was made. */
+  /** When the marker was made. Null if its imported file gave no time. */
   recordedAt: defaultToNull(timestampSchema),
 });
 export type Marker = z.infer<typeof markerSchema>;
