@@ -45,8 +45,15 @@ module.exports = {
     '@maplibre/maplibre-react-native',
     require.resolve('./plugins/withLocationService'),
     require.resolve('./plugins/withoutMlKitTelemetry'),
-    // Expo's Gradle setup misses the Maven repository that notifee ships in its package.
-    ['expo-build-properties', { android: { extraMavenRepos: [notifeeRepositoryPath] } }],
+    [
+      'expo-build-properties',
+      {
+        // Expo's Gradle setup misses the Maven repository that notifee ships in its package.
+        android: { extraMavenRepos: [notifeeRepositoryPath] },
+        // Without the scene life cycle, an app built with Xcode 27 fails an assertion at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     'expo-font',
     'expo-sqlite',
     ['expo-router', { sitemap: false }],

@@ -41,6 +41,10 @@ describe('the iOS project', () => {
     expect(infoPlist.UIBackgroundModes).toContain('location');
   });
 
+  it('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(infoPlist).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations');
+  });
+
   it('opens sidehill:// links', () => {
     expect(infoPlist.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain(
       'sidehill',
