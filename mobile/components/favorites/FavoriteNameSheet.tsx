@@ -6,7 +6,7 @@ import { MapPressBlocker } from '@/components/map/MapPressBlocker';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
-import { useSave } from '@/components/ui/useSave';
+import { useSaveOnce } from '@/components/ui/useSave';
 import type { ModeProps } from '@/lib/map/mapMode';
 import { generateRecordName } from '@/lib/records/defaults';
 import { useAccount } from '@/lib/services/hooks';
@@ -14,7 +14,7 @@ import { useAccount } from '@/lib/services/hooks';
 /** Renames `mode.favorite`, or saves the map's current view as a new favourite. */
 export function FavoriteNameSheet({ mode: { favorite } }: ModeProps<'nameFavorite'>): ReactNode {
   const { adapters, map, records } = useAccount();
-  const saveChange = useSave();
+  const saveChange = useSaveOnce();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(favoriteSchema.pick({ name: true })),
     defaultValues: {

@@ -13,7 +13,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { useSave } from '@/components/ui/useSave';
+import { useSaveOnce } from '@/components/ui/useSave';
 import { navigateToMap } from '@/lib/map/hooks';
 import { getPhotoPath } from '@/lib/photos/photoPath';
 import { useAccount } from '@/lib/services/hooks';
@@ -35,7 +35,7 @@ interface MarkerEditorProps {
 
 export function MarkerEditor({ marker }: MarkerEditorProps): ReactNode {
   const { map, records } = useAccount();
-  const saveChange = useSave();
+  const saveChange = useSaveOnce();
   const deleteRecord = useDeleteRecord();
   const { id, name, icon, color, notes = null, photoId = null } = marker;
   const { control, formState, handleSubmit } = useForm({

@@ -15,7 +15,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
-import { useSave } from '@/components/ui/useSave';
+import { useSaveOnce } from '@/components/ui/useSave';
 import { useMapPress } from '@/lib/map/hooks';
 import type { ModeProps } from '@/lib/map/mapMode';
 import { measureRectangle, moveNearestCorner, toBoundingBox } from '@/lib/offline/areaRectangle';
@@ -35,7 +35,7 @@ const formSchema = z.object({ name: nameSchema });
 export function AreaSelectionSheet({ mode }: ModeProps<'offlineArea'>): ReactNode {
   const { adapters, map, offlineAreas } = useAccount();
   const units = useUnits();
-  const saveChange = useSave();
+  const saveChange = useSaveOnce();
   // A hybrid area holds the tiles of all three styles.
   const [style, setStyle] = useState<MapStyleName>('hybrid');
   const [minZoom, setMinZoom] = useState(0);

@@ -9,7 +9,7 @@ import { FormField } from '@/components/ui/FormField';
 import { ModalSheet } from '@/components/ui/ModalSheet';
 import { Row } from '@/components/ui/Row';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
-import { useSave } from '@/components/ui/useSave';
+import { useSaveOnce } from '@/components/ui/useSave';
 import { ColorPicker } from './ColorPicker';
 
 const detailsSchema = trackSchema.pick({ name: true, color: true, notes: true });
@@ -35,7 +35,7 @@ export function RecordDetailsSheet({
   successMessage,
   removal,
 }: RecordDetailsSheetProps): ReactNode {
-  const saveChange = useSave();
+  const saveChange = useSaveOnce();
   const { name, color, notes = null } = initialValues;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(detailsSchema),

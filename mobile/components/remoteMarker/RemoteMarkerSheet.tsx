@@ -18,7 +18,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { useSave } from '@/components/ui/useSave';
+import { useSaveOnce } from '@/components/ui/useSave';
 import type { ModeProps } from '@/lib/map/mapMode';
 import { useRequirePro, useUnits } from '@/lib/profile/hooks';
 import { applyHeading, type RemoteMarkerDraft } from '@/lib/remoteMarker/draft';
@@ -34,7 +34,7 @@ export function RemoteMarkerSheet({ mode: { draft } }: ModeProps<'remoteMarker'>
   const { adapters, map, records } = useAccount();
   const units = useUnits();
   const requirePro = useRequirePro();
-  const saveChange = useSave();
+  const saveChange = useSaveOnce();
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const { source, sighting } = useRemoteTarget(draft);
 
