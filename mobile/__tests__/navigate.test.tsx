@@ -2,7 +2,7 @@ import { calculateDestination } from '@sidehill/core/geodesy';
 import { THEME_COLORS } from '@sidehill/core/theme';
 import { act, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
-import { getSourceData, longPressMap, pressFeature } from './support/map';
+import { getSourceData, longPressMap, pressFeature, pressMap } from './support/map';
 import { HOME, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
 import { pressButton } from './support/user';
@@ -198,5 +198,28 @@ describe('after a restart', () => {
     await phone.restartApp();
 
     expect(getSourceData('navigation-target')).toBeUndefined();
+  });
+});
+
+describe('while navigating', () => {
+  it('follows a marker that is moved', async () => {
+    await navigateEast();
+
+    await pressFeature('markers');
+    await pressButton('Move');
+    await pressMap({ lat: 45.01, lon: -110 });
+    await pressButton('Move here');
+
+    expect(getSourceData('navigation-line').coordinates.at(-1)).toEqual([-110, 45.01]);
+  });
+
+  it('prompts for location on return from denying it in Settings', async () => {
+    const phone = await navigateEast();
+    await phone.setInForeground(false);
+
+    phone.device.locationProvider.permission = 'denied';
+    await phone.setInForeground(true);
+
+    expect(await screen.findByText('Turn on location to use the GPS tools')).toBeOnTheScreen();
   });
 });

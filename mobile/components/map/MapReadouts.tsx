@@ -31,7 +31,7 @@ export function MapReadouts({ isSheetOpen }: { isSheetOpen: boolean }): ReactNod
         <NavigationIndicator />
         <OfflineBanner />
         {!isSheetOpen && <SignInNotice />}
-        {!isSheetOpen && <LocationNotice />}
+        <LocationNotice />
       </ScrollView>
       <View style={styles.footer}>
         {!isSheetOpen && <CurrentLandChip />}

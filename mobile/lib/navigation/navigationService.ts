@@ -3,6 +3,7 @@ import { type BearingLine, calculateGuidance } from '@sidehill/core/navigation';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { MapService } from '@/lib/map/mapService';
+import type { RecordService } from '@/lib/records/recordService';
 import type { AccountContext } from '@/lib/services/context';
 import type { ReadonlyStore } from '@/lib/services/store';
 import { readJsonItem, writeJsonItem } from '@/lib/storage/keyValueStorage';
@@ -53,6 +54,7 @@ export function createNavigationService(
     addCleanup,
   }: Pick<AccountContext, 'adapters' | 'keyValueStorage' | 'location' | 'addCleanup'>,
   map: Pick<MapService, 'store' | 'setMode' | 'closeMode' | 'followPosition'>,
+  records: Pick<RecordService, 'store'>,
 ): NavigationService {
   const store = createStore<NavigationState>(() => ({ target: null, lockedLine: null }));
   let isArrivalSignalled = false;
@@ -74,7 +76,20 @@ export function createNavigationService(
     if (map.store.getState().mode?.name === 'navigate') map.closeMode();
   }
 
+  function moveTarget(id: string, { lat, lon }: Position): void {
+    const { target } = store.getState();
+    if (target?.id === id) store.setState({ target: { ...target, lat, lon } });
+  }
+
+  /** A deleted marker keeps its last position as the target, because the user is on the way. */
+  function followTargetMarker(): void {
+    const targetId = store.getState().target?.id;
+    const marker = targetId && records.store.getState().marker.get(targetId);
+    if (marker) moveTarget(marker.id, marker);
+  }
+
   addCleanup(location.store.subscribe(checkArrival));
+  addCleanup(records.store.subscribe(followTargetMarker));
   addCleanup(store.subscribe((state) => void writeJsonItem(keyValueStorage, STORAGE_KEY, state)));
 
   return {
@@ -91,10 +106,7 @@ export function createNavigationService(
       if (currentFix) map.followPosition(currentFix);
     },
     stopNavigation,
-    moveTarget(id, { lat, lon }) {
-      const { target } = store.getState();
-      if (target?.id === id) store.setState({ target: { ...target, lat, lon } });
-    },
+    moveTarget,
     removeTarget(id) {
       if (store.getState().target?.id === id) stopNavigation();
     },

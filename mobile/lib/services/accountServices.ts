@@ -83,7 +83,7 @@ export async function openAccountServices(
   const photos = createPhotoService(context);
   const recorder = createRecorderService({ ...context, records, trackSummaries });
   const measure = createMeasureService(map);
-  const navigation = createNavigationService(context, map);
+  const navigation = createNavigationService(context, map, records);
   await navigation.restoreTarget();
   const offlineAreas = createOfflineAreaService(context, profile);
   const share = await loadShareService(context, profile);
