@@ -2,10 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { Linking } from 'react-native';
-import { getSourceFeatures, waitForMap } from './support/map';
-import { createPhone, createSignedInPhone, launchPhone } from './support/phone';
+import { getSourceFeatures, longPressMap, waitForMap } from './support/map';
+import { createPhone, createSignedInPhone, HOME, launchPhone } from './support/phone';
 import { setUpServer } from './support/server';
-import { pressButton, signInWithPassword, typeText } from './support/user';
+import {
+  openTab,
+  pressAlertButton,
+  pressBackButton,
+  pressButton,
+  signInWithPassword,
+  typeText,
+} from './support/user';
 
 const server = setUpServer();
 
@@ -104,6 +111,21 @@ describe('with an e-mailed code', () => {
     expect((await postSignIn({ email, password: 'a new password' })).status).toBe(200);
   });
 
+  it('sets the new password although the app was ended before the link was opened', async () => {
+    const { email } = await server.createAccount();
+    const phone = await launchSignedOutPhone();
+    const code = await requestCode('Forgot password', email, 'a new password');
+    await phone.restartApp();
+
+    await openUrl(`sidehill://sign-in?email=${encodeURIComponent(email)}&code=${code}`);
+    await screen.findByText('Is this you?');
+    await pressButton('Sign in');
+    await waitForMap();
+
+    expect((await postSignIn({ email, password: 'a new password' })).status).toBe(200);
+    expect([...phone.device.secureStorage.items.values()].join()).not.toContain('a new password');
+  });
+
   it('accepts the code typed in lower case', async () => {
     await launchSignedOutPhone();
     const code = await requestCode('E-mail me a sign-in link', createEmail());
@@ -180,5 +202,59 @@ describe('with a stored session', () => {
     await waitForMap();
 
     expect(getSourceFeatures('markers')).toEqual([]);
+  });
+});
+
+describe('after a 401', () => {
+  async function revokeSession(phone) {
+    await server.revokeSessions(phone.login.user.id);
+    await phone.setInForeground(true);
+    await screen.findByLabelText('Password');
+  }
+
+  async function interruptMarkerEditor() {
+    const phone = await launchPhone(server);
+    await longPressMap(HOME);
+    await pressButton('Marker');
+    await typeText('Notes', 'Fresh rub');
+    await revokeSession(phone);
+    return phone;
+  }
+
+  it('keeps the text of an open editor unless the user discards it', async () => {
+    const phone = await interruptMarkerEditor();
+
+    await signInWithPassword(phone.login);
+    await pressAlertButton('Cancel');
+    await pressButton('Save');
+
+    expect(phone.getRecords('marker')).toMatchObject([{ notes: 'Fresh rub' }]);
+  });
+
+  it('closes an open editor when another account signs in', async () => {
+    await interruptMarkerEditor();
+
+    await signInWithPassword(await server.createAccount());
+    await findMapTab();
+
+    expect(screen.queryByText('New marker', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('leads to the Map from another tab', async () => {
+    const phone = await launchPhone(server);
+    await openTab('Saved');
+    await revokeSession(phone);
+
+    await signInWithPassword(phone.login);
+
+    expect(await findMapTab()).toBeOnTheScreen();
+  });
+
+  it("continues offline on Android's back button", async () => {
+    await revokeSession(await launchPhone(server));
+
+    await pressBackButton();
+
+    expect(await findMapTab()).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { SignInRedirect } from '@/components/signIn/SignInRedirect';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useServices } from '@/lib/services/hooks';
 import { useColors } from '@/lib/theme/useTheme';
@@ -12,7 +13,6 @@ export default function RootLayout(): ReactNode {
   const colors = useColors();
   const isAccountOpen = useStore(store, (state) => state.account !== null);
   const isSignInRequired = useStore(session.store, (state) => state.isSignInRequired);
-  const isSignedIn = isAccountOpen && !isSignInRequired;
 
   return (
     <ToastHost>
@@ -23,13 +23,14 @@ export default function RootLayout(): ReactNode {
           contentStyle: { backgroundColor: colors.screen },
         }}
       >
-        <Stack.Protected guard={isSignedIn}>
+        <Stack.Protected guard={isAccountOpen}>
           <Stack.Screen name="(account)" />
         </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="sign-in" />
+        <Stack.Protected guard={!isAccountOpen || isSignInRequired}>
+          <Stack.Screen name="sign-in" options={{ gestureEnabled: false }} />
         </Stack.Protected>
       </Stack>
+      {isAccountOpen && <SignInRedirect />}
     </ToastHost>
   );
 }

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { useBackButton } from '@/components/ui/useBackButton';
 import { useServices } from '@/lib/services/hooks';
 import { createStylesHook, useColors } from '@/lib/theme/useTheme';
 import { CodeForm } from './CodeForm';
@@ -62,12 +63,16 @@ export function SignInScreen({ magicLink }: SignInScreenProps): ReactNode {
         {step.name === 'password' && <PasswordForm email={step.email} onStepChange={setStep} />}
         {step.name === 'codeRequest' && <CodeRequestForm {...step} onStepChange={setStep} />}
         {step.name === 'code' && <CodeForm {...step} onStepChange={setStep} />}
-        {expiredEmail !== undefined && (
-          <Button variant="text" label="Continue offline" onPress={session.continueOffline} />
-        )}
+        {expiredEmail !== undefined && <ContinueOfflineButton />}
       </KeyboardAwareScrollView>
     </SafeAreaView>
   );
+}
+
+function ContinueOfflineButton(): ReactNode {
+  const { continueOffline } = useServices().session;
+  useBackButton(continueOffline);
+  return <Button variant="text" label="Continue offline" onPress={continueOffline} />;
 }
 
 const useStyles = createStylesHook((colors) => ({

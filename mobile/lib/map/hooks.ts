@@ -21,6 +21,6 @@ export function useMapPress(onPress: (position: Position) => void): void {
 
 /** Closes any screens above the tabs and selects the Map tab. */
 export function navigateToMap(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/');
+  if (router.canDismiss()) router.dismissTo('/');
+  else router.navigate('/');
 }

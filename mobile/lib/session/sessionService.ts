@@ -46,13 +46,12 @@ const SIGNED_OUT: SessionState = { profile: null, token: null, isSignInRequired:
 
 export function createSessionService(
   apiUrl: string,
-  adapters: Pick<Adapters, 'keyValueStorage' | 'secureStorage' | 'network'>,
+  adapters: Pick<Adapters, 'clock' | 'keyValueStorage' | 'secureStorage' | 'network'>,
   connectivity: ConnectivityService,
 ): SessionService {
   const store = createStore(() => SIGNED_OUT);
   const storage = createSessionStorage(adapters);
   const publicApi = createClient(() => null);
-  const newPasswordsByEmail = new Map<string, string | undefined>();
   let isKeychainLocked = false;
 
   function createClient(getToken: () => string | null): ApiClient {
@@ -94,7 +93,7 @@ export function createSessionService(
     const profile = { user, pendingSettings: null };
     await storage.writeToken(user.id, token);
     await storage.writeProfile(profile);
-    newPasswordsByEmail.clear();
+    await storage.deleteNewPassword();
     store.setState({ profile, token, isSignInRequired: false });
   }
 
@@ -125,13 +124,13 @@ export function createSessionService(
     signIn: (request) => startSession(() => accountApi.signIn(publicApi, request)),
     async requestMagicLink(request, newPassword) {
       await accountApi.requestMagicLink(publicApi, request);
-      newPasswordsByEmail.set(request.email, newPassword);
+      await storage.writeNewPassword(request.email, newPassword);
     },
     verifyCode: (request) =>
-      startSession(() =>
+      startSession(async () =>
         accountApi.verifyCode(publicApi, {
           ...request,
-          password: newPasswordsByEmail.get(request.email),
+          password: await storage.readNewPassword(request.email),
         }),
       ),
     continueOffline: () => store.setState({ isSignInRequired: false }),

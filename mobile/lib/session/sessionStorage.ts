@@ -1,10 +1,20 @@
 import { accountSettingsSchema, userSchema } from '@sidehill/core/account';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import type { Adapters } from '@/lib/services/adapters';
 import { readJsonItem, writeJsonItem } from '@/lib/storage/keyValueStorage';
 
 const PROFILE_KEY = 'profile';
 const SIGNED_OUT_TOKENS_KEY = 'signed-out-tokens';
+const NEW_PASSWORD_KEY = 'new-password';
+/** The lifetime of an e-mailed code. */
+const NEW_PASSWORD_LIFETIME_MS = 15 * millisecondsInMinute;
+
+const newPasswordSchema = z.object({
+  email: z.string(),
+  password: z.string().optional(),
+  expiresAtMs: z.number(),
+});
 
 const profileSchema = z.object({
   user: userSchema,
@@ -24,12 +34,17 @@ export interface SessionStorage {
   /** The tokens of sessions that ended on this phone and that the server has yet to revoke. */
   readSignedOutTokens(): Promise<string[]>;
   writeSignedOutTokens(tokens: string[]): Promise<boolean>;
+  /** The password that awaits its e-mailed code. The system can end the app while mail is open. */
+  readNewPassword(email: string): Promise<string | undefined>;
+  writeNewPassword(email: string, password: string | undefined): Promise<void>;
+  deleteNewPassword(): Promise<void>;
 }
 
 export function createSessionStorage({
+  clock,
   keyValueStorage,
   secureStorage,
-}: Pick<Adapters, 'keyValueStorage' | 'secureStorage'>): SessionStorage {
+}: Pick<Adapters, 'clock' | 'keyValueStorage' | 'secureStorage'>): SessionStorage {
   const getTokenKey = (userId: string): string => `token-${userId}`;
   return {
     readProfile: () => readJsonItem(keyValueStorage, PROFILE_KEY, profileSchema),
@@ -41,5 +56,16 @@ export function createSessionStorage({
     readSignedOutTokens: async () =>
       (await readJsonItem(secureStorage, SIGNED_OUT_TOKENS_KEY, z.array(z.string()))) ?? [],
     writeSignedOutTokens: (tokens) => writeJsonItem(secureStorage, SIGNED_OUT_TOKENS_KEY, tokens),
+    async readNewPassword(email) {
+      const entry = await readJsonItem(secureStorage, NEW_PASSWORD_KEY, newPasswordSchema);
+      return entry?.email === email && clock.getNowMs() < entry.expiresAtMs
+        ? entry.password
+        : undefined;
+    },
+    writeNewPassword(email, password) {
+      const entry = { email, password, expiresAtMs: clock.getNowMs() + NEW_PASSWORD_LIFETIME_MS };
+      return secureStorage.setItem(NEW_PASSWORD_KEY, JSON.stringify(entry));
+    },
+    deleteNewPassword: () => secureStorage.removeItem(NEW_PASSWORD_KEY),
   };
 }
