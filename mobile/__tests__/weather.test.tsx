@@ -98,6 +98,17 @@ describe('Weather', () => {
     expect(screen.queryByText('W 10 mph')).toBeNull();
   });
 
+  it("shows another cell's snapshot when the server refuses the request", async () => {
+    const phone = await openLoadedWeather({ units: 'metric' });
+    await server.revokeSessions(phone.login.user.id);
+
+    await phone.moveTo({ ...HOME, lat: 45.1 });
+    await pressButton('Continue offline');
+    await openTab('Weather');
+
+    expect(await screen.findByText(/Showing saved weather from 11.12 km away/)).toBeOnTheScreen();
+  });
+
   it('moves first shooting light by the chosen offset', async () => {
     await openLoadedWeather();
 

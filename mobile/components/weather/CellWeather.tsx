@@ -1,4 +1,4 @@
-import { getErrorMessage } from '@sidehill/core/api';
+import { ApiError, getErrorMessage } from '@sidehill/core/api';
 import { calculateDistanceM, type Position } from '@sidehill/core/geodesy';
 import { formatDistance } from '@sidehill/core/units';
 import { createWeatherReport, findNearestSnapshot, getSnapshotKey } from '@sidehill/core/weather';
@@ -16,19 +16,22 @@ import { useStoredWeather } from '@/lib/weather/useStoredWeather';
 import { ReportView } from './ReportView';
 import { SunAndMoon } from './SunAndMoon';
 
+const UNAVAILABLE_TITLE = 'Weather unavailable offline';
+
 /** The weather of one cell. It shows what is stored at once, and never waits for a request. */
 export function CellWeather({ cell }: { cell: Position }): ReactNode {
   const units = useUnits();
   const isOnline = useIsOnline();
   const nowMs = useNowMs(millisecondsInMinute);
-  const errorMessage = useSnapshotErrorMessage(cell);
+  const error = useSnapshotError(cell);
   const { stored, isLoaded } = useStoredWeather([cell]);
   useSnapshotRefresh(cell);
 
   const cellReport = createWeatherReport(stored, cell, nowMs);
-  // A hunter who walks out of both the cell and the signal still gets the last snapshot.
+  const hasRequestFailed = !isOnline || (error !== undefined && !isOutsideForecast(error));
+  // A hunter who has walked out of the cell still gets the last snapshot.
   const otherCell =
-    cellReport || isOnline ? undefined : findNearestSnapshot(stored.snapshots, cell);
+    !cellReport && hasRequestFailed ? findNearestSnapshot(stored.snapshots, cell) : undefined;
   const report = otherCell ? createWeatherReport(stored, otherCell, nowMs) : cellReport;
 
   if (!isLoaded) return null;
@@ -51,7 +54,12 @@ export function CellWeather({ cell }: { cell: Position }): ReactNode {
           message={`No signal. Showing saved weather${origin}.`}
         />
       )}
-      {isOnline && errorMessage !== null && <Notice tone="warning" message={errorMessage} />}
+      {isOnline && error !== undefined && (
+        <Notice
+          tone="warning"
+          message={`${getErrorMessage(error)} Showing saved weather${origin}.`}
+        />
+      )}
       <ReportView report={report} position={cell} nowMs={nowMs} />
     </>
   );
@@ -60,18 +68,18 @@ export function CellWeather({ cell }: { cell: Position }): ReactNode {
 function MissingWeather({ cell }: { cell: Position }): ReactNode {
   const { weather } = useAccount();
   const isOnline = useIsOnline();
-  const errorMessage = useSnapshotErrorMessage(cell);
+  const error = useSnapshotError(cell);
 
   if (!isOnline) {
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        title="Weather unavailable offline"
+        title={UNAVAILABLE_TITLE}
         message="It loads as soon as you have a signal."
       />
     );
   }
-  if (errorMessage === null) {
+  if (error === undefined) {
     return (
       <EmptyState
         icon="partly-sunny-outline"
@@ -84,15 +92,19 @@ function MissingWeather({ cell }: { cell: Position }): ReactNode {
   return (
     <EmptyState
       icon="alert-circle-outline"
-      title="No weather to show"
-      message={errorMessage}
+      title={isOutsideForecast(error) ? 'No weather to show' : UNAVAILABLE_TITLE}
+      message={getErrorMessage(error)}
       action={action}
     />
   );
 }
 
-function useSnapshotErrorMessage(cell: Position): string | null {
+/** Returns undefined unless the latest request for `cell` failed. */
+function useSnapshotError(cell: Position): unknown {
   const { statusStore } = useAccount().weather.snapshots;
-  const error = useStore(statusStore, ({ errors }) => errors[getSnapshotKey(cell)]);
-  return error === undefined ? null : getErrorMessage(error);
+  return useStore(statusStore, ({ errors }) => errors[getSnapshotKey(cell)]);
+}
+
+function isOutsideForecast(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'no_forecast';
 }
