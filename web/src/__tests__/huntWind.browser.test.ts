@@ -27,10 +27,10 @@ beforeAll(() => {
   return server.replaceForecastRuns([{ issuedAt: '2027-10-10T19:00:00Z', steps }]);
 });
 
-async function openHuntWind() {
+async function openHuntWind(stands = [WEST_STAND, NORTH_STAND]) {
   const { page, account } = await openApp({
     account: { plan: 'pro' },
-    changes: [WEST_STAND, NORTH_STAND].map((record) => ({ type: 'marker', record })),
+    changes: stands.map((record) => ({ type: 'marker', record })),
     timezoneId: 'America/Denver',
   });
   await page.clock.setFixedTime(NOW_MS);
@@ -85,6 +85,17 @@ it('ranks all stands for the morning and for the evening', async () => {
   await chooseOption(page, 'Next evening');
 
   await expect(page.getByRole('rowheader')).toContainText(['1. Saddle', '2. Wallow']);
+});
+
+it('compares the ten best stands, and the others on request', async () => {
+  const stands = Array.from({ length: 12 }, () => buildMarker({ approachBearingDeg: 90 }));
+  const { page } = await openHuntWind(stands);
+  await clickButton(page, 'Compare stands');
+  await expect(page.getByRole('rowheader')).toHaveCount(10);
+
+  await clickButton(page, 'Show more stands');
+
+  await expect(page.getByRole('rowheader')).toHaveCount(12);
 });
 
 it('answers from the cache after a reload when the forecast cannot be fetched', async () => {

@@ -15,11 +15,14 @@ import {
 } from '@sidehill/core/wind';
 import { format } from 'date-fns/format';
 import { ArrowDown } from 'lucide-react';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useUnits } from '../../services/hooks';
+import { Button } from '../../ui/Button';
 import { useThemeName } from '../../ui/useThemeName';
 
 const COLUMN_WIDTH_PX = 44;
+/** A row has a button for each hour, so hundreds of rows would freeze the page. */
+const PAGE_ROW_COUNT = 10;
 
 export interface StandGridProps {
   plans: StandPlan[];
@@ -40,6 +43,7 @@ export function StandGrid({
   const units = useUnits();
   const colors = THEME_COLORS[useThemeName()];
   const scrollerRef = useRef<HTMLDivElement>(null);
+  const [visibleRowCount, setVisibleRowCount] = useState(PAGE_ROW_COUNT);
   const hourStartsMs = listHourStartsMs(nowMs, PLANNED_HOUR_COUNT);
   const sitHourOffset = getSitHourOffset(plans, sitName, nowMs);
 
@@ -92,7 +96,7 @@ export function StandGrid({
           </tr>
         </thead>
         <tbody>
-          {plans.map((plan, index) => (
+          {plans.slice(0, visibleRowCount).map((plan, index) => (
             <tr key={plan.stand.id} className="*:border-t *:border-t-border *:p-0">
               <th
                 scope="row"
@@ -121,6 +125,15 @@ export function StandGrid({
           ))}
         </tbody>
       </table>
+      {plans.length > visibleRowCount && (
+        <Button
+          variant="text"
+          className="sticky left-0"
+          onClick={() => setVisibleRowCount(visibleRowCount + PAGE_ROW_COUNT)}
+        >
+          Show more stands
+        </Button>
+      )}
     </div>
   );
 }
