@@ -52,6 +52,16 @@ describe.each([
     );
   });
 
+  it('keeps the id that a shape and a track share', () => {
+    const track = SAMPLE_RECORDS.tracks[0]!;
+    const records = { ...NO_RECORDS, shapes: [buildShape({ id: track.id })], tracks: [track] };
+
+    expect(importText(createDocument(records))).toMatchObject({
+      shapes: [{ id: track.id }],
+      tracks: [{ id: track.id }],
+    });
+  });
+
   it('keeps a circle that crosses the antimeridian', () => {
     const circle = buildShape({ type: 'circle', coords: [[179.999, 52]], radiusM: 500 });
 

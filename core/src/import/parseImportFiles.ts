@@ -29,7 +29,10 @@ export function parseImportFiles(
     }
   });
 
-  const merged = mergeResults(results);
+  // onX writes a track as a line in KML, so files with tracks take precedence.
+  const merged = mergeResults(
+    results.sort((left, right) => right.tracks.length - left.tracks.length),
+  );
   return { ...merged, warnings: [...fileWarnings, ...merged.warnings] };
 }
 
@@ -47,7 +50,7 @@ function mergeResults(results: ImportResult[]): ImportResult {
     }
     return part;
   });
-  const merged = {
+  return {
     markers: parts.flatMap(({ markers }) => markers),
     tracks: parts.flatMap(({ tracks }) => tracks),
     shapes: parts.flatMap(({ shapes }) => shapes),
@@ -56,10 +59,4 @@ function mergeResults(results: ImportResult[]): ImportResult {
     photos: parts.flatMap(({ photos }) => photos),
     warnings: parts.flatMap(({ warnings }) => warnings),
   };
-  // A track also replaces the same line from an earlier file.
-  return excludeExistingRecords(
-    merged,
-    ({ type, id }) => type === 'shape' && keys.has(formatKey({ type: 'track', id })),
-    REPEATED_RECORD_REASON,
-  );
 }

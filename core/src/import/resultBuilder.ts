@@ -1,4 +1,5 @@
 import { createContentId } from '../exchange';
+import { formatKey } from '../sync';
 import type { SourceDocument, SourceFeature, SourceGeometry } from './features';
 import {
   cleanGeometry,
@@ -26,7 +27,7 @@ export function buildImportResult(
   imagesByPath: Map<string, Uint8Array>,
 ): ImportResult {
   const warnings: ImportWarning[] = documents.flatMap((document) => document.warnings);
-  const recordsById = new Map<string, ImportedRecord>();
+  const recordsByKey = new Map<string, ImportedRecord>();
   const occurrenceCounts = new Map<string, number>();
   const lineTracks: ImportedTrack[] = [];
   const illustratedRecords: IllustratedRecord[] = [];
@@ -55,8 +56,8 @@ export function buildImportResult(
     const standard = createRecord({ id, name, notes }, geometry, feature.style);
     const restored = restoreSidehillFields(standard, contentId, feature.embeddedRecordJson);
     // A copy made in another app carries the embedded id of its original.
-    const imported = recordsById.has(restored.record.id) ? standard : restored;
-    recordsById.set(imported.record.id, imported);
+    const imported = recordsByKey.has(formatImportedKey(restored)) ? standard : restored;
+    recordsByKey.set(formatImportedKey(imported), imported);
 
     if (geometry.type === 'line' && hasElevationsOrTimes(sourceGeometry.points)) {
       const fields = { id: imported.record.id, name, notes };
@@ -74,11 +75,15 @@ export function buildImportResult(
   }
   const { photos, warnings: photoWarnings } = selectPhotos(illustratedRecords, imagesByPath);
   return {
-    ...groupRecords([...recordsById.values()]),
+    ...groupRecords([...recordsByKey.values()]),
     lineTracks,
     photos,
     warnings: [...warnings, ...photoWarnings],
   };
+}
+
+function formatImportedKey({ type, record }: ImportedRecord): string {
+  return formatKey({ type, id: record.id });
 }
 
 function groupRecords(
