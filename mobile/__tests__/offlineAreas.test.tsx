@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { getMapStyle, getNativeMap, getSourceData, pressMap } from './support/map';
 import {
   addArea,
@@ -163,6 +163,17 @@ describe('a plan that ends', () => {
     await openTab('Offline');
 
     expect(await screen.findByText(/Pro ends within 14 days/)).toBeOnTheScreen();
+  });
+
+  it('opens the upgrade sheet instead of adding the area that was being chosen', async () => {
+    const phone = await launchProPhone({ proExpiresAt: getDateInDays(1 / 24) });
+    await openAreaSelection();
+    await phone.advanceTime(2 * millisecondsInHour);
+
+    await pressButton(/^Download about/);
+
+    expect(getAreas(phone)).toEqual([]);
+    expect(await screen.findByText('Get Pro for a year')).toBeOnTheScreen();
   });
 
   it('hides the areas and keeps them on disk', async () => {

@@ -21,7 +21,7 @@ import type { ModeProps } from '@/lib/map/mapMode';
 import { measureRectangle, moveNearestCorner, toBoundingBox } from '@/lib/offline/areaRectangle';
 import { useOfflineAreas } from '@/lib/offline/hooks';
 import { findExceededLimit } from '@/lib/offline/limits';
-import { useUnits } from '@/lib/profile/hooks';
+import { useRequirePro, useUnits } from '@/lib/profile/hooks';
 import { generateRecordName } from '@/lib/records/defaults';
 import { useAccount } from '@/lib/services/hooks';
 import { useAreaEstimate } from './useAreaEstimate';
@@ -35,6 +35,7 @@ const formSchema = z.object({ name: nameSchema });
 export function AreaSelectionSheet({ mode }: ModeProps<'offlineArea'>): ReactNode {
   const { adapters, map, offlineAreas } = useAccount();
   const units = useUnits();
+  const requirePro = useRequirePro();
   const saveChange = useSaveOnce();
   // A hybrid area holds the tiles of all three styles.
   const [style, setStyle] = useState<MapStyleName>('hybrid');
@@ -78,7 +79,7 @@ export function AreaSelectionSheet({ mode }: ModeProps<'offlineArea'>): ReactNod
         label={estimate ? `Download about ${formatByteCount(estimate.byteCount)}` : 'Download'}
         isLoading={isFetching}
         isDisabled={error !== null || limitMessage !== null}
-        onPress={() => void submitForm()}
+        onPress={() => requirePro('offlineAreas', () => void submitForm())}
       />
     </>
   );
