@@ -174,7 +174,8 @@ describe('publishing', () => {
 
     owner.device.secureStorage.isLocked = false;
     await owner.setInForeground(true);
-    await moveAfter(owner, 15_000, { lat: 45.2, lon: -110 });
+    await owner.moveTo({ lat: 45.2, lon: -110 });
+    await owner.advanceTime(15_000);
 
     await waitForLatitudes(viewer, [45.2]);
   });

@@ -116,6 +116,7 @@ describe('with an e-mailed code', () => {
     const phone = await launchSignedOutPhone();
     const code = await requestCode('Forgot password', email, 'a new password');
     await phone.restartApp();
+    await screen.findByLabelText('Password');
 
     await openUrl(`sidehill://sign-in?email=${encodeURIComponent(email)}&code=${code}`);
     await screen.findByText('Is this you?');
