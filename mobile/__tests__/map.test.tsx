@@ -132,6 +132,15 @@ describe('location permission', () => {
     expect(await screen.findByRole('button', { name: 'Marker' })).toBeOnTheScreen();
   });
 
+  it('when denied, hides the prompt while Measure is open', async () => {
+    await launchWithLocation({ permission: 'denied' });
+    await screen.findByText('Turn on location to use the GPS tools');
+
+    await pressButton('Measure');
+
+    expect(screen.queryByText('Turn on location to use the GPS tools')).not.toBeOnTheScreen();
+  });
+
   it.each(['Centre on me', 'Mark my position', 'Track', 'Navigate'])(
     'when denied, makes %s offer Settings',
     async (buttonName) => {

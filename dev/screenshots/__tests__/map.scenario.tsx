@@ -57,6 +57,10 @@ test('denied and empty states', async () => {
   await phone.launchApp();
   await captureScreen(phone, 'map-offline-denied');
 
+  await pressButton('Measure');
+  await captureScreen(phone, 'measure-offline-denied');
+  await pressButton('Close');
+
   await pressButton('Photo');
   await captureScreen(phone, 'photo-denied');
   await pressButton('Choose from library');

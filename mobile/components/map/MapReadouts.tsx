@@ -8,6 +8,8 @@ import { SharingIndicator } from '@/components/share/SharingIndicator';
 import { CurrentLandChip } from '@/components/terrain/CurrentLandChip';
 import { RecordingIndicator } from '@/components/tracks/RecordingIndicator';
 import { WindChip } from '@/components/weather/WindChip';
+import { useMapState } from '@/lib/map/hooks';
+import { isGpsMode } from '@/lib/map/mapMode';
 import { LocationNotice } from './LocationNotice';
 import { OfflineBanner } from './OfflineBanner';
 import { ScaleBar } from './ScaleBar';
@@ -15,6 +17,7 @@ import { SignInNotice } from './SignInNotice';
 
 /** The chips and notices along the left edge. The notices scroll if they do not all fit. */
 export function MapReadouts({ isSheetOpen }: { isSheetOpen: boolean }): ReactNode {
+  const isGpsToolOpen = useMapState(({ mode }) => mode !== null && isGpsMode(mode));
   return (
     <View style={styles.column}>
       <View style={styles.chips}>
@@ -31,7 +34,7 @@ export function MapReadouts({ isSheetOpen }: { isSheetOpen: boolean }): ReactNod
         <NavigationIndicator />
         <OfflineBanner />
         {!isSheetOpen && <SignInNotice />}
-        <LocationNotice />
+        {(!isSheetOpen || isGpsToolOpen) && <LocationNotice />}
       </ScrollView>
       <View style={styles.footer}>
         {!isSheetOpen && <CurrentLandChip />}

@@ -27,3 +27,10 @@ export type MapMode =
 export interface ModeProps<Name extends MapMode['name']> {
   mode: Extract<MapMode, { name: Name }>;
 }
+
+const GPS_MODE_NAMES: MapMode['name'][] = ['recorder', 'navigate', 'remoteMarker', 'share'];
+
+/** Returns whether `mode` cannot work without the phone's position. */
+export function isGpsMode(mode: MapMode): boolean {
+  return GPS_MODE_NAMES.includes(mode.name);
+}
